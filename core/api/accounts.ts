@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { EMAIL_PATTERN, LOYALTY_NUMBER_PATTERN, ONE_TIME_CODE_PATTERN, PASSWORD_LENGTH } from '../limits';
+import { doneSchema, idSchema, instantSchema, textSchema } from './common';
+import type { RouteTable } from './route';
+
+export const emailSchema = textSchema(254).toLowerCase().regex(EMAIL_PATTERN, 'must be an e-mail address');
+export const languageSchema = z.enum(['en', 'fr']);
+
+export const shopperSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  createdAt: instantSchema,
+  favouriteStoreId: idSchema.nullable(),
+  preferredCategories: z.array(z.string()),
+  pushOptIn: z.boolean(),
+  language: languageSchema,
+  useReceipts: z.boolean(),
+  hasPassword: z.boolean(),
+});
+
+export const loyaltyCardSchema = z.object({ id: idSchema, userId: idSchema, number: z.string(), status: z.enum(['active', 'blocked']) });
+export const accountSchema = z.object({ user: shopperSchema, card: loyaltyCardSchema.nullable().describe('Null until onboarding') });
+const signedInSchema = accountSchema.extend({ token: z.string() });
+
+export const accountChangesSchema = z
+  .strictObject({
+    favouriteStoreId: idSchema.nullable(),
+    preferredCategories: z.array(textSchema(80)).max(100),
+    pushOptIn: z.boolean(),
+    language: languageSchema,
+    useReceipts: z.boolean(),
+  })
+  .partial();
+
+export type Language = z.infer<typeof languageSchema>;
+export type Shopper = z.infer<typeof shopperSchema>;
+export type LoyaltyCard = z.infer<typeof loyaltyCardSchema>;
+export type ShopperAccount = z.infer<typeof accountSchema>;
+export type AccountChanges = z.infer<typeof accountChangesSchema>;
+
+export const accountRoutes = {
+  'POST /auth/otp/request': {
+    role: 'guest',
+    summary: 'Mails a one-time code',
+    body: z.object({ email: emailSchema, language: languageSchema.optional() }),
+    response: doneSchema,
+  },
+  'POST /auth/otp/verify': {
+    role: 'guest',
+    summary: 'Signs in with a one-time code, creating the account or setting its password',
+    body: z.object({
+      email: emailSchema,
+      code: z.string().trim().regex(ONE_TIME_CODE_PATTERN, 'must be 6 digits'),
+      password: z.string().min(PASSWORD_LENGTH.min).max(PASSWORD_LENGTH.max).optional(),
+      language: languageSchema.optional(),
+    }),
+    response: signedInSchema,
+  },
+  'POST /auth/login': {
+    role: 'guest',
+    summary: 'Signs in with a password',
+    body: z.object({ email: emailSchema, password: z.string().min(1).max(PASSWORD_LENGTH.max) }),
+    response: signedInSchema,
+  },
+  'POST /auth/logout': { role: 'shopper', summary: 'Signs this phone out', response: doneSchema },
+  'POST /auth/logout-others': { role: 'shopper', summary: 'Signs every other phone out', response: doneSchema },
+  'POST /account/onboarding': {
+    role: 'shopper',
+    summary: 'Links a loyalty card or makes a new one',
+    body: z.object({
+      favouriteStoreId: idSchema.nullish(),
+      pushOptIn: z.boolean(),
+      cardNumber: z.string().trim().regex(LOYALTY_NUMBER_PATTERN, 'must be 13 digits').optional(),
+    }),
+    response: accountSchema,
+  },
+  'GET /account': { role: 'shopper', summary: 'The shopper and their loyalty card', response: accountSchema },
+  'PATCH /account': { role: 'shopper', summary: 'Changes preferences', body: accountChangesSchema, response: accountSchema },
+  'DELETE /account': { role: 'shopper', summary: 'Deletes the account; 409 `debts_unpaid` or `sale_pending`', response: doneSchema },
+} as const satisfies RouteTable;

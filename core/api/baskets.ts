@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { amountSchema, idParams, idSchema, instantSchema, refusalSchema, textSchema } from './common';
+import { choiceSchema } from './payments';
+import type { RouteTable } from './route';
+import { totalsSchema } from './totals';
+
+export const staffCheckSchema = z.enum(['age', 'rescan']);
+
+export const selfScanBasketSchema = totalsSchema.extend({
+  id: idSchema,
+  storeId: idSchema,
+  status: z.enum(['open', 'awaiting_payment', 'paid', 'abandoned']),
+  createdAt: instantSchema,
+  version: z.int().describe('Rises with every change'),
+  exitCode: z.string().optional(),
+  exitExpiresInMs: z.int().optional(),
+  choice: choiceSchema.optional().describe('The last one sent; the totals follow it'),
+  confirmed: z.boolean().describe('False again after a decline, or when more is due than was confirmed'),
+  till: z.enum(['scanned', 'pending', 'declined']).optional(),
+  checks: z.array(staffCheckSchema).describe('A spot check shows only once a till has scanned the exit code'),
+  receiptId: idSchema.optional(),
+});
+
+const qtySchema = z.int().min(1).max(LIMITS.lineQty);
+const lineIdSchema = textSchema(80);
+const addSchema = z.object({
+  opId: idSchema,
+  code: textSchema(LIMITS.scannedCodeLength),
+  symbology: textSchema(20).optional(),
+  qty: qtySchema.optional(),
+});
+
+export const basketEditSchema = z.discriminatedUnion('op', [
+  addSchema.extend({ op: z.literal('add') }),
+  z.object({ op: z.literal('set'), opId: idSchema, lineId: lineIdSchema, qty: qtySchema }),
+  z.object({ op: z.literal('remove'), opId: idSchema, lineId: lineIdSchema }),
+]);
+
+export type StaffCheck = z.infer<typeof staffCheckSchema>;
+export type SelfScanBasket = z.infer<typeof selfScanBasketSchema>;
+export type BasketEdit = z.infer<typeof basketEditSchema>;
+
+const lineParams = idParams.extend({ lineId: lineIdSchema });
+const basketRoute = { role: 'shopper', params: idParams, response: selfScanBasketSchema } as const;
+
+export const basketRoutes = {
+  'POST /baskets': {
+    role: 'shopper',
+    summary: 'Opens a basket, or answers with the live one in that store',
+    body: z.object({ storeId: idSchema }),
+    response: selfScanBasketSchema,
+  },
+  'GET /baskets/current': { role: 'shopper', summary: 'The live basket, or 404', response: selfScanBasketSchema },
+  'GET /baskets/:id': { ...basketRoute, summary: 'One basket' },
+  'POST /baskets/:id/lines': { ...basketRoute, summary: 'Adds a scanned code', body: addSchema },
+  'PATCH /baskets/:id/lines/:lineId': {
+    ...basketRoute,
+    summary: 'Sets a quantity',
+    params: lineParams,
+    body: z.object({ opId: idSchema, qty: qtySchema }),
+  },
+  'DELETE /baskets/:id/lines/:lineId': {
+    ...basketRoute,
+    summary: 'Removes a line',
+    params: lineParams,
+    body: z.object({ opId: idSchema }),
+  },
+  'POST /baskets/:id/edits': {
+    ...basketRoute,
+    summary: 'Applies queued edits in order',
+    body: z.object({ edits: z.array(basketEditSchema).max(LIMITS.editsPerRequest) }),
+    response: selfScanBasketSchema.extend({ results: z.array(z.object({ opId: idSchema, refusal: refusalSchema.optional() })) }),
+  },
+  'POST /baskets/:id/finish': { ...basketRoute, summary: 'Freezes the prices for 30 minutes and gives the exit code' },
+  'POST /baskets/:id/reopen': { ...basketRoute, summary: 'Kills the exit code and the confirmation, and voids its sale' },
+  'POST /baskets/:id/confirm': {
+    ...basketRoute,
+    summary: "Confirms the amount and the choice; 409 `quote_changed` if an amount is not the server's",
+    body: choiceSchema.safeExtend({ totalCents: amountSchema, dueCents: amountSchema.optional() }),
+  },
+} as const satisfies RouteTable;

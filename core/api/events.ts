@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from './common';
+import type { RouteTable } from './route';
+
+export const noticeTopicSchema = z.enum(['payment', 'payment_failed', 'credit_blocked', 'refund', 'new_offers', 'cashback']);
+
+export const happeningSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('sale'),
+    status: z.enum(['open', 'pending', 'paid', 'declined', 'voided']),
+    receiptId: idSchema.optional(),
+    basketId: idSchema.optional(),
+  }),
+  z.object({ kind: z.literal('basket'), basketId: idSchema }),
+  z.object({ kind: z.literal('notice'), topic: noticeTopicSchema, text: z.string().describe("In the shopper's language") }),
+]);
+
+export const shopperEventSchema = z.object({ seq: z.int(), createdAt: instantSchema }).and(happeningSchema);
+
+export type NoticeTopic = z.infer<typeof noticeTopicSchema>;
+export type Happening = z.infer<typeof happeningSchema>;
+export type ShopperEvent = z.infer<typeof shopperEventSchema>;
+
+export const eventRoutes = {
+  'GET /events': {
+    role: 'shopper',
+    summary: 'Long poll for sale results, basket changes and notices. Without `after` it answers at once with the latest ones',
+    query: z.object({
+      after: z.coerce.number<number>().int().min(0).optional(),
+      waitSeconds: z.coerce.number<number>().int().min(0).max(25).default(25),
+    }),
+    response: z.object({ items: z.array(shopperEventSchema), next: z.string().describe('Pass it back as `after`') }),
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { centsSchema, cursorQuery, daySchema, idSchema, instantSchema, listOf } from './common';
+import type { RouteTable } from './route';
+
+export const kittyEntrySchema = z.object({
+  id: idSchema,
+  type: z.enum(['till_credit', 'cashback', 'spend', 'reversal']),
+  amountCents: centsSchema.describe('Negative when it takes from the kitty'),
+  status: z.enum(['pending', 'confirmed', 'cancelled']),
+  sourceId: z.string(),
+  label: z.string().describe('The store or merchant; empty for an opening balance'),
+  createdAt: instantSchema,
+});
+
+export const voucherSchema = z.object({
+  id: idSchema,
+  label: z.string(),
+  valueCents: centsSchema,
+  expiresAt: daySchema,
+  status: z.enum(['available', 'used', 'expired']),
+});
+
+export type KittyEntry = z.infer<typeof kittyEntrySchema>;
+export type Voucher = z.infer<typeof voucherSchema>;
+
+export const kittyRoutes = {
+  'GET /kitty': {
+    role: 'shopper',
+    summary: 'The balance and the ledger, newest first',
+    query: cursorQuery,
+    response: listOf(kittyEntrySchema).extend({ balanceCents: centsSchema, pendingCents: centsSchema }),
+  },
+  'GET /vouchers': {
+    role: 'shopper',
+    summary: 'Vouchers, newest first',
+    query: cursorQuery.extend({ status: voucherSchema.shape.status.optional() }),
+    response: listOf(voucherSchema),
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,120 @@
+import { z } from 'zod';
+import { DEFER_DAYS } from '../limits';
+import { centsSchema, cursorQuery, daySchema, doneSchema, idParams, idSchema, instantSchema, listOf, textSchema } from './common';
+import type { RouteTable } from './route';
+
+export const payModeSchema = z.enum(['immediate', 'deferred', 'instalments4', 'at_till']);
+
+export const choiceSchema = z
+  .object({
+    mode: payModeSchema,
+    deferDays: z.int().min(DEFER_DAYS.min).max(DEFER_DAYS.max).optional(),
+    paymentMethodId: idSchema.optional(),
+    useKitty: z.boolean().optional(),
+    voucherIds: z.array(idSchema).max(50).optional(),
+  })
+  .refine(choice => choice.mode !== 'deferred' || choice.deferDays !== undefined, {
+    path: ['deferDays'],
+    error: 'is needed when deferred',
+  });
+
+const cardFactsShape = {
+  last4: z.string().regex(/^\d{4}$/),
+  brand: textSchema(30),
+  expMonth: z.int().min(1).max(12),
+  expYear: z.int().min(2000).max(2200),
+};
+export const tokenizedCardSchema = z.object({ providerToken: textSchema(200), ...cardFactsShape });
+export const bankCardSchema = z.object({ id: idSchema, ...cardFactsShape, isDefault: z.boolean(), expired: z.boolean() });
+
+export const instalmentSchema = z.object({
+  index: z.int(),
+  dueDate: daySchema,
+  amountCents: centsSchema,
+  status: z.enum(['due', 'paid', 'failed', 'cancelled']),
+  retryDate: daySchema.optional().describe('When a failed one is tried again'),
+});
+
+export const cardPaymentSchema = z.object({
+  id: idSchema,
+  basketId: idSchema.nullable(),
+  receiptId: idSchema.nullable(),
+  storeId: idSchema,
+  storeName: z.string(),
+  createdAt: instantSchema,
+  amountCents: centsSchema,
+  mode: payModeSchema.exclude(['at_till']),
+  deferDays: z.int().nullable(),
+  status: z.enum(['authorised', 'scheduled', 'captured', 'failed', 'refunded']),
+  paymentMethodId: idSchema.nullable(),
+  outstandingCents: centsSchema,
+  overdueCents: centsSchema,
+  inFlight: z.boolean().describe('An attempt is waiting for the provider'),
+  instalments: z.array(instalmentSchema).describe('Four for a plan, one for a deferred debit, none for an immediate payment'),
+});
+
+export const creditStandingSchema = z.object({
+  blocked: z.boolean().describe('Deferred and instalment use is blocked until nothing is overdue'),
+  outstandingCents: centsSchema,
+  overdueCents: centsSchema,
+  limitCents: centsSchema,
+});
+
+export const latestSaleSchema = z.object({
+  status: z.enum(['none', 'open', 'pending', 'paid', 'declined', 'voided']),
+  at: instantSchema.optional(),
+  receiptId: idSchema.optional(),
+  basketId: idSchema.optional(),
+});
+
+export type PayMode = z.infer<typeof payModeSchema>;
+export type Choice = z.infer<typeof choiceSchema>;
+export type TokenizedCard = z.infer<typeof tokenizedCardSchema>;
+export type BankCard = z.infer<typeof bankCardSchema>;
+export type Instalment = z.infer<typeof instalmentSchema>;
+export type CardPayment = z.infer<typeof cardPaymentSchema>;
+export type CreditStanding = z.infer<typeof creditStandingSchema>;
+export type LatestSale = z.infer<typeof latestSaleSchema>;
+
+export const paymentRoutes = {
+  'GET /payment-methods': { role: 'shopper', summary: "The shopper's bank cards", response: listOf(bankCardSchema) },
+  'POST /payment-methods': { role: 'shopper', summary: 'Adds a tokenized bank card', body: tokenizedCardSchema, response: bankCardSchema },
+  'PATCH /payment-methods/:id': {
+    role: 'shopper',
+    summary: 'Makes a card the default',
+    params: idParams,
+    body: z.object({ isDefault: z.literal(true) }),
+    response: bankCardSchema,
+  },
+  'DELETE /payment-methods/:id': {
+    role: 'shopper',
+    summary: 'Deletes a card; another one takes over its debts, or 409 `card_backs_debt`',
+    params: idParams,
+    response: doneSchema,
+  },
+  'POST /payments/token': {
+    role: 'shopper',
+    summary: 'A 60-second token that carries the choice; 409 `credit_blocked`, `no_card`, `card_expired`, `card_blocked` or `payment_off`',
+    body: choiceSchema,
+    response: z.object({ token: z.string(), expiresInMs: z.int() }),
+  },
+  'GET /payments': {
+    role: 'shopper',
+    summary: 'Card payments, newest first; with `open`, only those with something left to pay',
+    query: cursorQuery.extend({ open: z.stringbool().optional() }),
+    response: listOf(cardPaymentSchema),
+  },
+  'GET /payments/credit': { role: 'shopper', summary: 'Whether deferred and instalment use is open', response: creditStandingSchema },
+  'GET /payments/latest-sale': {
+    role: 'shopper',
+    summary: 'The state of the last sale, to resume after an interruption',
+    response: latestSaleSchema,
+  },
+  'POST /payments/:id/pay-now': {
+    role: 'shopper',
+    summary: 'Pays what is overdue or, if nothing is, all that remains; 402 if declined, 409 `attempt_in_flight`',
+    params: idParams,
+    body: z.object({ opId: idSchema.optional(), paymentMethodId: idSchema.optional() }).prefault({}),
+    response: cardPaymentSchema,
+  },
+} as const satisfies RouteTable;

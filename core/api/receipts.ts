@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { centsSchema, cursorQuery, daySchema, idParams, idSchema, instantSchema, listOf, textSchema } from './common';
+import { instalmentSchema, payModeSchema } from './payments';
+import type { RouteTable } from './route';
+import { totalsSchema } from './totals';
+
+export const refundAmountsSchema = z.object({
+  refundCents: centsSchema,
+  debtReducedCents: centsSchema,
+  cardCents: centsSchema,
+  kittyCents: centsSchema,
+  tillCents: centsSchema,
+  withheldCents: centsSchema.describe('Earnings that the kitty could not give back'),
+});
+
+export const receiptSchema = totalsSchema.extend({
+  id: idSchema,
+  number: z.string(),
+  storeId: idSchema,
+  storeName: z.string(),
+  datetime: instantSchema,
+  day: daySchema,
+  status: z.enum(['paid', 'voided']),
+  mode: payModeSchema,
+  cardLast4: z.string().optional(),
+  schedule: z
+    .array(instalmentSchema.pick({ dueDate: true, amountCents: true }))
+    .describe('The debits agreed at the till, if not immediate'),
+  vat: z.array(z.object({ vatPct: z.number(), grossCents: centsSchema, vatCents: centsSchema })),
+  refunds: z.array(refundAmountsSchema.extend({ datetime: instantSchema, lines: z.array(z.object({ id: z.string(), qty: z.int() })) })),
+  pdfUrl: z.string().nullable(),
+});
+
+export type RefundAmounts = z.infer<typeof refundAmountsSchema>;
+export type Receipt = z.infer<typeof receiptSchema>;
+
+export const receiptRoutes = {
+  'GET /receipts': {
+    role: 'shopper',
+    summary: 'Whole receipts, newest first, 50 a page',
+    query: cursorQuery,
+    response: listOf(receiptSchema),
+  },
+  'GET /receipts/:id': { role: 'shopper', summary: 'One receipt', params: idParams, response: receiptSchema },
+  'PATCH /receipts/:id': {
+    role: 'shopper',
+    summary: 'Attaches an uploaded PDF',
+    params: idParams,
+    body: z.object({ pdfUrl: textSchema(200) }),
+    response: receiptSchema,
+  },
+  'GET /savings': {
+    role: 'shopper',
+    summary: 'What offers and vouchers took off, and the kitty earned, this month',
+    response: z.object({ month: z.string(), savedCents: centsSchema, kittyEarnedCents: centsSchema }),
+  },
+} as const satisfies RouteTable;

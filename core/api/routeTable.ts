@@ -1,0 +1,56 @@
+import type { z } from 'zod';
+import { accountRoutes } from './accounts';
+import { adminRoutes } from './admin';
+import { basketRoutes } from './baskets';
+import { bookRoutes } from './books';
+import { catalogueRoutes } from './catalogues';
+import { dealRoutes } from './deals';
+import { demoRoutes } from './demo';
+import { eventRoutes } from './events';
+import { importRoutes } from './imports';
+import { kittyRoutes } from './kitty';
+import { offerRoutes } from './offers';
+import { paymentRoutes } from './payments';
+import { productRoutes } from './products';
+import { receiptRoutes } from './receipts';
+import { storeRoutes } from './stores';
+import { systemRoutes } from './system';
+import { tillRoutes } from './till';
+import { walletRoutes } from './wallet';
+
+/** The whole API. The server mounts it, OpenAPI is made from it, and every client takes its types from it. */
+export const ROUTES = {
+  ...systemRoutes,
+  ...accountRoutes,
+  ...eventRoutes,
+  ...storeRoutes,
+  ...productRoutes,
+  ...offerRoutes,
+  ...basketRoutes,
+  ...paymentRoutes,
+  ...receiptRoutes,
+  ...kittyRoutes,
+  ...walletRoutes,
+  ...dealRoutes,
+  ...catalogueRoutes,
+  ...tillRoutes,
+  ...adminRoutes,
+  ...importRoutes,
+  ...bookRoutes,
+  ...demoRoutes,
+};
+
+export type Routes = typeof ROUTES;
+export type RouteKey = keyof Routes;
+type Part = 'params' | 'query' | 'body';
+type Spec<Key extends RouteKey> = Routes[Key];
+
+/** What a client sends. */
+export type RouteInput<Key extends RouteKey> = { [P in Part & keyof Spec<Key> as P extends 'query' ? never : P]: z.input<Spec<Key>[P]> } & {
+  [P in 'query' & keyof Spec<Key>]?: z.input<Spec<Key>[P]>;
+};
+
+/** What a handler receives, once validated. */
+export type RouteRequest<Key extends RouteKey> = { [P in Part & keyof Spec<Key>]: z.output<Spec<Key>[P]> };
+
+export type RouteAnswer<Key extends RouteKey> = Spec<Key> extends { response: infer Schema } ? z.output<Schema> : unknown;

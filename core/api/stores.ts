@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { cursorQuery, idParams, idSchema, listOf, textSchema } from './common';
+import type { RouteTable } from './route';
+
+export const bannerSchema = z.enum(['hyper', 'supermarket', 'proximity', 'other']);
+export const weekdaySchema = z.enum(['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun']);
+
+/** Times are `HH:MM` in the store's zone. A close at or before its open is on the next day. */
+export const weekHoursSchema = z.partialRecord(weekdaySchema, z.array(z.tuple([z.string(), z.string()])));
+
+export const storeSchema = z.object({
+  id: idSchema,
+  code: z.string(),
+  name: z.string(),
+  banner: bannerSchema,
+  lat: z.number(),
+  lng: z.number(),
+  address: z.string().nullable(),
+  hours: weekHoursSchema.describe('Empty when unknown; a closed day has an empty list'),
+  timeZone: z.string(),
+  services: z.array(z.string()),
+  selfScan: z.boolean(),
+  distanceMetres: z.int().optional(),
+});
+
+export type StoreBanner = z.infer<typeof bannerSchema>;
+export type Weekday = z.infer<typeof weekdaySchema>;
+export type WeekHours = z.infer<typeof weekHoursSchema>;
+export type Store = z.infer<typeof storeSchema>;
+
+export const storeRoutes = {
+  'GET /stores': {
+    role: 'guest',
+    summary: 'Stores by distance when a position is given, otherwise by name',
+    query: cursorQuery.extend({
+      q: textSchema(80, 0).optional(),
+      banner: bannerSchema.optional(),
+      service: textSchema(40).optional(),
+      lat: z.coerce.number<number>().min(-90).max(90).optional(),
+      lng: z.coerce.number<number>().min(-180).max(180).optional(),
+    }),
+    response: listOf(storeSchema),
+  },
+  'GET /stores/:id': { role: 'guest', summary: 'One store', params: idParams, response: storeSchema },
+} as const satisfies RouteTable;

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { centsSchema, idSchema } from './common';
+
+export const lineOfferSchema = z.object({
+  offerId: idSchema,
+  title: z.string(),
+  discountCents: centsSchema,
+  kittyCents: centsSchema,
+});
+
+export const totalsLineSchema = z.object({
+  id: z.string(),
+  ean: z.string().describe('8 digits for an EAN-8, 14 for a GTIN-14 that needs them, otherwise 13'),
+  label: z.string(),
+  qty: z.int(),
+  grams: z.int().optional(),
+  unitCents: centsSchema,
+  discountCents: centsSchema,
+  totalCents: centsSchema,
+  offers: z.array(lineOfferSchema).optional(),
+});
+
+/** What an offer whose product is on the ticket gave and, if that is less than its face value, why. */
+export const offerOutcomeSchema = lineOfferSchema.extend({
+  code: z.string(),
+  eans: z.array(z.string()).describe('Its products that are on the ticket'),
+  reason: z.enum(['excluded', 'capped', 'other_offer', 'max_units', 'already_used', 'out_of_dates', 'not_activated']).optional(),
+});
+
+export const totalsSchema = z.object({
+  lines: z.array(totalsLineSchema),
+  offers: z.array(offerOutcomeSchema),
+  subtotalCents: centsSchema,
+  discountCents: centsSchema,
+  totalCents: centsSchema,
+  voucherCents: centsSchema,
+  kittySpentCents: centsSchema,
+  dueCents: centsSchema,
+  kittyEarnedCents: centsSchema,
+});
+
+export type LineOffer = z.infer<typeof lineOfferSchema>;
+export type TotalsLine = z.infer<typeof totalsLineSchema>;
+export type OfferOutcome = z.infer<typeof offerOutcomeSchema>;
+export type Totals = z.infer<typeof totalsSchema>;

@@ -1,0 +1,25 @@
+/** The stated limits. Forms and route schemas both read them from here, so the app needs no schema library. */
+export const LIMITS = {
+  basketLines: 300,
+  ticketLines: 500,
+  lineQty: 99,
+  tillLineQty: 9_999,
+  amountCents: 10_000_000,
+  jsonBodyBytes: 256 * 1024,
+  photoBytes: 15 * 1024 * 1024,
+  photoPixels: 50_000_000,
+  otherCards: 200,
+  importBytes: 200 * 1024 * 1024,
+  importRows: 3_000_000,
+  editsPerRequest: 200,
+  scannedCodeLength: 512,
+  retailerLength: 80,
+  pageSize: 50,
+} as const;
+
+export const DEFER_DAYS = { min: 1, max: 31 } as const;
+export const OTHER_CARD_NUMBER_LENGTH = { min: 4, max: 40 } as const;
+export const PASSWORD_LENGTH = { min: 8, max: 200 } as const;
+export const ONE_TIME_CODE_PATTERN = /^\d{6}$/;
+export const LOYALTY_NUMBER_PATTERN = /^\d{13}$/;
+export const EMAIL_PATTERN = /^(?=.{3,254}$)[^\s@<>(),;:"\\\0]+@[^\s@<>(),;:"\\\0.]+(\.[^\s@<>(),;:"\\\0.]+)+$/;
