@@ -1,0 +1,35 @@
+/** What the cashier, or the till on its own, does about a refusal. */
+export type NextStep =
+  | 'quote_again'
+  | 'wait_for_shopper'
+  | 'call_staff'
+  | 'scan_fresh_code'
+  | 'other_tender'
+  | 'wait_or_void'
+  | 'take_over'
+  | 'repeat_call'
+  | 'show_message';
+
+export interface TillRefusal {
+  code: string;
+  message: string;
+  /** The refusal's other fields, such as the product that it is about. */
+  details: Record<string, unknown>;
+  nextStep: NextStep;
+}
+
+const NEXT_STEPS = new Map<string, NextStep>([
+  ['quote_changed', 'quote_again'],
+  ['awaiting_shopper', 'wait_for_shopper'],
+  ['staff_needed', 'call_staff'],
+  ['code_expired', 'scan_fresh_code'],
+  ['code_used', 'scan_fresh_code'],
+  ['declined', 'other_tender'],
+  ['credit_blocked', 'other_tender'],
+  ['credit_limit', 'other_tender'],
+  ['sale_pending', 'wait_or_void'],
+  ['basket_claimed', 'take_over'],
+  ['no_answer', 'repeat_call'],
+]);
+
+export const nextStepFor = (code: string): NextStep => NEXT_STEPS.get(code) ?? 'show_message';

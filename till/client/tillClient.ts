@@ -1,0 +1,42 @@
+import type { CommitRequest, QuoteRequest, TillReceipt, TillRefund, TillRefundRequest, TillSale } from '@loyalty/core/api/till';
+import { createApiCaller, pause, type CallerOptions, type TillReply } from './apiCaller';
+
+/**
+ * The till routes. `ref` is the till's own reference for a transaction, and makes every call safe to repeat: the client resends
+ * what gets no answer, and a caller may do the same after a restart.
+ */
+export interface TillClient {
+  /** Opens a sale or replaces its lines, and prices it with the shopper's offers, vouchers and kitty. */
+  quote(ref: string, request: QuoteRequest): Promise<TillReply<TillSale>>;
+  /** Takes payment. An accepted commit is `paid` or `pending`: hand over the goods only on `paid`. */
+  commit(ref: string, request: CommitRequest): Promise<TillReply<TillSale>>;
+  status(ref: string): Promise<TillReply<TillSale>>;
+  /** Asks for the status until the sale is no longer `pending` or the time is up. A sale that is `open` again was not charged. */
+  waitWhilePending(ref: string, options?: { forMs?: number; everyMs?: number }): Promise<TillReply<TillSale>>;
+  voidSale(ref: string): Promise<TillReply<TillSale>>;
+  receipt(number: string): Promise<TillReply<TillReceipt>>;
+  refund(ref: string, request: TillRefundRequest): Promise<TillReply<TillRefund>>;
+}
+
+export const createTillClient = (options: CallerOptions): TillClient => {
+  const call = createApiCaller(options);
+  const status: TillClient['status'] = ref => call('GET /till/sales/:ref', { params: { ref } });
+
+  return {
+    quote: (ref, body) => call('PUT /till/sales/:ref', { params: { ref }, body }),
+    commit: (ref, body) => call('POST /till/sales/:ref/commit', { params: { ref }, body }),
+    status,
+    async waitWhilePending(ref, { forMs = 90_000, everyMs = 1_000 } = {}) {
+      const deadline = performance.now() + forMs;
+      for (;;) {
+        const reply = await status(ref);
+        const undecided = reply.ok ? reply.value.status === 'pending' : reply.nextStep === 'repeat_call';
+        if (!undecided || performance.now() + everyMs > deadline) return reply;
+        await pause(everyMs);
+      }
+    },
+    voidSale: ref => call('POST /till/sales/:ref/void', { params: { ref } }),
+    receipt: number => call('GET /till/receipts/:number', { params: { number } }),
+    refund: (ref, body) => call('PUT /till/refunds/:ref', { params: { ref }, body }),
+  };
+};
