@@ -7,6 +7,7 @@ export default {
       displayName: 'node',
       roots: ['<rootDir>/core', '<rootDir>/server', '<rootDir>/till'],
       testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: process.env.TEST_DATABASE_URL ? [] : ['\\.pg\\.test\\.ts$'],
       transform: { '\\.[jt]sx?$': swc },
       transformIgnorePatterns: ['/node_modules/(?!(.*/node_modules/)?(cookie|content-disposition)/)'],
     },

@@ -1,0 +1,25 @@
+import { mkdirSync } from 'node:fs';
+import { say } from '../support/run';
+import { buildCommand } from './command';
+import { buildPracticeTill } from './practiceTill';
+import { buildIfStale } from './staleness';
+import { buildWebApp } from './webApp';
+
+const PARTS = [
+  { name: 'server', build: buildCommand },
+  { name: 'till', build: buildPracticeTill },
+  { name: 'app', build: buildWebApp },
+];
+
+/** Builds the parts named on the command line, or all of them. */
+const main = async (wanted: string[]): Promise<void> => {
+  mkdirSync('dist', { recursive: true });
+  for (const { name, build } of PARTS.filter(part => wanted.length === 0 || wanted.includes(part.name))) {
+    await buildIfStale(name, [name, 'core'], () => {
+      say(`Building the ${name}…`);
+      return build();
+    });
+  }
+};
+
+void main(process.argv.slice(2));

@@ -1,0 +1,12 @@
+import { renameSync, rmSync } from 'node:fs';
+import { runExpo } from '../support/expo';
+import { precompress } from './compress';
+
+const OUTPUT = 'dist/web';
+
+export const buildWebApp = async (): Promise<void> => {
+  runExpo('export --platform web');
+  rmSync(OUTPUT, { recursive: true, force: true });
+  renameSync('app/dist', OUTPUT);
+  await precompress(OUTPUT);
+};

@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import type { RouteAnswer, RouteInput, RouteKey } from '@loyalty/core/api/routeTable';
+import { routeTarget } from '@loyalty/core/api/routeTarget';
+import { request } from 'undici';
+
+export class UnexpectedAnswer extends Error {
+  constructor(
+    call: string,
+    readonly status: number,
+    readonly body: { code?: string }
+  ) {
+    super(`${call} answered ${status}: ${JSON.stringify(body)}`);
+  }
+}
+
+/** Calls a route and gives its JSON answer; any status but 2xx throws `UnexpectedAnswer`. */
+export type ApiCaller = <Key extends RouteKey>(key: Key, input?: RouteInput<Key>) => Promise<RouteAnswer<Key>>;
+
+const send = async (
+  origin: string,
+  bearer: string | undefined,
+  target: { method: string; url: string },
+  body: unknown
+): Promise<unknown> => {
+  const isCsv = typeof body === 'string';
+  const headers: Record<string, string> = bearer ? { authorization: `Bearer ${bearer}` } : {};
+  if (body !== undefined) headers['content-type'] = isCsv ? 'text/csv' : 'application/json';
+  const answer = await request(origin + target.url, { method: target.method, headers, body: isCsv ? body : JSON.stringify(body) });
+  const json = (await answer.body.json()) as { code?: string };
+  if (answer.statusCode >= 300) throw new UnexpectedAnswer(`${target.method} ${target.url}`, answer.statusCode, json);
+  return json;
+};
+
+export const apiCaller =
+  (origin: string, bearer?: string): ApiCaller =>
+  (key, input) => {
+    const parts = (input ?? {}) as { params?: object; query?: object; body?: unknown };
+    return send(origin, bearer, routeTarget(key, parts), parts.body) as Promise<never>;
+  };
+
+export interface EnrolledShopper {
+  id: string;
+  email: string;
+  token: string;
+  cardNumber: string;
+  call: ApiCaller;
+}
+
+export interface ShopperWishes {
+  email?: string;
+  password?: string;
+  favouriteStoreId?: string;
+  cardNumber?: string;
+}
+
+/** The back office of a running demo, and through it new shoppers and tills. */
+export interface DemoClient {
+  url: string;
+  guest: ApiCaller;
+  admin: ApiCaller;
+  importCsv(kind: string, csv: string): Promise<unknown>;
+  /** The last one-time code mailed to an address. */
+  mailedCode(email: string): Promise<string>;
+  newShopper(wishes?: ShopperWishes): Promise<EnrolledShopper>;
+  newTill(storeId: string): Promise<{ key: string; call: ApiCaller }>;
+}
+
+export const demoClient = (url: string, adminKey: string): DemoClient => {
+  const guest = apiCaller(url);
+  const admin = apiCaller(url, adminKey);
+
+  const mailedCode = async (email: string): Promise<string> => {
+    const { items } = await admin('GET /demo/outbox', { query: { to: email } });
+    const [code] = items.flatMap(item => /\b\d{6}\b/.exec(item.text) ?? []);
+    if (!code) throw new Error(`No code was mailed to ${email}`);
+    return code;
+  };
+
+  return {
+    url,
+    guest,
+    admin,
+    mailedCode,
+    importCsv: (kind, csv) => send(url, adminKey, { method: 'POST', url: `/api/admin/imports/${kind}` }, csv),
+    newShopper: async ({ email = `${randomUUID()}@example.test`, password, ...onboarding } = {}) => {
+      await guest('POST /auth/otp/request', { body: { email } });
+      const { token } = await guest('POST /auth/otp/verify', { body: { email, password, code: await mailedCode(email) } });
+      const call = apiCaller(url, token);
+      const { user, card } = await call('POST /account/onboarding', { body: { pushOptIn: true, ...onboarding } });
+      return { id: user.id, email, token, cardNumber: card?.number as string, call };
+    },
+    newTill: async storeId => {
+      const { key } = await admin('POST /admin/tills', { body: { storeId, name: `Till ${randomUUID().slice(0, 8)}` } });
+      return { key, call: apiCaller(url, key) };
+    },
+  };
+};
