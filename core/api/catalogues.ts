@@ -1,3 +1,24 @@
+import { z } from 'zod';
+import { daySchema, idSchema, listOf } from './common';
 import type { RouteTable } from './route';
 
-export const catalogueRoutes = {} as const satisfies RouteTable;
+export const catalogueSchema = z.object({
+  id: idSchema,
+  code: z.string(),
+  storeId: idSchema.nullable().describe('Null for a national catalogue'),
+  title: z.string(),
+  validFrom: daySchema,
+  validTo: daySchema,
+  pageUrls: z.array(z.string()).describe("Pictures: https addresses, or paths from the server's root"),
+});
+
+export type Catalogue = z.infer<typeof catalogueSchema>;
+
+export const catalogueRoutes = {
+  'GET /catalogues': {
+    role: 'guest',
+    summary: "Today's national catalogues, after those of one store",
+    query: z.object({ storeId: idSchema.optional() }),
+    response: listOf(catalogueSchema),
+  },
+} as const satisfies RouteTable;

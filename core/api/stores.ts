@@ -39,7 +39,7 @@ export const storeRoutes = {
       lat: z.coerce.number<number>().min(-90).max(90).optional(),
       lng: z.coerce.number<number>().min(-180).max(180).optional(),
     }),
-    response: listOf(storeSchema),
+    response: listOf(storeSchema).extend({ services: z.array(z.string()).describe('What `service` can be, commonest first') }),
   },
   'GET /stores/:id': { role: 'guest', summary: 'One store', params: idParams, response: storeSchema },
 } as const satisfies RouteTable;
