@@ -26,6 +26,7 @@ export const shopperOfferSchema = offerSchema.extend({
 
 export type Offer = z.infer<typeof offerSchema>;
 export type ShopperOffer = z.infer<typeof shopperOfferSchema>;
+export type OfferState = ShopperOffer['state'];
 
 export const offerRoutes = {
   'GET /offers': { role: 'shopper', summary: 'Every current offer, ranked for the shopper', response: listOf(shopperOfferSchema) },

@@ -24,7 +24,11 @@ export const totalsLineSchema = z.object({
 export const offerOutcomeSchema = lineOfferSchema.extend({
   code: z.string(),
   eans: z.array(z.string()).describe('Its products that are on the ticket'),
-  reason: z.enum(['excluded', 'capped', 'other_offer', 'max_units', 'already_used', 'out_of_dates', 'not_activated']).optional(),
+  reason: z
+    .enum(['excluded', 'capped', 'other_offer', 'max_units', 'rounded_to_zero', 'already_used', 'out_of_dates', 'not_activated'])
+    .optional(),
+  maxUnits: z.int().optional().describe('With `max_units`'),
+  missedCents: centsSchema.optional().describe('With `not_activated`: what it would have given'),
 });
 
 export const totalsSchema = z.object({
