@@ -1,5 +1,5 @@
-import { tzOffset } from '@date-fns/tz';
 import type { Weekday, WeekHours } from './api/stores';
+import { wallClockOf } from './calendar';
 
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const satisfies readonly Weekday[];
 
@@ -28,8 +28,8 @@ const minutesOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Numb
 const weekdayAt = (index: number): Weekday => WEEKDAYS[(index + 7) % 7] as Weekday;
 
 const wallClock = (timeZone: string, now: Date): { dayIndex: number; minutes: number } => {
-  const shifted = new Date(now.getTime() + tzOffset(timeZone, now) * 60_000);
-  return { dayIndex: (shifted.getUTCDay() + 6) % 7, minutes: shifted.getUTCHours() * 60 + shifted.getUTCMinutes() };
+  const wall = wallClockOf(now, timeZone);
+  return { dayIndex: (wall.getUTCDay() + 6) % 7, minutes: wall.getUTCHours() * 60 + wall.getUTCMinutes() };
 };
 
 /** From yesterday, whose hours may run past midnight, to this day next week; in minutes from today's midnight. */
