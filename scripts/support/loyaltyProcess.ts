@@ -10,12 +10,23 @@ export interface LoyaltyProcess {
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
+interface Launch {
+  file?: string;
+  cwd?: string;
+  nodeArgs?: string[];
+}
+
 const READY = /http:\/\/127\.0\.0\.1:\d+/;
 const OUTPUT_KEPT = 100_000;
 
 /** Starts the built command on loopback and waits for its address. It does not outlive this process. */
-export const startLoyalty = async (words: string[], env: NodeJS.ProcessEnv, nodeArgs: string[] = []): Promise<LoyaltyProcess> => {
-  const child = spawn(process.execPath, [...nodeArgs, COMMAND_FILE, ...words], {
+export const startLoyalty = async (
+  words: string[],
+  env: NodeJS.ProcessEnv,
+  { file = COMMAND_FILE, cwd, nodeArgs = [] }: Launch = {}
+): Promise<LoyaltyProcess> => {
+  const child = spawn(process.execPath, [...nodeArgs, file, ...words], {
+    cwd,
     env: { PATH: process.env.PATH, HOST: '127.0.0.1', PORT: '0', ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });

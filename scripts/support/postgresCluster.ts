@@ -1,0 +1,71 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { appendFileSync, chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { createServer, type AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { Client } from 'pg';
+
+const DEBIAN_HOME = '/usr/lib/postgresql';
+const NOBODY = 65_534;
+
+/** A PostgreSQL program: from `PG_BIN`, else Debian's newest, else `PATH`. */
+export const postgresProgram = (name: string): string => {
+  const newest = existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME).sort().at(-1) : undefined;
+  return join(process.env.PG_BIN ?? (newest ? join(DEBIAN_HOME, newest, 'bin') : ''), name);
+};
+
+export const freePort = async (): Promise<number> => {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+};
+
+export interface PostgresCluster {
+  url: string;
+  /** Stops it as a crash would, with no checkpoint, and starts it again. */
+  crashAndRestart(): void;
+  stop(): void;
+}
+
+/** A throw-away PostgreSQL on loopback, with fsync on. It does not outlive this process. */
+export const startPostgres = async (settings: string[] = []): Promise<PostgresCluster> => {
+  const folder = mkdtempSync(join(tmpdir(), 'loyalty-postgres-'));
+  // PostgreSQL refuses to run as root.
+  const owner = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : undefined;
+  if (owner) chownSync(folder, owner.uid, owner.gid);
+  const call = (name: string, ...words: string[]): void => {
+    execFileSync(postgresProgram(name), ['-D', folder, ...words], { ...owner, cwd: folder, stdio: ['ignore', 'ignore', 'inherit'] });
+  };
+  const start = (): void => call('pg_ctl', '-l', join(folder, 'server.log'), '-w', 'start');
+
+  const port = await freePort();
+  call('initdb', '-U', 'loyalty', '-A', 'trust', '-E', 'UTF8', '--no-locale');
+  const common = ["listen_addresses = '127.0.0.1'", `port = ${port}`, "unix_socket_directories = ''", 'max_connections = 300'];
+  appendFileSync(join(folder, 'postgresql.conf'), [...common, ...settings, ''].join('\n'));
+  start();
+
+  const stop = (): void => {
+    process.off('exit', stop);
+    call('pg_ctl', '-m', 'immediate', 'stop');
+    rmSync(folder, { recursive: true });
+  };
+  process.once('exit', stop);
+
+  return {
+    url: `postgres://loyalty@127.0.0.1:${port}/postgres`,
+    stop,
+    crashAndRestart: () => {
+      call('pg_ctl', '-m', 'immediate', 'stop');
+      start();
+    },
+  };
+};
+
+export const withPostgresClient = async <Result>(url: string, work: (client: Client) => Promise<Result>): Promise<Result> => {
+  const client = new Client(url);
+  await client.connect();
+  return work(client).finally(() => client.end());
+};
