@@ -1,5 +1,6 @@
 import type { StoreProduct } from '../api/products';
 import { LIMITS } from '../limits';
+import { weighedCents } from '../money';
 import type { ProductCode } from './productCode';
 import { readScaleLabel, type ScaleTemplates } from './scaleLabel';
 
@@ -32,7 +33,7 @@ const labelled = <Product extends Priced>(
   labelCode: string
 ): Resolution<Product> => {
   if (!grams && !cents) return { outcome: 'needs_weighing', product };
-  const unitCents = cents || Math.round((product.priceCents * (grams ?? 0)) / 1000);
+  const unitCents = cents || weighedCents(product.priceCents, grams ?? 0);
   if (unitCents > LIMITS.amountCents) return { outcome: 'unknown' };
   return { outcome: 'found', product, unitCents, labelCode, ...(grams ? { grams } : {}) };
 };

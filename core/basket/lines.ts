@@ -1,6 +1,7 @@
 import type { StoreProduct } from '../api/products';
 import { parseProductCode } from '../barcodes/productCode';
 import { resolveCode, type PriceLookup, type ResolvedItem } from '../barcodes/resolve';
+import type { TicketItem } from '../pricing/ticket';
 
 /** What self-scan needs to know of a product; the phone's price list holds exactly this. */
 export type ShelfProduct = Omit<StoreProduct, 'category' | 'vatPct'>;
@@ -28,6 +29,9 @@ export const lineFromItem = (id: string, item: ResolvedItem<ShelfProduct>, qty: 
   if (item.labelCode) line.labelCode = item.labelCode;
   return line;
 };
+
+export const ticketItemsOf = (lines: readonly ScannedLine[]): TicketItem[] =>
+  lines.map(line => (line.labelCode ? { ...line, weighed: true } : line));
 
 export const countUnits = (lines: readonly { qty: number }[]): number => lines.reduce((units, line) => units + line.qty, 0);
 

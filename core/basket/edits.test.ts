@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
+import { withCheckDigit } from '../barcodes/gtin';
+import { makeScaleLabel } from '../barcodes/scaleLabel';
+import { applyEdit, undoRemoval, type AddEdit } from './edits';
+import { linesAtFinish, type ScannedLine } from './lines';
+import { product, shelfOf } from './testing/shelf';
+
+const TISSUES = '0036000291452';
+const APPLES = withCheckDigit('210000100000');
+const CHEESE = withCheckDigit('021234500000');
+const HAM = '3000000000014';
+const FIXED = withCheckDigit('210000100123');
+const RECALLED = '4260122390014';
+const PRODUCTS = [
+  product(TISSUES, 199),
+  product(APPLES, 200, { unit: 'kg' }),
+  product(CHEESE, 1800, { unit: 'kg' }),
+  product(HAM, 2399, { unit: 'kg' }),
+  product(FIXED, 99),
+  product('01234565', 50),
+  product(RECALLED, 100, { recalled: true, label: 'Pâté' }),
+];
+const shelf = shelfOf(PRODUCTS);
+
+const add = (code: string, more: Partial<AddEdit> = {}): AddEdit => ({ op: 'add', opId: randomUUID(), code, ...more });
+const basketOf = (edits: AddEdit[], prices = shelf) =>
+  edits.reduce<readonly ScannedLine[]>((lines, edit) => {
+    const outcome = applyEdit(lines, edit, prices);
+    if (outcome.refused) throw new Error(outcome.refused);
+    return outcome.lines;
+  }, []);
+
+test('a UPC-A and its EAN-13 form are one line', () => {
+  expect(basketOf([add('036000291452'), add(TISSUES)])).toMatchObject([{ id: TISSUES, qty: 2, unitCents: 199 }]);
+});
+
+test('each label is a line of its own, named after its edit', () => {
+  const edits = [add('2100001027506'), add('2100001027506'), add('212345002650', { symbology: 'ean13' })];
+  expect(basketOf(edits)).toMatchObject([
+    { id: edits[0]!.opId, ean: APPLES, grams: 2750, unitCents: 550 },
+    { id: edits[1]!.opId, ean: APPLES, grams: 2750, unitCents: 550 },
+    { id: edits[2]!.opId, ean: CHEESE, unitCents: 265 },
+  ]);
+});
+
+test('a listed code wins over the scale template that it fits', () => {
+  expect(basketOf([add(FIXED)])).toMatchObject([{ id: FIXED, unitCents: 99 }]);
+});
+
+test("a retailer's own scale layout is followed", () => {
+  const prices = shelfOf([product(withCheckDigit('291234000000'), 500, { unit: 'kg' })], ['29AAAAXCCCCC']);
+  expect(basketOf([add(withCheckDigit('291234700315'))], prices)).toMatchObject([{ unitCents: 315 }]);
+});
+
+test('a price inside a 2D code counts for goods sold by weight, and cannot reprice anything else', () => {
+  const link = (ean: string) => add(`https://a.example/01/0${ean}?3103=000195&3922=0001`);
+  expect(basketOf([link(HAM), link(TISSUES)])).toMatchObject([{ unitCents: 1, grams: 195 }, { unitCents: 199 }]);
+});
+
+test('a weighed price is the nearest cent, half up', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 99_999 }), fc.integer({ min: 1, max: 20_000 }), (grams, perKilo) => {
+      const [line] = basketOf([add(makeScaleLabel(APPLES, grams))], shelfOf([product(APPLES, perKilo, { unit: 'kg' })]));
+      expect(line!.unitCents).toBe(Number((BigInt(grams) * BigInt(perKilo) + 500n) / 1000n));
+    }),
+    { seed: 5 }
+  );
+});
+
+test.each([
+  ['3000000000021', 'item_not_found'],
+  ['3000000000022', 'invalid_code'],
+  [APPLES, 'needs_weighing'],
+  [HAM, 'needs_weighing'],
+  [RECALLED, 'item_recalled'],
+  [`010${HAM}3920999999999`, 'item_not_found'],
+])('%s is refused as %s', (code, refused) => expect(applyEdit([], add(code), shelf)).toMatchObject({ refused }));
+
+test('the 100th unit and the 301st line are refused', () => {
+  expect(applyEdit(basketOf([add(TISSUES, { qty: 99 })]), add(TISSUES), shelf)).toMatchObject({ refused: 'too_many_units' });
+  const full = basketOf([add(TISSUES), ...Array.from({ length: 299 }, () => add('2100001027506'))]);
+  expect(applyEdit(full, add(FIXED), shelf)).toEqual({ refused: 'too_many_lines' });
+  expect(applyEdit(full, add(TISSUES), shelf)).toMatchObject({ line: { qty: 2 } });
+});
+
+test.each([TISSUES, '01234565', '2100001027506', `010${HAM}3102000125`, `(01)0${HAM}(3922)450`])('undo brings %s back as it was', code => {
+  const [line] = basketOf([add(code, { qty: 3 })]);
+  expect(basketOf([undoRemoval(line!, line!.id)])).toEqual([line]);
+});
+
+test('a line keeps its price as units are added, and at Finish takes the lower of that and the current one', () => {
+  const lines = basketOf([add(TISSUES), add(FIXED), add('2100001027506'), add('0212345002650')]);
+  const later = shelfOf([
+    product(TISSUES, 250),
+    product(FIXED, 80, { recalled: true }),
+    product(APPLES, 100, { unit: 'kg' }),
+    product(CHEESE, 900, { unit: 'kg' }),
+  ]);
+  expect(applyEdit(lines, add(TISSUES), later)).toMatchObject({ line: { qty: 2, unitCents: 199 } });
+  const finished = linesAtFinish(lines, later);
+  expect(finished.lines.map(line => line.unitCents)).toEqual([199, 80, 275, 265]);
+  expect(finished.recalled.map(line => line.id)).toEqual([FIXED]);
+});
