@@ -12,6 +12,7 @@ export const LIMITS = {
   importBytes: 200 * 1024 * 1024,
   importRows: 3_000_000,
   editsPerRequest: 200,
+  offersPerRequest: 1_000,
   scannedCodeLength: 512,
   retailerLength: 80,
   pageSize: 50,

@@ -1,0 +1,43 @@
+import type { OfferWhy } from '../api/offers';
+import { categoryKey, weeksBefore, type Habits, type RankingSettings } from './habits';
+
+export interface Taste {
+  preferredCategories: readonly string[];
+  /** Absent when the shopper has no receipts, or has turned their use off. */
+  habits: Habits | undefined;
+  groupShares: ReadonlyMap<string, number>;
+  week: number;
+  settings: RankingSettings;
+}
+
+export interface CategoryStanding {
+  why: OfferWhy;
+  /** The chance of buying the category in a shopping week, plus 2 if it is preferred, which puts it ahead of any chance. */
+  score: number;
+}
+
+const PREFERRED_LEAD = 2;
+const NATIONAL: CategoryStanding = { why: 'national', score: 0 };
+
+/** Where a category stands for one shopper, and the reason to give them. */
+export function standingsFor({ preferredCategories, habits, groupShares, week, settings }: Taste): (category: string) => CategoryStanding {
+  if (!habits && preferredCategories.length === 0) return () => NATIONAL;
+  const preferred = new Set(preferredCategories.map(categoryKey));
+  const own = habits && weeksBefore(habits, week, settings.halfLifeWeeks);
+  const allWeeks = (own?.weeks ?? 0) + settings.groupWeeks;
+
+  return category => {
+    const key = categoryKey(category);
+    const ownWeeks = own?.categories.get(key) ?? 0;
+    const groupWeeks = settings.groupWeeks * (groupShares.get(key) ?? 0);
+    const chance = allWeeks > 0 ? (ownWeeks + groupWeeks) / allWeeks : 0;
+    if (preferred.has(key)) return { why: 'preferred', score: PREFERRED_LEAD + chance };
+    return { why: ownWeeks > 0 ? 'bought' : groupWeeks > 0 ? 'popular' : 'national', score: chance };
+  };
+}
+
+/** Sorts offers that are in national order, which the stable sort keeps among ties. */
+export function rankOffers<Item extends { category: string }>(national: readonly Item[], taste: Taste): { offer: Item; why: OfferWhy }[] {
+  const standingOf = standingsFor(taste);
+  return national.map(offer => ({ offer, ...standingOf(offer.category) })).sort((a, b) => b.score - a.score);
+}
