@@ -1,0 +1,66 @@
+import fc from 'fast-check';
+import { DEFAULT_RANKING, foldVisit, groupSharesOf, weeksBefore } from './habits';
+import { rankOffers } from './rankOffers';
+
+const NATIONAL = ['Bakery', 'Dairy', 'Drinks', 'Pets'].map(category => ({ category }));
+const habitsFrom = visits => visits.reduce((habits, [week, ...categories]) => foldVisit(habits, week, categories, 26), undefined);
+const ranked = taste =>
+  rankOffers(NATIONAL, {
+    preferredCategories: [],
+    habits: undefined,
+    groupShares: new Map(),
+    week: 100,
+    settings: DEFAULT_RANKING,
+    ...taste,
+  }).map(({ offer, why }) => `${offer.category} ${why}`);
+
+test('no receipts and no preferences give the national order, whatever the group buys', () => {
+  expect(ranked({ groupShares: new Map([['pets', 0.9]]) })).toEqual(NATIONAL.map(({ category }) => `${category} national`));
+});
+
+test('preferences come first, then habits blended with the group, then the national order', () => {
+  const habits = habitsFrom([[99, 'DRINKS']]);
+  expect(ranked({ preferredCategories: ['pets'], habits, groupShares: new Map([['dairy', 0.1]]) })).toEqual([
+    'Pets preferred',
+    'Drinks bought',
+    'Dairy popular',
+    'Bakery national',
+  ]);
+  expect(ranked({ habits, groupShares: new Map([['dairy', 0.2]]) })[0]).toBe('Dairy popular');
+});
+
+test('old weeks fade, and this week does not count yet', () => {
+  const habits = habitsFrom([
+    [10, 'Dairy'],
+    [11, 'Dairy'],
+    [99, 'Drinks'],
+    [100, 'Pets'],
+  ]);
+  expect(ranked({ habits })).toEqual(['Drinks bought', 'Dairy bought', 'Bakery national', 'Pets national']);
+});
+
+test('a visit that adds nothing gives the same summary back', () => {
+  const habits = habitsFrom([[5, 'Dairy', 'Pets']]);
+  expect(foldVisit(habits, 5, ['dairy', ''], 26)).toBe(habits);
+});
+
+test('the group share is that of all shopping weeks', () => {
+  const everyone = [habitsFrom([[9, 'Dairy', 'Pets']]), habitsFrom([[9, 'Dairy']]), habitsFrom([[10, 'Bakery']])];
+  expect(Object.fromEntries(groupSharesOf(everyone, 10, 26))).toEqual({ dairy: 1, pets: 0.5 });
+});
+
+test('the summary gives what a scan of every receipt would', () => {
+  const visits = fc.array(fc.tuple(fc.nat(100), fc.constantFrom('a', 'b', '__proto__')), { minLength: 1, maxLength: 60 });
+  fc.assert(
+    fc.property(visits, drawn => {
+      const summary = weeksBefore(JSON.parse(JSON.stringify(habitsFrom(drawn.toSorted(([a], [b]) => a - b)))), 100, 26);
+      const faded = some =>
+        [...new Set(some.map(([week]) => week))].reduce((sum, week) => sum + (week < 100 ? 0.5 ** ((99 - week) / 26) : 0), 0);
+      expect(summary.weeks).toBeCloseTo(faded(drawn), 2);
+      for (const category of ['a', 'b', '__proto__']) {
+        expect(summary.categories.get(category) ?? 0).toBeCloseTo(faded(drawn.filter(([, bought]) => bought === category)), 2);
+      }
+    }),
+    { seed: 4 }
+  );
+});
