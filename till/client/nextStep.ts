@@ -1,14 +1,6 @@
 /** What the cashier, or the till on its own, does about a refusal. */
 export type NextStep =
-  | 'quote_again'
-  | 'wait_for_shopper'
-  | 'call_staff'
-  | 'scan_fresh_code'
-  | 'other_tender'
-  | 'wait_or_void'
-  | 'take_over'
-  | 'repeat_call'
-  | 'show_message';
+  'quote_again' | 'wait_for_shopper' | 'call_staff' | 'scan_fresh_code' | 'other_tender' | 'wait_or_void' | 'repeat_call' | 'show_message';
 
 export interface TillRefusal {
   code: string;
@@ -25,10 +17,9 @@ const NEXT_STEPS = new Map<string, NextStep>([
   ['code_expired', 'scan_fresh_code'],
   ['code_used', 'scan_fresh_code'],
   ['declined', 'other_tender'],
-  ['credit_blocked', 'other_tender'],
-  ['credit_limit', 'other_tender'],
+  ['payment_off', 'other_tender'],
   ['sale_pending', 'wait_or_void'],
-  ['basket_claimed', 'take_over'],
+  ['attempt_in_flight', 'repeat_call'],
   ['no_answer', 'repeat_call'],
 ]);
 

@@ -1,0 +1,22 @@
+import type { PracticeSetup } from '@loyalty/core/api/demo';
+import type { ReactElement } from 'react';
+
+export const Guide = ({ shopper }: { shopper: PracticeSetup['shopper'] }): ReactElement => (
+  <ol className="guide" aria-label="Try a shopping trip">
+    <li>
+      <p>
+        <strong>Sign in on the phone</strong> as <code>{shopper.email}</code>, password <code>{shopper.password}</code>.
+      </p>
+    </li>
+    <li>
+      <p>
+        <strong>Activate an offer</strong>, then tap the barcode on Home to show the payment code.
+      </p>
+    </li>
+    <li>
+      <p>
+        <strong>Ring up its product</strong>, read the phone’s code and take payment.
+      </p>
+    </li>
+  </ol>
+);

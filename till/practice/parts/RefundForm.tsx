@@ -1,0 +1,86 @@
+import type { TillReceipt, TillRefund } from '@loyalty/core/api/till';
+import { useCallback, useState, type ReactElement } from 'react';
+import type { TillReply } from '../../client/apiCaller';
+import type { TillClient } from '../../client/tillClient';
+import { usePolling } from '../usePolling';
+import { euros } from '../wording';
+import { Amounts } from './Amounts';
+import { Stepper } from './Stepper';
+
+interface Props {
+  till: TillClient;
+  receipt: TillReceipt;
+  onAgain(): void;
+}
+
+export const RefundForm = ({ till, receipt, onAgain }: Props): ReactElement => {
+  // One reference for the life of this form: sending it again asks how the refund stands, and never refunds twice.
+  const [ref] = useState(() => crypto.randomUUID());
+  const [returned, setReturned] = useState<Record<string, number>>({});
+  const [reply, setReply] = useState<TillReply<TillRefund>>();
+  const [sent, setSent] = useState(false);
+
+  const send = useCallback(async () => {
+    const lines = Object.entries(returned).flatMap(([id, qty]) => (qty > 0 ? { id, qty } : []));
+    setReply(await till.refund(ref, { receiptId: receipt.id, lines }));
+  }, [till, ref, receipt.id, returned]);
+  const undecided = !reply || (reply.ok ? reply.value.status === 'pending' : reply.nextStep === 'repeat_call');
+  usePolling(send, 2_000, sent && undecided);
+
+  return (
+    <div className="column">
+      <ul className="lines" aria-label={`Receipt ${receipt.number}`} tabIndex={0}>
+        {receipt.lines.map(line => (
+          <li key={line.id}>
+            <div>
+              {line.label}
+              <small>
+                {line.returnableQty} of {line.qty} can be returned
+              </small>
+            </div>
+            <Stepper
+              label={line.label}
+              value={returned[line.id] ?? 0}
+              max={line.returnableQty}
+              disabled={sent}
+              onChange={qty => setReturned({ ...returned, [line.id]: qty })}
+            />
+            <strong>{euros(line.totalCents)}</strong>
+          </li>
+        ))}
+      </ul>
+      {reply?.ok && (
+        <>
+          <Amounts
+            rows={[
+              ['Taken off future debits', reply.value.debtReducedCents],
+              ['Back to the bank card', reply.value.cardCents],
+              ['Back to the kitty', reply.value.kittyCents],
+              ['Withheld for earnings already spent', reply.value.withheldCents],
+              ['Cash from this till', reply.value.tillCents],
+            ]}
+            total={['Refunded', reply.value.refundCents]}
+          />
+          <p className={`notice ${undecided ? 'warning' : 'success'}`} role="status">
+            {undecided ? 'The refund is recorded, and is sent to the bank until it answers. ' : 'Refund done. '}
+            {reply.value.tillCents > 0 ? `Hand over ${euros(reply.value.tillCents)}.` : 'There is no cash to hand over.'}
+          </p>
+        </>
+      )}
+      {reply?.ok === false && (
+        <p className="notice error" role="alert">
+          {reply.message}
+        </p>
+      )}
+      {reply && (reply.ok || !undecided) ? (
+        <button className="button" onClick={onAgain}>
+          Return something else
+        </button>
+      ) : (
+        <button className="button pay" disabled={sent || !Object.values(returned).some(Boolean)} onClick={() => setSent(true)}>
+          {sent ? 'Refunding…' : 'Refund'}
+        </button>
+      )}
+    </div>
+  );
+};

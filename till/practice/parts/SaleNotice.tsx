@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import type { LaneState } from '../lane';
+import { euros, MODE_WORDS, NEXT_STEP_WORDS } from '../wording';
+
+interface Props {
+  state: LaneState;
+  onTakeOver(): void;
+  onTakeBasket(): void;
+}
+
+const describe = ({ sale }: LaneState): [tone: string, text: string] => {
+  if (!sale) return ['neutral', 'Read the shopper’s code to apply their offers. It can come before or after the goods.'];
+  switch (sale.status) {
+    case 'paid':
+      return ['success', `Paid. Receipt ${sale.receiptNumber} is on the phone, with ${euros(sale.kittyEarnedCents)} earned for the kitty.`];
+    case 'voided':
+      return ['neutral', 'This sale is void. Anything that it took is given back.'];
+    case 'pending':
+      return ['warning', `The bank has not answered yet. ${NEXT_STEP_WORDS.wait_or_void}`];
+    case 'open':
+      if (sale.mode) return ['info', MODE_WORDS[sale.mode]];
+      return [
+        'info',
+        sale.basketId ? 'Self-scan basket. Waiting for the shopper to confirm on the phone.' : 'Loyalty card read: offers apply.',
+      ];
+  }
+};
+
+export const SaleNotice = ({ state, onTakeOver, onTakeBasket }: Props): ReactElement => {
+  const { sale, refusal, rows, presented } = state;
+  const [tone, text] = refusal ? ['error', `${refusal.message} ${NEXT_STEP_WORDS[refusal.nextStep]}`] : describe(state);
+  const onlyIdentified = sale?.status === 'open' && presented?.kind === 'loyalty' && !sale.basketId && rows.length === 0;
+
+  return (
+    <div className={`notice ${tone}`}>
+      <p role="status">{text}</p>
+      {refusal?.code === 'code_used' && presented?.kind === 'exit' && (
+        <button className="button" onClick={onTakeOver}>
+          Take the basket over
+        </button>
+      )}
+      {onlyIdentified && (
+        <button className="button" onClick={onTakeBasket}>
+          Fetch their basket
+        </button>
+      )}
+    </div>
+  );
+};

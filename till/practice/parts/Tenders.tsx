@@ -1,0 +1,55 @@
+import type { StaffCheck } from '@loyalty/core/api/baskets';
+import { useState, type ReactElement } from 'react';
+import type { Lane, LaneState } from '../lane';
+import { CHECK_WORDS } from '../wording';
+
+interface Props {
+  state: LaneState;
+  onPay: Lane['pay'];
+  onVoid(): void;
+}
+
+export const Tenders = ({ state: { sale, rows, paying }, onPay, onVoid }: Props): ReactElement => {
+  const [staffName, setStaffName] = useState('');
+  const [ticked, setTicked] = useState<StaffCheck[]>([]);
+  const checks = sale?.status === 'open' ? sale.checks : [];
+  const cleared = checks.filter(check => ticked.includes(check));
+  const staff = checks.length > 0 ? { id: staffName.trim(), cleared } : undefined;
+  const ready = sale?.status === 'open' && rows.length > 0 && !paying && cleared.length === checks.length && staff?.id !== '';
+  const byPhone = sale?.mode !== undefined && (sale.mode !== 'at_till' || sale.dueCents === 0);
+
+  return (
+    <>
+      {checks.length > 0 && (
+        <fieldset className="notice warning checks">
+          <legend className="visually-hidden">A member of staff is needed</legend>
+          {checks.map(check => (
+            <label key={check}>
+              <input
+                type="checkbox"
+                checked={ticked.includes(check)}
+                onChange={event => setTicked(event.target.checked ? [...ticked, check] : ticked.filter(other => other !== check))}
+              />
+              {CHECK_WORDS[check]}
+            </label>
+          ))}
+          <label>
+            Checked by
+            <input placeholder="Your name" maxLength={80} value={staffName} onChange={event => setStaffName(event.target.value)} />
+          </label>
+        </fieldset>
+      )}
+      <div className="actions">
+        <button className="button pay wide" disabled={!ready || !byPhone} onClick={() => onPay('phone', staff)}>
+          {paying ? 'Taking payment…' : 'Take payment by phone'}
+        </button>
+        <button className="button" disabled={!ready} onClick={() => onPay('external', staff)}>
+          Take cash
+        </button>
+        <button className="button danger" disabled={paying || (!sale && rows.length === 0)} onClick={onVoid}>
+          Void sale
+        </button>
+      </div>
+    </>
+  );
+};
