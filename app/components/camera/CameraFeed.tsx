@@ -1,0 +1,19 @@
+import { CameraView } from 'expo-camera';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { CameraFeedProps } from './cameraProps';
+
+export function CameraFeed({ symbologies, torch, onRead, onReady, onFailed }: CameraFeedProps): ReactElement {
+  return (
+    <CameraView
+      style={StyleSheet.absoluteFill}
+      facing="back"
+      enableTorch={torch}
+      barcodeScannerSettings={{ barcodeTypes: symbologies }}
+      // On Android `data` is a display value, which may lack the separators of a GS1 code.
+      onBarcodeScanned={({ raw, data, type }) => onRead(raw ?? data, type)}
+      onCameraReady={() => onReady({ hasTorch: true })}
+      onMountError={onFailed}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { useEffect, useEffectEvent, useRef, useState, type CSSProperties, type ReactElement } from 'react';
+import type { CameraFeedProps } from './cameraProps';
+import type { DecodedCode, FrameRequest } from './decodePicture';
+
+const PAUSE_BETWEEN_FRAMES_MS = 80;
+const FILL: CSSProperties = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
+
+const stop = (stream: MediaStream): void => stream.getTracks().forEach(track => track.stop());
+
+/** expo-camera's own web side decodes on the main thread, three times a second, with a decoder from a CDN. */
+export function CameraFeed({ symbologies, torch, onRead, onReady, onFailed }: CameraFeedProps): ReactElement {
+  const video = useRef<HTMLVideoElement>(null);
+  const [track, setTrack] = useState<MediaStreamTrack>();
+  const read = useEffectEvent(onRead);
+  const ready = useEffectEvent(onReady);
+  const failed = useEffectEvent(onFailed);
+
+  useEffect(() => {
+    let wanted = true;
+    const opening = navigator.mediaDevices.getUserMedia({ video: { facingMode: 'environment', width: { ideal: 1280 } } });
+    opening.then(
+      stream => {
+        const [opened] = stream.getVideoTracks();
+        if (!wanted || !video.current || !opened) return;
+        video.current.srcObject = stream;
+        opened.onended = () => failed();
+        setTrack(opened);
+        ready({ hasTorch: 'torch' in opened.getCapabilities() });
+      },
+      () => wanted && failed()
+    );
+    return () => {
+      wanted = false;
+      opening.then(stop, () => undefined);
+    };
+  }, []);
+
+  useEffect(() => {
+    if (!track || !('torch' in track.getCapabilities())) return;
+    track.applyConstraints({ advanced: [{ torch } as MediaTrackConstraintSet] }).catch(() => ready({ hasTorch: false }));
+  }, [track, torch]);
+
+  useEffect(() => {
+    const decoder = new Worker('/decoder.js');
+    let timer: ReturnType<typeof setTimeout>;
+    let wanted = true;
+
+    const sendFrame = async (): Promise<void> => {
+      const frame = video.current && (await createImageBitmap(video.current).catch(() => undefined));
+      if (!wanted) frame?.close();
+      else if (frame) decoder.postMessage({ frame, symbologies } satisfies FrameRequest, [frame]);
+      else sendSoon();
+    };
+    const sendSoon = (): void => {
+      timer = setTimeout(sendFrame, PAUSE_BETWEEN_FRAMES_MS);
+    };
+    decoder.onmessage = ({ data }: MessageEvent<DecodedCode[]>) => {
+      sendSoon();
+      for (const { code, symbology } of data) read(code, symbology);
+    };
+    decoder.onerror = event => {
+      event.preventDefault();
+      failed();
+    };
+    sendSoon();
+    return () => {
+      wanted = false;
+      clearTimeout(timer);
+      decoder.terminate();
+    };
+  }, [symbologies]);
+
+  return <video ref={video} style={FILL} autoPlay muted playsInline aria-hidden />;
+}

@@ -1,0 +1,14 @@
+/** expo-camera's names for the symbologies that the app reads. */
+export type Symbology = 'ean13' | 'ean8' | 'upc_a' | 'upc_e' | 'code128' | 'code39' | 'codabar' | 'itf14' | 'qr' | 'datamatrix';
+
+export const PRODUCT_SYMBOLOGIES: Symbology[] = ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'qr', 'datamatrix'];
+
+export interface CameraFeedProps {
+  /** Keep its identity steady: a new list restarts the camera. */
+  symbologies: Symbology[];
+  torch: boolean;
+  /** Called for every frame in which a code is read, so many times for one code. */
+  onRead: (code: string, symbology: string) => void;
+  onReady: (facts: { hasTorch: boolean }) => void;
+  onFailed: () => void;
+}

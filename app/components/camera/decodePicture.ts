@@ -1,0 +1,43 @@
+import { readBarcodes, type ReadInputBarcodeFormat, type ReadResult } from 'zxing-wasm/reader';
+import type { Symbology } from './cameraProps';
+
+const FORMATS: Record<Symbology, ReadInputBarcodeFormat> = {
+  ean13: 'EAN13',
+  ean8: 'EAN8',
+  upc_a: 'UPCA',
+  upc_e: 'UPCE',
+  code128: 'Code128',
+  code39: 'Code39',
+  codabar: 'Codabar',
+  itf14: 'ITF',
+  qr: 'QRCode',
+  datamatrix: 'DataMatrix',
+};
+
+export interface FrameRequest {
+  frame: ImageBitmap;
+  symbologies: Symbology[];
+}
+
+export interface DecodedCode {
+  code: string;
+  symbology: string;
+}
+
+const areaOf = ({ position: { topLeft: a, topRight: b, bottomRight: c, bottomLeft: d } }: ReadResult): number =>
+  Math.abs((c.x - a.x) * (d.y - b.y) - (d.x - b.x) * (c.y - a.y));
+
+/**
+ * A crease or a glare can make a strip of an EAN read as another valid one, frame after frame, beside the true reading.
+ * So of a picture's EANs and UPCs only the largest is kept; between two packs, that is the nearer.
+ */
+const withOneEan = (found: ReadResult[]): ReadResult[] => {
+  const [, ...lesser] = found.filter(({ format }) => /^(EAN|UPC)/.test(format)).sort((a, b) => areaOf(b) - areaOf(a));
+  return found.filter(each => !lesser.includes(each));
+};
+
+/** The web build's decoder. The caller has told `prepareZXingModule` where its WebAssembly is. */
+export const decodePicture = async (picture: ImageData | Uint8Array, symbologies: Symbology[]): Promise<DecodedCode[]> => {
+  const found = await readBarcodes(picture, { formats: symbologies.map(each => FORMATS[each]), textMode: 'Plain' });
+  return withOneEan(found).map(({ text, format }) => ({ code: text, symbology: symbologies.find(each => FORMATS[each] === format) ?? format }));
+};
