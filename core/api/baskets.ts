@@ -3,11 +3,19 @@ import { LIMITS } from '../limits';
 import { amountSchema, idParams, idSchema, instantSchema, refusalSchema, textSchema } from './common';
 import { choiceSchema } from './payments';
 import type { RouteTable } from './route';
-import { totalsSchema } from './totals';
+import { totalsLineSchema, totalsSchema } from './totals';
 
 export const staffCheckSchema = z.enum(['age', 'rescan']);
 
+/** With what a phone needs to price the line itself. */
+export const basketLineSchema = totalsLineSchema.extend({
+  maxBenefitPct: z.int().optional().describe('100 when absent'),
+  minAge: z.int().optional(),
+  labelCode: z.string().optional().describe('For a weighed or priced label: a code that adds the same label again'),
+});
+
 export const selfScanBasketSchema = totalsSchema.extend({
+  lines: z.array(basketLineSchema),
   id: idSchema,
   storeId: idSchema,
   status: z.enum(['open', 'awaiting_payment', 'paid', 'abandoned']),
@@ -37,7 +45,11 @@ export const basketEditSchema = z.discriminatedUnion('op', [
   z.object({ op: z.literal('remove'), opId: idSchema, lineId: lineIdSchema }),
 ]);
 
+export const editResultSchema = z.object({ opId: idSchema, refusal: refusalSchema.optional() });
+
 export type StaffCheck = z.infer<typeof staffCheckSchema>;
+export type BasketLine = z.infer<typeof basketLineSchema>;
+export type EditResult = z.infer<typeof editResultSchema>;
 export type SelfScanBasket = z.infer<typeof selfScanBasketSchema>;
 export type BasketEdit = z.infer<typeof basketEditSchema>;
 
@@ -45,14 +57,22 @@ const lineParams = idParams.extend({ lineId: lineIdSchema });
 const basketRoute = { role: 'shopper', params: idParams, response: selfScanBasketSchema } as const;
 
 export const basketRoutes = {
+  'GET /stores/:id/price-list': {
+    role: 'shopper',
+    summary: "A store's whole price list, compressed; 304 when `If-None-Match` has its ETag",
+    params: idParams,
+    produces: 'text/plain',
+  },
   'POST /baskets': {
     role: 'shopper',
-    summary: 'Opens a basket, or answers with the live one in that store',
+    summary:
+      'Opens a basket, or answers with the live one in that store; 409 `no_self_scan`, or `basket_elsewhere` while one with lines is live',
     body: z.object({ storeId: idSchema }),
     response: selfScanBasketSchema,
   },
   'GET /baskets/current': { role: 'shopper', summary: 'The live basket, or 404', response: selfScanBasketSchema },
   'GET /baskets/:id': { ...basketRoute, summary: 'One basket' },
+  'DELETE /baskets/:id': { ...basketRoute, summary: 'Abandons an open basket' },
   'POST /baskets/:id/lines': { ...basketRoute, summary: 'Adds a scanned code', body: addSchema },
   'PATCH /baskets/:id/lines/:lineId': {
     ...basketRoute,
@@ -70,7 +90,7 @@ export const basketRoutes = {
     ...basketRoute,
     summary: 'Applies queued edits in order',
     body: z.object({ edits: z.array(basketEditSchema).max(LIMITS.editsPerRequest) }),
-    response: selfScanBasketSchema.extend({ results: z.array(z.object({ opId: idSchema, refusal: refusalSchema.optional() })) }),
+    response: selfScanBasketSchema.extend({ results: z.array(editResultSchema) }),
   },
   'POST /baskets/:id/finish': { ...basketRoute, summary: 'Freezes the prices for 30 minutes and gives the exit code' },
   'POST /baskets/:id/reopen': { ...basketRoute, summary: 'Kills the exit code and the confirmation, and voids its sale' },

@@ -1,3 +1,4 @@
+import type { BasketLine } from '../api/baskets';
 import type { StoreProduct } from '../api/products';
 import { parseProductCode } from '../barcodes/productCode';
 import { resolveCode, type PriceLookup, type ResolvedItem } from '../barcodes/resolve';
@@ -29,6 +30,9 @@ export const lineFromItem = (id: string, item: ResolvedItem<ShelfProduct>, qty: 
   if (item.labelCode) line.labelCode = item.labelCode;
   return line;
 };
+
+/** The stored line behind one that the server answered with. */
+export const scannedLineOf = ({ discountCents, totalCents, offers, ...line }: BasketLine): ScannedLine => ({ maxBenefitPct: 100, ...line });
 
 export const ticketItemsOf = (lines: readonly ScannedLine[]): TicketItem[] =>
   lines.map(line => (line.labelCode ? { ...line, weighed: true } : line));

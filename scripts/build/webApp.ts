@@ -1,6 +1,7 @@
 import { renameSync, rmSync } from 'node:fs';
 import { runExpo } from '../support/expo';
 import { precompress } from './compress';
+import { buildDecoder } from './decoder';
 
 const OUTPUT = 'dist/web';
 
@@ -8,5 +9,6 @@ export const buildWebApp = async (): Promise<void> => {
   runExpo('export --platform web');
   rmSync(OUTPUT, { recursive: true, force: true });
   renameSync('app/dist', OUTPUT);
+  await buildDecoder(OUTPUT);
   await precompress(OUTPUT);
 };
