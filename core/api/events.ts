@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './common';
+import { declineReasonSchema } from './payments';
 import type { RouteTable } from './route';
 
 export const noticeTopicSchema = z.enum(['payment', 'payment_failed', 'credit_blocked', 'refund', 'new_offers', 'cashback']);
@@ -8,6 +9,7 @@ export const happeningSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('sale'),
     status: z.enum(['open', 'pending', 'paid', 'declined', 'voided']),
+    reason: declineReasonSchema.optional(),
     receiptId: idSchema.optional(),
     basketId: idSchema.optional(),
   }),

@@ -60,8 +60,11 @@ export const creditStandingSchema = z.object({
   limitCents: centsSchema,
 });
 
+export const declineReasonSchema = z.enum(['card_declined', 'no_card', 'card_expired', 'credit_blocked', 'credit_limit', 'no_answer']);
+
 export const latestSaleSchema = z.object({
   status: z.enum(['none', 'open', 'pending', 'paid', 'declined', 'voided']),
+  reason: declineReasonSchema.optional(),
   at: instantSchema.optional(),
   receiptId: idSchema.optional(),
   basketId: idSchema.optional(),
@@ -74,6 +77,7 @@ export type BankCard = z.infer<typeof bankCardSchema>;
 export type Instalment = z.infer<typeof instalmentSchema>;
 export type CardPayment = z.infer<typeof cardPaymentSchema>;
 export type CreditStanding = z.infer<typeof creditStandingSchema>;
+export type DeclineReason = z.infer<typeof declineReasonSchema>;
 export type LatestSale = z.infer<typeof latestSaleSchema>;
 
 export const paymentRoutes = {

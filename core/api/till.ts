@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { staffCheckSchema } from './baskets';
 import { amountSchema, idSchema, textSchema } from './common';
-import { payModeSchema } from './payments';
+import { declineReasonSchema, payModeSchema } from './payments';
 import { receiptSchema, refundAmountsSchema } from './receipts';
 import type { RouteTable } from './route';
 import { totalsLineSchema, totalsSchema } from './totals';
@@ -35,6 +35,8 @@ export const tillSaleSchema = totalsSchema.extend({
   status: z.enum(['open', 'pending', 'paid', 'voided']),
   checks: z.array(staffCheckSchema),
   mode: payModeSchema.optional().describe("The shopper's choice; absent until a token or a confirmation carries one"),
+  declined: declineReasonSchema.optional().describe('Why the last attempt failed; gone once the shopper tries again'),
+  cleared: z.array(z.object({ check: staffCheckSchema, staffId: z.string() })).optional().describe('Who cleared each check'),
   basketId: idSchema.optional(),
   receiptId: idSchema.optional(),
   receiptNumber: z.string().optional(),
