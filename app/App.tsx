@@ -1,0 +1,36 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { AppProviders } from './AppProviders';
+import { CrashBoundary } from './components/CrashBoundary';
+import { ToastHost } from './components/ToastHost';
+import type { AppServices } from './contexts/servicesContext';
+import { AppNavigation } from './navigation/AppNavigation';
+import { prefetchScreens } from './navigation/prefetchScreens';
+
+/** Long enough for the first screen to be painted and its own requests to have left. */
+const PREFETCH_AFTER_MS = 400;
+
+interface Props {
+  services: AppServices;
+  /** Settles once what is kept on the phone has been read. */
+  started: Promise<unknown>;
+  onShown(): void;
+}
+
+export function App({ services, started, onShown }: Props): ReactElement | null {
+  const [ready, setReady] = useState(false);
+  useEffect(() => void started.finally(() => setReady(true)), [started]);
+  if (!ready) return null;
+
+  const onReady = (): void => {
+    onShown();
+    setTimeout(prefetchScreens, PREFETCH_AFTER_MS);
+  };
+  return (
+    <AppProviders services={services}>
+      <CrashBoundary onCrash={services.crashes.recordError}>
+        <AppNavigation onReady={onReady} />
+      </CrashBoundary>
+      <ToastHost />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '../contexts/themeContext';
+import { radius, space } from '../utils/theme';
+import { AppText } from './AppText';
+import { Button, type ButtonSpec } from './Button';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  text?: string;
+  children?: ReactNode;
+  /** From the top down. The first is filled and the others are plain, unless they say otherwise. */
+  actions: readonly ButtonSpec[];
+  onClose(): void;
+}
+
+export function Dialog({ visible, title, text, children, actions, onClose }: Props): ReactElement | null {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  if (!visible) return null;
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, { marginTop: top + space.md, marginBottom: bottom + space.md }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            {text ? <AppText tone="muted">{text}</AppText> : null}
+            {children}
+            <View style={styles.actions}>
+              {actions.map((action, index) => (
+                <Button key={action.label} variant={index === 0 ? 'filled' : 'plain'} {...action} />
+              ))}
+            </View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.md, backgroundColor: colors.scrim },
+  sheet: { flexShrink: 1, width: '100%', maxWidth: 400, borderRadius: radius.lg, backgroundColor: colors.surface, overflow: 'hidden' },
+  content: { padding: space.lg, gap: space.md },
+  actions: { gap: space.sm },
+}));

@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { themedStyles } from '../contexts/themeContext';
+import { space, type Tone } from '../utils/theme';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { RowText } from './RowText';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  trailing?: ReactNode;
+  onPress?(): void;
+  /** The last row of a card has no hairline under it. */
+  last?: boolean;
+  'aria-label'?: string;
+}
+
+export function ListRow({ title, subtitle, icon, tone, trailing, onPress, last, ...aria }: Props): ReactElement {
+  const styles = useStyles();
+  const style = [styles.row, !last && styles.ruled];
+  const content = (
+    <>
+      {icon && <IconTile name={icon} tone={tone} />}
+      <RowText title={title} subtitle={subtitle} />
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View style={style}>{content}</View>;
+  return (
+    <Touchable {...aria} onPress={() => onPress()} style={style}>
+      {content}
+      <Icon name="chevron-right" />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm + space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm + space.xs,
+    backgroundColor: colors.surface,
+  },
+  ruled: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
+}));

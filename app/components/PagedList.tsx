@@ -1,0 +1,72 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../utils/theme';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { NoDataYet, type QueryLike } from './QueryState';
+import { usePullToRefresh } from './usePullToRefresh';
+
+interface PagedQuery<Item> extends QueryLike<unknown> {
+  items?: readonly Item[];
+  hasNextPage?: boolean;
+  isFetching?: boolean;
+  isFetchNextPageError?: boolean;
+  fetchNextPage?(): unknown;
+}
+
+interface Props<Item> {
+  query: PagedQuery<Item>;
+  /** The rows, where they are not simply the query's. */
+  items?: readonly Item[];
+  renderItem(item: Item, index: number): ReactElement;
+  keyOf(item: Item): string;
+  empty: EmptyStateProps | ReactElement;
+  /** Scrolls with the rows, and stays while they load. */
+  header?: ReactNode;
+  /** Between rows. */
+  gap?: number;
+}
+
+/** A list with the page's padding that loads more as it scrolls, and draws its own loading, empty, error and offline states. */
+export function PagedList<Item>({
+  query,
+  items = query.items,
+  renderItem,
+  keyOf,
+  empty,
+  header,
+  gap = space.sm,
+}: Props<Item>): ReactElement {
+  const refreshControl = usePullToRefresh(query.refetch);
+  const renderRow = useCallback(
+    ({ item, index }: { item: Item; index: number }) => <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>,
+    [renderItem, gap]
+  );
+  const whenEmpty = 'icon' in empty ? <EmptyState {...empty} /> : empty;
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderRow}
+      keyExtractor={keyOf}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={NO_ANCHOR}
+      contentContainerStyle={styles.content}
+      refreshControl={refreshControl}
+      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListEmptyComponent={query.data === undefined ? <NoDataYet error={query.error} onRetry={query.refetch} /> : whenEmpty}
+      ListFooterComponent={
+        query.hasNextPage ? <NoDataYet error={query.isFetching ? null : query.error} onRetry={query.fetchNextPage} /> : null
+      }
+    />
+  );
+}
+
+// FlashList would otherwise hold the old first row in place, and hide a new one above it.
+const NO_ANCHOR = { disabled: true };
+
+const styles = StyleSheet.create({ content: { padding: space.md }, header: { gap: space.sm, paddingBottom: space.md } });

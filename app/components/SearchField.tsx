@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { InputBox } from './InputBox';
+
+interface Props {
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+  maxLength?: number;
+}
+
+export function SearchField({ label, value, onChangeText, maxLength = 80 }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <InputBox
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChangeText}
+      maxLength={maxLength}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      leading={<Icon name="search" />}
+      trailing={value ? <IconButton icon="close" tone="neutral" label={t('common.clearSearch')} onPress={() => onChangeText('')} /> : null}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { themedStyles } from '../contexts/themeContext';
+import { radius, size, space } from '../utils/theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface Props<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function Segments<Value extends string>({ label, options, value, onChange }: Props<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map(option => {
+        const selected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, selected && styles.selected]}
+          >
+            <AppText variant="label" tone={selected ? 'primary' : 'neutral'} centered>
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, tones, shadow }) => ({
+  track: { flexDirection: 'row', flexWrap: 'wrap', padding: 2, borderRadius: radius.md + 2, backgroundColor: tones.neutral.soft },
+  segment: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: size.target,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.md,
+  },
+  selected: { backgroundColor: colors.surface, boxShadow: shadow },
+}));

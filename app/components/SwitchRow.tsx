@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { themedStyles } from '../contexts/themeContext';
+import { radius, space } from '../utils/theme';
+import { RowText } from './RowText';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  value: boolean;
+  onChange(value: boolean): void;
+  disabled?: boolean;
+}
+
+/** The whole row is the switch: React Native's own is under 44 px high, and cannot sit inside a second control. */
+export function SwitchRow({ title, subtitle, value, onChange, disabled }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable role="switch" aria-checked={value} disabled={disabled} onPress={() => onChange(!value)} style={styles.row}>
+      <RowText title={title} subtitle={subtitle} tone={disabled ? 'muted' : undefined} />
+      <View style={[styles.track, value && styles.trackOn, disabled && styles.disabled]}>
+        <View style={[styles.thumb, value && styles.thumbOn]} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
+  track: {
+    width: 52,
+    height: 32,
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.outline,
+    backgroundColor: tones.neutral.soft,
+  },
+  trackOn: { borderColor: tones.primary.solid, backgroundColor: tones.primary.solid },
+  thumb: { width: 16, height: 16, marginLeft: 6, borderRadius: radius.pill, backgroundColor: colors.outline },
+  thumbOn: { width: 24, height: 24, marginLeft: 22, backgroundColor: tones.primary.onSolid },
+  disabled: { opacity: 0.45 },
+}));

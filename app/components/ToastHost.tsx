@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { themedStyles } from '../contexts/themeContext';
+import { radius, size, space, type Tone } from '../utils/theme';
+import { Banner } from './Banner';
+
+interface Message {
+  text: string;
+  tone?: Tone;
+  action?: { label: string; onPress(): void };
+}
+
+function ToastCard({ text, tone, action, hide }: Message & { hide(): void }): ReactElement {
+  const styles = useStyles();
+  const act = (): void => {
+    hide();
+    action?.onPress();
+  };
+  return (
+    <View style={styles.frame}>
+      <Banner tone={tone} text={text} actions={action && [{ label: action.label, onPress: act }]} style={styles.card} />
+    </View>
+  );
+}
+
+// The library keeps a hidden toast mounted off the screen, where a screen reader would still find it.
+const CONFIG: ToastConfig = { message: ({ props, isVisible, hide }) => isVisible && <ToastCard {...props} hide={hide} /> };
+
+/** At the top, so that a toast never covers the tabs or a screen's main button. */
+export function ToastHost(): ReactElement {
+  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + space.sm} />;
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  frame: { width: '100%', maxWidth: size.page, paddingHorizontal: size.header },
+  card: { borderRadius: radius.lg, boxShadow: `0 4px 16px -4px ${colors.scrim}` },
+}));

@@ -1,0 +1,62 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { CreateAxiosDefaults } from 'axios';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
+import type { KeyValueDisk } from './repositories/phoneStorage';
+import { createVault } from './repositories/vault';
+import type { Vault } from './repositories/vaultTypes';
+import { checkedServerAddress } from './services/api/serverAddress';
+import { createCrashReporter } from './services/crashes/crashlytics';
+import type { CrashReporter } from './services/crashes/crashReporter';
+import { createPhoneSignals, type PhoneSignals } from './services/device/phoneSignals';
+import { createLocator, type Locator } from './services/location/locator';
+import { createLocalPush } from './services/push/pushService';
+import { createToasts, type Toasts } from './services/toasts/toasts';
+
+/** Everything that touches the phone or the outside world. Tests hand in stand-ins. */
+export interface Devices {
+  serverAddress: string;
+  httpAdapter?: CreateAxiosDefaults['adapter'];
+  disk: KeyValueDisk;
+  vault: Vault;
+  signals: PhoneSignals;
+  location: Locator;
+  crashes: CrashReporter;
+  toasts: Toasts;
+  phoneLanguage: string | null;
+  createPush: typeof createLocalPush;
+  // Offers and receipts
+
+  // Payment
+
+  // Self-scan
+
+  // Wallet, deals and stores
+
+  newId(): string;
+}
+
+export function composeDevices(): Devices {
+  return {
+    // The web build is served by the server that it talks to.
+    serverAddress: Platform.OS === 'web' ? '' : checkedServerAddress(process.env.EXPO_PUBLIC_API_URL, { release: !__DEV__ }),
+    disk: AsyncStorage,
+    vault: createVault(),
+    signals: createPhoneSignals(),
+    location: createLocator(),
+    crashes: createCrashReporter(Platform.OS),
+    toasts: createToasts(),
+    phoneLanguage: getLocales()[0].languageCode,
+    createPush: createLocalPush,
+    // Offers and receipts
+
+    // Payment
+
+    // Self-scan
+
+    // Wallet, deals and stores
+
+    newId: randomUUID,
+  };
+}

@@ -1,0 +1,82 @@
+import type { Devices } from './composeDevices';
+import type { FoundationServices } from './contexts/servicesContext';
+import { createPhoneStorage } from './repositories/phoneStorage';
+import { createShopperStorage } from './repositories/shopperStorage';
+import { createApiClient } from './services/api/apiClient';
+import { createServerClock } from './services/clock/serverClock';
+import { createEventFeed } from './services/events/eventFeed';
+import { staleRoutes } from './services/events/staleRoutes';
+import { createNetworkStatus } from './services/network/networkStatus';
+import { refreshRoutes } from './services/query/refreshRoutes';
+import { keepQueries } from './services/query/queryKeeper';
+import { errorText } from './services/wording/errorText';
+import { createTranslator, languageOf } from './services/wording/translator';
+import { createOutgoingQueue } from './state/outgoingQueue';
+import { createPreferences } from './state/preferences';
+import { createQueryClient } from './state/queryClient';
+import { createSession } from './state/session';
+import { createSignOut } from './state/signOut';
+import { ApiError } from './utils/apiError';
+
+const PROBE_TIMEOUT_MS = 3_000;
+
+export function composeFoundation(devices: Devices): FoundationServices {
+  const { disk, vault, signals, location, crashes, toasts, newId } = devices;
+  const onFault = (error: unknown): void => void (error instanceof ApiError || crashes.recordError(error));
+
+  const i18n = createTranslator(languageOf(devices.phoneLanguage));
+  const phoneStorage = createPhoneStorage(disk);
+  const shopperStorage = createShopperStorage(disk);
+  const session = createSession({ vault, phoneStorage, shopperStorage, onFault });
+
+  const api = createApiClient({
+    baseUrl: devices.serverAddress,
+    adapter: devices.httpAdapter,
+    credentials: session.credentials,
+    onUnauthorised: token => void session.lapse(token).catch(onFault),
+    onReach: reached => network.report(reached),
+  });
+  const network = createNetworkStatus({
+    signals,
+    probe: () => void api.call('GET /health', {}, { timeoutMs: PROBE_TIMEOUT_MS }).catch(onFault),
+  });
+
+  const queryClient = createQueryClient(onFault);
+  session.onEnter(keepQueries({ queryClient, storage: shopperStorage, onFault }));
+  session.onLeave(() => queryClient.clear());
+
+  const queue = createOutgoingQueue({ storage: shopperStorage, newId, onFault });
+  session.onEnter(queue.load);
+  session.onLeave(queue.forget);
+
+  const events = createEventFeed({
+    api,
+    storage: shopperStorage,
+    onEvents: happened => void refreshRoutes(queryClient, happened.flatMap(staleRoutes)),
+  });
+  session.onLeave(events.reset);
+
+  const push = devices.createPush({ events, newId });
+  const onRefused = (error: unknown): void => toasts.show({ tone: 'danger', text: errorText(i18n, error) });
+
+  return {
+    api,
+    clock: createServerClock({ api, storage: phoneStorage }),
+    crashes,
+    events,
+    i18n,
+    location,
+    network,
+    preferences: createPreferences({ api, session, queue, queryClient, push, onRefused, onFault }),
+    push,
+    queryClient,
+    queue,
+    session,
+    shopperStorage,
+    signals,
+    signOut: createSignOut({ api, session, vault }),
+    toasts,
+    newId,
+    onFault,
+  };
+}

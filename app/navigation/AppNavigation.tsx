@@ -1,0 +1,41 @@
+import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from '../contexts/themeContext';
+import { useSessionStage } from '../hooks/useSessionStage';
+import { LINKING } from './linking';
+import { StackNavigator } from './StackNavigator';
+
+interface Props {
+  /** In place of the URL that the app was opened with. */
+  initialState?: InitialState;
+  onReady?(): void;
+}
+
+export function AppNavigation({ initialState, onReady }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { dark, colors, tones } = useTheme();
+  const stage = useSessionStage();
+
+  const theme = useMemo(() => {
+    const { page: background, surface: card, text, border } = colors;
+    return {
+      ...DefaultTheme,
+      dark,
+      colors: { primary: tones.primary.text, notification: tones.danger.solid, background, card, text, border },
+    };
+  }, [dark, colors, tones]);
+
+  const appName = t('common.appName');
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={LINKING}
+      initialState={initialState}
+      onReady={onReady}
+      documentTitle={{ formatter: options => (options?.title && options.title !== appName ? `${options.title} · ${appName}` : appName) }}
+    >
+      <StackNavigator stage={stage} />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,30 @@
+import { createBottomTabNavigator, type BottomTabBarProps, type BottomTabHeaderProps } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSessionState } from '../hooks/useAccount';
+import { Header } from './Header';
+import type { TabRoutes } from './routes';
+import { SCREENS } from './screenTable';
+import { TabBar, TABS } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
+const header = ({ options }: BottomTabHeaderProps): ReactElement => (
+  <Header branded title={options.title} trailing={options.headerRight?.({ canGoBack: false })} />
+);
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const guest = useSessionState(state => state.status === 'guest');
+  return (
+    <Tab.Navigator initialRouteName={guest ? 'More' : 'Home'} tabBar={tabBar} screenOptions={{ header }}>
+      {(Object.keys(TABS) as (keyof TabRoutes)[]).map(name => {
+        const entry = SCREENS[name];
+        return (
+          entry && <Tab.Screen key={name} name={name} component={entry.component as ComponentType} options={{ title: t(entry.title) }} />
+        );
+      })}
+    </Tab.Navigator>
+  );
+}

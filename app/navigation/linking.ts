@@ -1,0 +1,35 @@
+import type { LinkingOptions, PathConfigMap } from '@react-navigation/native';
+import type { StackRoutes } from './routes';
+
+const screens: Required<PathConfigMap<StackRoutes>> = {
+  Welcome: 'welcome',
+  SignIn: 'sign-in',
+  Onboarding: 'onboarding',
+  Tabs: { screens: { Home: '', Offers: 'offers', Scan: 'scan', Wallet: 'wallet', More: 'more' } },
+
+  PayCode: 'pay',
+  BankCards: 'bank-cards',
+  AddBankCard: 'bank-cards/new',
+  Plans: 'plans',
+  Kitty: 'kitty',
+
+  OfferDetail: 'offers/:offerId',
+  ReceiptDetail: 'receipts/:receiptId',
+
+  BasketExit: 'scan/exit',
+
+  OtherCard: 'cards/:cardId',
+  OtherCardForm: 'card-form',
+  Deals: 'deals',
+  Catalogues: 'catalogues',
+  CatalogueViewer: 'catalogues/:catalogueId',
+  StoreFinder: 'stores',
+  StoreDetail: 'stores/:storeId',
+
+  Profile: 'profile',
+  Password: 'profile/password',
+  DeleteAccount: 'profile/delete',
+};
+
+/** A screen opened by its URL has the tabs behind it, so that Back leads somewhere. */
+export const LINKING: LinkingOptions<StackRoutes> = { prefixes: ['cabas://'], config: { initialRouteName: 'Tabs', screens } };

@@ -1,0 +1,17 @@
+import type { EntryRoutes, PageRoutes, ScreenProps, TabRoutes } from './routes';
+import { lazyScreen, type ScreenEntry } from './screenEntry';
+
+type Routes = EntryRoutes & TabRoutes & PageRoutes;
+
+/** Every screen, with its title and whether guests may open it. */
+export const SCREENS: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> } = {
+  More: lazyScreen(() => import('../screens/MoreScreen').then(m => m.MoreScreen), { title: 'common.tabs.more', guests: true }),
+
+  // Offers and receipts
+
+  // Payment
+
+  // Self-scan
+
+  // Wallet, deals and stores
+};

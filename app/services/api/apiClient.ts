@@ -1,0 +1,100 @@
+import type { RefusalBody } from '@loyalty/core/api/common';
+import type { RouteAnswer, RouteInput, RouteKey } from '@loyalty/core/api/routeTable';
+import { routeTarget } from '@loyalty/core/api/routeTarget';
+import axios, { type AxiosInstance, type AxiosResponse, type CreateAxiosDefaults, type InternalAxiosRequestConfig } from 'axios';
+import { ApiError, unreachableError } from '../../utils/apiError';
+
+export interface CallOptions {
+  timeoutMs?: number;
+  signal?: AbortSignal;
+}
+
+/** The input may be left out when nothing in it is required. */
+export type RouteArguments<Key extends RouteKey, Options> =
+  object extends RouteInput<Key> ? [input?: RouteInput<Key>, options?: Options] : [input: RouteInput<Key>, options?: Options];
+
+export interface ApiClient {
+  /** Rejects with an `ApiError`, unless the caller's own signal stopped it. */
+  call<Key extends RouteKey>(key: Key, ...rest: RouteArguments<Key, CallOptions>): Promise<RouteAnswer<Key>>;
+  /** For bodies that are not JSON. It signs requests and rejects as `call` does. Its URLs start at `/api`. */
+  http: AxiosInstance;
+  /** The full address of a path that the server gave, such as a photo's. */
+  urlOf(path: string): string;
+  authHeaders(): Record<string, string>;
+}
+
+export interface Credentials {
+  token: string;
+  shopperId: string;
+}
+
+interface Dependencies {
+  baseUrl: string;
+  adapter?: CreateAxiosDefaults['adapter'];
+  credentials(): Credentials | undefined;
+  onUnauthorised(token: string): void;
+  onReach(reached: boolean): void;
+}
+
+/** A dead link in a store often looks connected, so silence must soon count as offline. */
+const TIMEOUT_MS = 8_000;
+
+type SignedRequest = InternalAxiosRequestConfig & { signer?: () => Credentials | undefined };
+
+function refusalOf({ status, data }: AxiosResponse<Partial<RefusalBody> | null>): ApiError {
+  if (typeof data?.code !== 'string') return new ApiError(status, 'unexpected_answer', `The server answered ${status}`);
+  const { code, message, ...details } = data;
+  return new ApiError(status, code, message, details);
+}
+
+export function createApiClient({ baseUrl, adapter, credentials, onUnauthorised, onReach }: Dependencies): ApiClient {
+  const http = axios.create({ baseURL: baseUrl, timeout: TIMEOUT_MS, allowAbsoluteUrls: false, ...(adapter && { adapter }) });
+
+  const authHeaders = (): Record<string, string> => {
+    const token = credentials()?.token;
+    return token ? { Authorization: `Bearer ${token}` } : {};
+  };
+
+  http.interceptors.request.use(
+    (request: SignedRequest) => {
+      if (request.headers.has('Authorization')) return request;
+      const signer = credentials();
+      request.headers.set(authHeaders());
+      request.signer = () => signer;
+      return request;
+    },
+    null,
+    { synchronous: true }
+  );
+
+  http.interceptors.response.use(
+    response => {
+      onReach(true);
+      const signer = (response.config as SignedRequest).signer?.();
+      // An answer that outlives its shopper's sign-in must not land in the next shopper's screens.
+      if (signer && signer.shopperId !== credentials()?.shopperId) throw new ApiError(401, 'signed_out');
+      return response;
+    },
+    (error: unknown) => {
+      if (!axios.isAxiosError(error) || error.code === axios.AxiosError.ERR_CANCELED) throw error;
+      onReach(error.response !== undefined);
+      if (!error.response) throw unreachableError();
+      const signer = (error.config as SignedRequest).signer?.();
+      if (error.response.status === 401 && signer) onUnauthorised(signer.token);
+      throw refusalOf(error.response);
+    }
+  );
+
+  return {
+    http,
+    authHeaders,
+    urlOf: path => (path.startsWith('/') ? baseUrl + path : path),
+    async call(key, ...[input, options]) {
+      const parts: { params?: object; query?: object; body?: unknown } = input ?? {};
+      const { method, url } = routeTarget(key, parts);
+      const data = method === 'GET' ? undefined : (parts.body ?? {});
+      const response = await http.request({ method, url, data, timeout: options?.timeoutMs ?? TIMEOUT_MS, signal: options?.signal });
+      return response.data;
+    },
+  };
+}

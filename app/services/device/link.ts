@@ -1,0 +1,8 @@
+import NetInfo from '@react-native-community/netinfo';
+import type { Unsubscribe } from '../../utils/listeners';
+
+export function watchLink(listener: (connected: boolean) => void): Unsubscribe {
+  // NetInfo's own probe calls Google. Only our server matters, and the network status probes that.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+}

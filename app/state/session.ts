@@ -1,0 +1,123 @@
+import type { ShopperAccount } from '@loyalty/core/api/accounts';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { JsonStorage } from '../repositories/phoneStorage';
+import type { ShopperStorage } from '../repositories/shopperStorage';
+import type { Vault } from '../repositories/vaultTypes';
+import type { Credentials } from '../services/api/apiClient';
+import { createListeners, type Unsubscribe } from '../utils/listeners';
+
+/** What the rest of the app may do with the signed-in shopper's storage. */
+export type SessionStorage = JsonStorage;
+
+export interface SessionState {
+  status: 'signedOut' | 'guest' | 'signedIn';
+  account: ShopperAccount | null;
+  /** The server ended the sign-in; the shopper did not. */
+  lapsed: boolean;
+}
+
+export interface Session {
+  store: StoreApi<SessionState>;
+  credentials(): Credentials | undefined;
+  /** `load` is awaited before any screen shows the shopper. Their storage is open by then. */
+  onEnter(load: () => Promise<void> | void): void;
+  /** The shopper's data must leave memory. Their storage is already closed. */
+  onLeave(forget: () => void): Unsubscribe;
+  restore(): Promise<void>;
+  /** Runs a sign-in call and adopts its answer. */
+  signIn(call: () => Promise<ShopperAccount & { token: string }>): Promise<void>;
+  setAccount(account: ShopperAccount): Promise<void>;
+  browseAsGuest(): Promise<void>;
+  /** After a 401: hides the shopper's data, and keeps it for their return. */
+  lapse(token: string): Promise<void>;
+  /** Forgets the shopper and wipes their data. */
+  end(): Promise<void>;
+}
+
+interface Dependencies {
+  vault: Vault;
+  phoneStorage: JsonStorage;
+  shopperStorage: ShopperStorage;
+  onFault(error: unknown): void;
+}
+
+const TOKEN_KEY = 'token';
+const STATE_KEY = 'session';
+const SIGNED_OUT: SessionState = { status: 'signedOut', account: null, lapsed: false };
+
+export function createSession({ vault, phoneStorage, shopperStorage, onFault }: Dependencies): Session {
+  const store = createStore<SessionState>(() => SIGNED_OUT);
+  const loaders: (() => Promise<void> | void)[] = [];
+  const leaving = createListeners();
+  let credentials: Credentials | undefined;
+  let signingIn = false;
+
+  function become(state: SessionState): Promise<void> {
+    store.setState(state);
+    return phoneStorage.write(STATE_KEY, state);
+  }
+
+  async function enter(token: string, shopperId: string): Promise<void> {
+    credentials = { token, shopperId };
+    shopperStorage.open(shopperId);
+    // One unreadable value must not keep the shopper from their barcode.
+    await Promise.all(loaders.map(async load => load()).map(loading => loading.catch(onFault)));
+  }
+
+  async function leave(state: SessionState): Promise<void> {
+    credentials = undefined;
+    shopperStorage.close();
+    const saved = become(state);
+    leaving.emit();
+    await Promise.all([saved, vault.remove(TOKEN_KEY)]);
+  }
+
+  async function adopt({ token, user, card }: ShopperAccount & { token: string }): Promise<void> {
+    if (credentials && credentials.shopperId !== user.id) await leave(SIGNED_OUT);
+    await vault.write(TOKEN_KEY, token);
+    if (credentials) credentials = { token, shopperId: user.id };
+    else await enter(token, user.id);
+    await shopperStorage.wipeOthers();
+    await become({ status: 'signedIn', account: { user, card }, lapsed: false });
+  }
+
+  return {
+    store,
+    credentials: () => credentials,
+    onEnter: load => void loaders.push(load),
+    onLeave: leaving.add,
+
+    async restore() {
+      const [token, saved] = await Promise.all([vault.read(TOKEN_KEY), phoneStorage.read<SessionState>(STATE_KEY)]);
+      if (!saved?.account) return store.setState(saved ?? SIGNED_OUT);
+      if (!token) return leave({ ...SIGNED_OUT, lapsed: true });
+      await enter(token, saved.account.user.id);
+      if (credentials) store.setState(saved);
+    },
+
+    async signIn(call) {
+      // Setting a password ends every earlier sign-in, this phone's too, a moment before the new token arrives.
+      signingIn = true;
+      try {
+        await adopt(await call());
+      } finally {
+        signingIn = false;
+      }
+    },
+
+    async setAccount(account) {
+      if (account.user.id === store.getState().account?.user.id) await become({ status: 'signedIn', account, lapsed: false });
+    },
+
+    browseAsGuest: () => become({ ...SIGNED_OUT, status: 'guest' }),
+
+    async lapse(token) {
+      if (!signingIn && token === credentials?.token) await leave({ ...SIGNED_OUT, lapsed: true });
+    },
+
+    async end() {
+      await leave(SIGNED_OUT);
+      await shopperStorage.wipeOthers();
+    },
+  };
+}

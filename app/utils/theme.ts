@@ -1,0 +1,107 @@
+import { Platform, type TextStyle } from 'react-native';
+
+export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+export const radius = { md: 8, lg: 16, pill: 999 } as const;
+export const size = { target: 44, control: 48, header: 56, tabBar: 60, page: 640 } as const;
+
+/** A phone scales text by itself. A browser scales only what is sized in rem, which react-native-web passes through. */
+const scalable = (points: number): number => (Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points);
+
+const face = (points: number, leading: number, fontWeight: TextStyle['fontWeight']): TextStyle => ({
+  fontSize: scalable(points),
+  lineHeight: scalable(leading),
+  fontWeight,
+});
+
+export const textStyles = {
+  display: face(30, 36, '700'),
+  title: face(24, 30, '700'),
+  heading: face(20, 26, '600'),
+  subheading: face(18, 24, '600'),
+  strong: face(16, 22, '600'),
+  body: face(16, 22, '400'),
+  label: face(14, 20, '600'),
+  small: face(14, 20, '400'),
+  caption: face(12, 16, '400'),
+};
+
+export type TextVariant = keyof typeof textStyles;
+export type Tone = 'primary' | 'success' | 'saving' | 'danger' | 'neutral';
+
+export interface ToneColors {
+  /** A filled surface, and what is written on it. */
+  solid: string;
+  onSolid: string;
+  /** A pastel surface. */
+  soft: string;
+  /** Readable on the page, on a card and on `soft`. */
+  text: string;
+}
+
+/** The same in both palettes: a scanner reads only black on white, and a camera view is always dark. */
+const fixedColors = {
+  paper: '#FFFFFF',
+  ink: '#000000',
+  camera: '#000000',
+  onCamera: '#FFFFFF',
+  cameraFrame: '#64B5F6',
+  clear: 'transparent',
+};
+
+const lightPalette = {
+  ...fixedColors,
+  page: '#F4F5F7',
+  surface: '#FFFFFF',
+  text: '#1B1F24',
+  muted: '#5B6470',
+  border: '#E0E3E8',
+  outline: '#7D8590',
+  header: '#1565C0',
+  onHeader: '#FFFFFF',
+  scrim: 'rgba(0, 0, 0, 0.55)',
+};
+
+export interface AppTheme {
+  dark: boolean;
+  colors: typeof lightPalette;
+  tones: Record<Tone, ToneColors>;
+  /** The `boxShadow` of a card. */
+  shadow: string;
+}
+
+export const LIGHT_THEME: AppTheme = {
+  dark: false,
+  colors: lightPalette,
+  tones: {
+    primary: { solid: '#1565C0', onSolid: '#FFFFFF', soft: '#E3F0FD', text: '#1565C0' },
+    success: { solid: '#2E7D32', onSolid: '#FFFFFF', soft: '#E4F4E5', text: '#256B29' },
+    saving: { solid: '#B84D00', onSolid: '#FFFFFF', soft: '#FFF0DE', text: '#A34400' },
+    danger: { solid: '#B00020', onSolid: '#FFFFFF', soft: '#FDE9EC', text: '#B00020' },
+    neutral: { solid: '#39414B', onSolid: '#FFFFFF', soft: '#EAECF0', text: '#4A535E' },
+  },
+  shadow: '0 1px 3px rgba(16, 24, 40, 0.1)',
+};
+
+export const DARK_THEME: AppTheme = {
+  dark: true,
+  colors: {
+    ...fixedColors,
+    page: '#111417',
+    surface: '#1C2025',
+    text: '#ECEFF3',
+    muted: '#A5AEB9',
+    border: '#30363E',
+    outline: '#7D8590',
+    header: '#123A66',
+    onHeader: '#FFFFFF',
+    scrim: 'rgba(0, 0, 0, 0.7)',
+  },
+  tones: {
+    primary: { solid: '#8EC5FA', onSolid: '#08233F', soft: '#17304B', text: '#8EC5FA' },
+    success: { solid: '#81C784', onSolid: '#0B2A0D', soft: '#1A3320', text: '#93D496' },
+    saving: { solid: '#FFB866', onSolid: '#3A1F00', soft: '#3B2A14', text: '#FFC27D' },
+    danger: { solid: '#FF9AA6', onSolid: '#45000C', soft: '#421C23', text: '#FFA3AE' },
+    neutral: { solid: '#D5DAE1', onSolid: '#1B1F24', soft: '#2A3037', text: '#C1C8D1' },
+  },
+  shadow: '0 1px 3px rgba(0, 0, 0, 0.4)',
+};
