@@ -10,6 +10,8 @@ import { checkedServerAddress } from './services/api/serverAddress';
 import { createCrashReporter } from './services/crashes/crashlytics';
 import type { CrashReporter } from './services/crashes/crashReporter';
 import { createPhoneSignals, type PhoneSignals } from './services/device/phoneSignals';
+import { canShowMap } from './services/links/mapSupport';
+import { createOutsideLinks, type OutsideLinks } from './services/links/outsideLinks';
 import { createLocator, type Locator } from './services/location/locator';
 import { createLocalPush } from './services/push/pushService';
 import { createToasts, type Toasts } from './services/toasts/toasts';
@@ -33,6 +35,8 @@ export interface Devices {
   // Self-scan
 
   // Wallet, deals and stores
+  links: OutsideLinks;
+  hasMap: boolean;
 
   newId(): string;
 }
@@ -56,6 +60,8 @@ export function composeDevices(): Devices {
     // Self-scan
 
     // Wallet, deals and stores
+    links: createOutsideLinks(),
+    hasMap: canShowMap(),
 
     newId: randomUUID,
   };

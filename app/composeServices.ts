@@ -16,6 +16,8 @@ export function composeServices(devices: Devices): AppServices {
     // Self-scan
 
     // Wallet, deals and stores
+    links: devices.links,
+    hasMap: devices.hasMap,
 
     start: () => startServices(foundation),
   };

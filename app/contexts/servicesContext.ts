@@ -6,6 +6,7 @@ import type { ServerClock } from '../services/clock/serverClock';
 import type { CrashReporter } from '../services/crashes/crashReporter';
 import type { PhoneSignals } from '../services/device/phoneSignals';
 import type { EventFeed } from '../services/events/eventFeed';
+import type { OutsideLinks } from '../services/links/outsideLinks';
 import type { Locator } from '../services/location/locator';
 import type { NetworkStatus } from '../services/network/networkStatus';
 import type { PushService } from '../services/push/pushService';
@@ -47,6 +48,8 @@ export interface AppServices extends FoundationServices {
   // Self-scan
 
   // Wallet, deals and stores
+  links: OutsideLinks;
+  hasMap: boolean;
 
   /** Loads what is kept on the phone, without waiting for the network, and starts the background work. Resolves to what stops it. */
   start(): Promise<() => void>;

@@ -7,6 +7,14 @@ import { commonFr } from './fr/common';
 // Self-scan
 
 // Wallet, deals and stores
+import { cataloguesEn } from './en/catalogues';
+import { dealsEn } from './en/deals';
+import { storesEn } from './en/stores';
+import { walletEn } from './en/wallet';
+import { cataloguesFr } from './fr/catalogues';
+import { dealsFr } from './fr/deals';
+import { storesFr } from './fr/stores';
+import { walletFr } from './fr/wallet';
 
 const en = {
   common: commonEn,
@@ -17,6 +25,10 @@ const en = {
   // Self-scan
 
   // Wallet, deals and stores
+  catalogues: cataloguesEn,
+  deals: dealsEn,
+  stores: storesEn,
+  wallet: walletEn,
 };
 
 const fr: typeof en = {
@@ -28,6 +40,10 @@ const fr: typeof en = {
   // Self-scan
 
   // Wallet, deals and stores
+  catalogues: cataloguesFr,
+  deals: dealsFr,
+  stores: storesFr,
+  wallet: walletFr,
 };
 
 export const WORDS = { en, fr };

@@ -14,4 +14,12 @@ export const SCREENS: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> 
   // Self-scan
 
   // Wallet, deals and stores
+  StoreFinder: lazyScreen(() => import('../screens/StoreFinderScreen').then(m => m.StoreFinderScreen), {
+    title: 'stores.title',
+    guests: true,
+  }),
+  StoreDetail: lazyScreen(() => import('../screens/StoreDetailScreen').then(m => m.StoreDetailScreen), {
+    title: 'stores.detailTitle',
+    guests: true,
+  }),
 };

@@ -1,0 +1,41 @@
+import type { Store, StoreBanner } from '@loyalty/core/api/stores';
+import { SELF_SCAN_SERVICE } from '@loyalty/core/storeServices';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useServices } from '../contexts/servicesContext';
+import { apiKey } from '../services/query/queryKeys';
+import { type ApiPages, useApiPages, useApiQuery } from './useApi';
+import { type Position, usePosition } from './usePosition';
+import { useSettled } from './useSettled';
+
+export interface StoreFilters {
+  text?: string;
+  banner?: StoreBanner;
+  service?: string;
+}
+
+/** Kept on the phone. With no id it fetches nothing. */
+export const useStore = (id: string | null | undefined): UseQueryResult<Store> =>
+  useApiQuery('GET /stores/:id', { params: { id: id ?? '' } }, { enabled: Boolean(id) });
+
+export function useStoreSearch({ text = '', banner, service }: StoreFilters, near: Position['coords']): ApiPages<'GET /stores'> {
+  const q = useSettled(text.trim()) || undefined;
+  return useApiPages('GET /stores', { query: { q, banner, service, ...near } }, { keepPrevious: true });
+}
+
+/** Never prompts for the location: `position.request()` does. */
+export function useNearestStore({ selfScanOnly = false } = {}): { store: Store | undefined; position: Position } {
+  const position = usePosition({ ask: false });
+  const query = { service: selfScanOnly ? SELF_SCAN_SERVICE : undefined, ...position.coords };
+  const { items } = useApiPages('GET /stores', { query }, { enabled: Boolean(position.coords) });
+  return { store: position.coords && items[0], position };
+}
+
+/** Gives `useStore` a store from a list, so that its details and Home's hours need no further request. */
+export function useKeepStore(): (store: Store) => void {
+  const { queryClient } = useServices();
+  return useCallback(
+    ({ distanceMetres: _, ...store }) => void queryClient.setQueryData(apiKey('GET /stores/:id', { params: { id: store.id } }), store),
+    [queryClient]
+  );
+}

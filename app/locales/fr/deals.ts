@@ -1,0 +1,29 @@
+import type { dealsEn } from '../en/deals';
+
+export const dealsFr: typeof dealsEn = {
+  title: 'Bons plans',
+  search: 'Chercher un marchand',
+  all: 'Tous',
+  amount: 'Montant de la commande, pour une estimation (€)',
+  amountProblem: 'Indiquez un montant en euros, par exemple 49,90.',
+  howItWorks:
+    'Passez par « Acheter ». Le cashback attend dans votre cagnotte que le marchand confirme la commande, en général sous 30 à 90 jours.',
+  rate: '{{rate}} de cashback',
+  estimate: 'Estimation : {{amount}}',
+  shop: 'Acheter',
+  shopAt: 'Acheter chez {{merchant}}',
+  offline: 'Les achats avec cashback nécessitent une connexion.',
+  emptyTitle: 'Aucun marchand trouvé',
+  emptyHint: 'Vérifiez l’orthographe ou choisissez une autre catégorie.',
+  categoryNames: {
+    'high-tech': 'High-tech',
+    travel: 'Voyages',
+    fashion: 'Mode',
+    home: 'Maison',
+    beauty: 'Beauté',
+    sport: 'Sport',
+    leisure: 'Loisirs',
+    children: 'Enfants',
+  },
+  refusals: { merchant_not_found: 'Ce marchand n’est plus partenaire.' },
+};

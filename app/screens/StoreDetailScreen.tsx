@@ -1,0 +1,89 @@
+import type { Store } from '@loyalty/core/api/stores';
+import { hasKnownHours } from '@loyalty/core/openingHours';
+import { servicesOf } from '@loyalty/core/storeServices';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Badge } from '../components/Badge';
+import { Banner } from '../components/Banner';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { OfflineNote } from '../components/OfflineNote';
+import { QueryState } from '../components/QueryState';
+import { Screen } from '../components/Screen';
+import { Section } from '../components/Section';
+import { StoreHoursLine } from '../components/stores/StoreHoursLine';
+import { useServices } from '../contexts/servicesContext';
+import { useAccount, useChangeAccount } from '../hooks/useAccount';
+import { useStore } from '../hooks/useStores';
+import type { ScreenProps } from '../navigation/routes';
+import { knownName } from '../utils/knownName';
+import { space } from '../utils/theme';
+import { WeekHoursTable } from './stores/WeekHoursTable';
+
+export function StoreDetailScreen({ navigation, route }: ScreenProps<'StoreDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { storeId } = route.params;
+  const store = useStore(storeId);
+  const account = useAccount();
+  const changeAccount = useChangeAccount();
+
+  const setFavourite = (): void => (account ? void changeAccount({ favouriteStoreId: storeId }) : navigation.navigate('SignIn'));
+  const footer =
+    account?.user.favouriteStoreId === storeId ? (
+      <Banner tone="success" icon="star" title={t('stores.favourite')} />
+    ) : (
+      <Button icon="star-border" label={t('stores.setFavourite')} onPress={setFavourite} />
+    );
+
+  return (
+    <Screen footer={store.data && footer}>
+      <QueryState query={store}>{found => <StoreFacts store={found} />}</QueryState>
+    </Screen>
+  );
+}
+
+function StoreFacts({ store }: { store: Store }): ReactElement {
+  const { t } = useTranslation();
+  const { links, toasts } = useServices();
+  const services = servicesOf(store);
+  const serviceNames = t('stores.serviceNames', { returnObjects: true });
+  const openDirections = (): void =>
+    void links.openDirections(store).catch(() => toasts.show({ tone: 'danger', text: t('stores.noMapsApp') }));
+
+  return (
+    <>
+      <OfflineNote />
+      <Card>
+        <View>
+          <AppText role="heading" variant="heading">
+            {store.name}
+          </AppText>
+          <AppText variant="small" tone="muted">
+            {t(`stores.banners.${store.banner}`)}
+          </AppText>
+        </View>
+        <StoreHoursLine store={store} />
+        <AppText selectable>{store.address ?? `${store.lat}, ${store.lng}`}</AppText>
+        <Button variant="outline" icon="directions" label={t('stores.directions')} onPress={openDirections} />
+      </Card>
+      {hasKnownHours(store.hours) && (
+        <Section title={t('stores.hours.title')}>
+          <WeekHoursTable store={store} />
+        </Section>
+      )}
+      {services.length > 0 && (
+        <Section title={t('stores.services')}>
+          <View style={styles.services}>
+            {services.map(service => (
+              <Badge key={service} tone="primary" label={knownName(serviceNames, service)} />
+            ))}
+          </View>
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ services: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });

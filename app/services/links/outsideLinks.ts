@@ -1,0 +1,32 @@
+import { Platform } from 'react-native';
+
+interface Place {
+  name: string;
+  lat: number;
+  lng: number;
+}
+
+/** Hands the shopper to another app. */
+export interface OutsideLinks {
+  openInBrowser(url: string): Promise<void>;
+  /** Rejects when the phone has no maps app. */
+  openDirections(place: Place): Promise<void>;
+}
+
+const directionsUrl = ({ name, lat, lng }: Place): string => {
+  if (Platform.OS === 'ios') return `maps://?daddr=${lat},${lng}`;
+  // In a geo: link, a bracket would end the label.
+  return `geo:${lat},${lng}?q=${lat},${lng}(${encodeURIComponent(name.replace(/[()]/g, ''))})`;
+};
+
+export const createOutsideLinks = (): OutsideLinks => ({
+  openInBrowser: async url => {
+    if (!url.startsWith('https://')) throw new Error('Only https links are opened');
+    const { openBrowserAsync } = await import('expo-web-browser');
+    await openBrowserAsync(url, { windowFeatures: { noopener: true } });
+  },
+  openDirections: async place => {
+    const { openURL } = await import('expo-linking');
+    await openURL(directionsUrl(place));
+  },
+});
