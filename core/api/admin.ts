@@ -1,22 +1,34 @@
 import { z } from 'zod';
+import { LOYALTY_NUMBER_PATTERN } from '../limits';
+import { loyaltyCardSchema } from './accounts';
 import { doneSchema, idParams, idSchema, instantSchema, listOf, textSchema } from './common';
 import type { RouteTable } from './route';
 
 export const tillRecordSchema = z.object({
   id: idSchema,
   storeId: idSchema,
+  storeCode: z.string(),
   name: z.string(),
   createdAt: instantSchema,
   revokedAt: instantSchema.nullable(),
 });
 
+export type TillRecord = z.infer<typeof tillRecordSchema>;
+
 export const adminRoutes = {
   'POST /admin/tills': {
     role: 'admin',
     summary: 'Adds a till; its key is shown this once',
-    body: z.object({ storeId: idSchema, name: textSchema(80) }),
+    body: z.object({ storeId: textSchema(80).describe("The store's id, or its code"), name: textSchema(80) }),
     response: z.object({ id: idSchema, key: z.string() }),
   },
   'GET /admin/tills': { role: 'admin', summary: 'Every till', response: listOf(tillRecordSchema) },
   'DELETE /admin/tills/:id': { role: 'admin', summary: "Revokes a till's key", params: idParams, response: doneSchema },
+  'PUT /admin/cards/:number/status': {
+    role: 'admin',
+    summary: 'Blocks or unblocks a loyalty card',
+    params: z.object({ number: z.string().regex(LOYALTY_NUMBER_PATTERN, 'must be 13 digits') }),
+    body: loyaltyCardSchema.pick({ status: true }),
+    response: doneSchema,
+  },
 } as const satisfies RouteTable;

@@ -36,7 +36,10 @@ export const tillSaleSchema = totalsSchema.extend({
   checks: z.array(staffCheckSchema),
   mode: payModeSchema.optional().describe("The shopper's choice; absent until a token or a confirmation carries one"),
   declined: declineReasonSchema.optional().describe('Why the last attempt failed; gone once the shopper tries again'),
-  cleared: z.array(z.object({ check: staffCheckSchema, staffId: z.string() })).optional().describe('Who cleared each check'),
+  cleared: z
+    .array(z.object({ check: staffCheckSchema, staffId: z.string() }))
+    .optional()
+    .describe('Who cleared each check'),
   basketId: idSchema.optional(),
   receiptId: idSchema.optional(),
   receiptNumber: z.string().optional(),

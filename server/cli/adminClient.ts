@@ -1,0 +1,37 @@
+import type { RefusalBody } from '@loyalty/core/api/common';
+import type { RouteAnswer, RouteInput, RouteKey } from '@loyalty/core/api/routeTable';
+import { routeTarget } from '@loyalty/core/api/routeTarget';
+import { OperatorError } from '../utils/refusal';
+import { readSettings, type Settings } from '../utils/settings';
+import { findAdminKey } from './adminKey';
+
+export const localUrl = ({ host, port }: Settings): string => {
+  const name = host === '0.0.0.0' || host === '::' ? '127.0.0.1' : host;
+  return `http://${name.includes(':') ? `[${name}]` : name}:${port}`;
+};
+
+/** The running server that a client command talks to: `LOYALTY_URL`, or else this machine's at `HOST` and `PORT`. */
+export const adminTarget = (): { origin: string; adminKey: string } => {
+  const settings = readSettings('serve', process.env);
+  const adminKey = findAdminKey(settings);
+  if (!adminKey) throw new OperatorError("Set ADMIN_KEY to the server's admin key, or DATA_DIR to a demo's data folder.");
+  return { origin: settings.loyaltyUrl?.replace(/\/$/, '') ?? localUrl(settings), adminKey };
+};
+
+export const unreachable = (origin: string): OperatorError =>
+  new OperatorError(`No server answers at ${origin}. Start it, or set PORT or LOYALTY_URL.`);
+
+export const callAdmin = async <Key extends RouteKey>(key: Key, input?: RouteInput<Key>): Promise<RouteAnswer<Key>> => {
+  const { origin, adminKey } = adminTarget();
+  const parts = (input ?? {}) as { params?: object; query?: object; body?: unknown };
+  const { method, url } = routeTarget(key, parts);
+  const headers = { authorization: `Bearer ${adminKey}`, 'content-type': 'application/json' };
+  const response = await fetch(origin + url, { method, headers, body: JSON.stringify(parts.body) }).catch(() => {
+    throw unreachable(origin);
+  });
+  const answer = await response.json().catch(() => {
+    throw new OperatorError(`${origin} answered ${response.status}, and not as a loyalty server does.`);
+  });
+  if (!response.ok) throw new OperatorError((answer as RefusalBody).message);
+  return answer as RouteAnswer<Key>;
+};

@@ -1,0 +1,58 @@
+import type { Command } from 'commander';
+import { callAdmin } from './adminClient';
+import { fail, print } from './terminal';
+
+const addTillCommands = (till: Command): void => {
+  till
+    .command('add')
+    .description('add a till, and print its key this once')
+    .argument('<store>', "the store's code or id")
+    .argument('<name>', 'a name for the till')
+    .action(async (storeId: string, name: string) => {
+      const { id, key } = await callAdmin('POST /admin/tills', { body: { storeId, name } });
+      print(`id   ${id}\nkey  ${key}`);
+    });
+  till
+    .command('list')
+    .description('list every till')
+    .action(async () => {
+      const { items } = await callAdmin('GET /admin/tills');
+      for (const { id, storeCode, name, revokedAt } of items) print([id, storeCode, revokedAt ? 'revoked' : 'active', name].join('\t'));
+    });
+  till
+    .command('revoke')
+    .description("revoke a till's key")
+    .argument('<id>', "the till's id")
+    .action(async (id: string) => {
+      await callAdmin('DELETE /admin/tills/:id', { params: { id } });
+      print('The key is revoked.');
+    });
+};
+
+const addCardCommands = (card: Command): void => {
+  for (const [verb, status] of [
+    ['block', 'blocked'],
+    ['unblock', 'active'],
+  ] as const) {
+    card
+      .command(verb)
+      .description(`${verb} a loyalty card`)
+      .argument('<number>', "the card's 13 digits")
+      .action(async (number: string) => {
+        await callAdmin('PUT /admin/cards/:number/status', { params: { number }, body: { status } });
+        print(`The card is ${status}.`);
+      });
+  }
+};
+
+const audit = async (): Promise<void> => {
+  const { ok, problems } = await callAdmin('GET /admin/audit');
+  if (ok) print('The books agree.');
+  else fail(problems.join('\n'));
+};
+
+export const addAdminCommands = (program: Command): void => {
+  addTillCommands(program.command('till').description("manage tills' keys"));
+  addCardCommands(program.command('card').description('manage loyalty cards'));
+  program.command('audit').description('check kitties, plans, receipts and payments against each other').action(audit);
+};

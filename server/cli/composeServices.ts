@@ -1,0 +1,36 @@
+import { AccountService } from '../services/accounts/accountService';
+import { SessionService } from '../services/accounts/sessionService';
+import type { ShopperHooks } from '../services/accounts/shopperHooks';
+import { SignInService } from '../services/accounts/signInService';
+import type { Mailer } from '../services/mail/mailer';
+import type { Platform } from '../services/platform';
+import { RateWindows } from '../services/rateWindows';
+import { TillKeyService } from '../services/tills/tillKeyService';
+import type { Job } from '../utils/job';
+
+const compose = async (platform: Platform, mailer: Mailer) => {
+  const hooks: ShopperHooks[] = [];
+  const jobs: Job[] = [];
+
+  const rateWindows = new RateWindows(platform);
+  const tills = new TillKeyService(platform, rateWindows);
+  const sessions = new SessionService(platform, hooks);
+  const signIn = new SignInService(platform, sessions, mailer);
+  const accounts = new AccountService(platform, rateWindows, hooks);
+  jobs.push(sessions.tidyJob);
+
+  return {
+    platform,
+    jobs,
+    rateWindows,
+    tills,
+    sessions,
+    signIn,
+    accounts,
+  };
+};
+
+export type Services = Awaited<ReturnType<typeof compose>>;
+
+/** The composition root: each domain's services are made here, once, and give their jobs and account hooks. */
+export const composeServices: (platform: Platform, mailer: Mailer) => Promise<Services> = compose;

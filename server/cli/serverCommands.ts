@@ -1,0 +1,64 @@
+import type { Command } from 'commander';
+import { SECOND_MS } from '../utils/clock';
+import { OperatorError } from '../utils/refusal';
+import { readSettings, type Settings } from '../utils/settings';
+import { localUrl } from './adminClient';
+import type { RunningServer, StartOptions } from './startServer';
+import { fail, print } from './terminal';
+
+const STOP_DEADLINE_MS = 25 * SECOND_MS;
+const ADMIN_KEY_MIN_LENGTH = 16;
+
+const checkFitForRealUse = ({ databaseUrl, adminKey = '', smtpUrl }: Settings): void => {
+  const missing = [
+    !databaseUrl && 'DATABASE_URL, the address of a PostgreSQL database',
+    adminKey.length < ADMIN_KEY_MIN_LENGTH && `ADMIN_KEY, a secret of ${ADMIN_KEY_MIN_LENGTH} characters or more (openssl rand -hex 32)`,
+    !smtpUrl && 'SMTP_URL, the mail server that sends sign-in codes',
+  ].filter(Boolean);
+  if (missing.length > 0) throw new OperatorError(['loyalty serve needs:', ...missing].join('\n  '));
+};
+
+const stopOnSignals = (server: RunningServer): void => {
+  let stopping: Promise<void> | undefined;
+  const stop = async (): Promise<void> => {
+    setTimeout(() => {
+      fail('Some requests did not finish in time; stopping anyway.');
+      process.exit();
+    }, STOP_DEADLINE_MS);
+    await server.stop();
+    process.exit();
+  };
+  // npm passes on the Ctrl-C that the terminal has already sent, so a second signal changes nothing.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
+};
+
+const run = async (settings: Settings, options?: StartOptions): Promise<RunningServer> => {
+  // Loaded here, so that the commands that are only clients start quickly.
+  const { startServer } = await import('./startServer');
+  const server = await startServer(settings, options);
+  stopOnSignals(server);
+  return server;
+};
+
+const demo = async (): Promise<void> => {
+  const settings = readSettings('demo', { LOG_LEVEL: 'warn', ...process.env });
+  const { port } = await run(settings, {
+    demoMailer: { send: async ({ to, text }) => print(`Mail to ${to}: ${text.split('\n')[0]}`) },
+  });
+  const url = localUrl({ ...settings, port });
+  print(`The demo is ready.\n\n  The app        ${url}\n  Practice till  ${url}/till\n  API            ${url}/api/docs\n`);
+};
+
+const serve = async (): Promise<void> => {
+  const settings = readSettings('serve', process.env);
+  checkFitForRealUse(settings);
+  const { port } = await run(settings);
+  print(
+    `Ready at ${localUrl({ ...settings, port })}${settings.paymentProvider ? '' : ' (phone payment is off: PAYMENT_PROVIDER is not set)'}`
+  );
+};
+
+export const addServerCommands = (program: Command): void => {
+  program.command('demo').description('run the server with the web app, the practice till and demo data').action(demo);
+  program.command('serve').description('run the server for real use, on PostgreSQL').action(serve);
+};

@@ -1,0 +1,113 @@
+import type { AddressInfo } from 'node:net';
+import type { PracticeSetup } from '@loyalty/core/api/demo';
+import type { FastifyInstance } from 'fastify';
+import type { Database } from '../database/database';
+import { embeddedUpkeep } from '../database/embedded/upkeep';
+import { migrate } from '../database/migrate';
+import { openDatabase } from '../database/openDatabase';
+import { limitByAddress } from '../routes/addressLimit';
+import { Api } from '../routes/api';
+import { mountDemoRoutes } from '../routes/demoRoutes';
+import { Gate } from '../routes/gate';
+import { createHttpServer, type LogSink } from '../routes/httpServer';
+import { collectMetrics } from '../routes/metrics';
+import { describeRoutes, mountApiDocs } from '../routes/openApi';
+import { mountPracticeTill, mountWebApp } from '../routes/pages';
+import { setApiHeaders, setPageHeaders } from '../routes/securityHeaders';
+import { mountSystemRoutes } from '../routes/systemRoutes';
+import { DemoClock } from '../services/demo/demoClock';
+import { DemoOutbox } from '../services/demo/demoOutbox';
+import { EventService } from '../services/events/eventService';
+import { Installation } from '../services/installation';
+import { type Mailer, smtpMailer } from '../services/mail/mailer';
+import { Scheduler } from '../services/scheduler';
+import { OffsetClock } from '../utils/clock';
+import { DIST_FOLDER } from '../utils/installation';
+import type { Settings } from '../utils/settings';
+import { findAdminKey, makeAdminKey } from './adminKey';
+import { composeServices, type Services } from './composeServices';
+import { mountRoutes } from './mountRoutes';
+
+export interface StartOptions {
+  /** Loads the demo's data, adds its jobs to `services.jobs`, and says what the practice till is handed. */
+  prepareDemo?(services: Services, adminKey: string): Promise<() => Promise<PracticeSetup>>;
+  /** Also gets each mail of the demo. */
+  demoMailer?: Mailer;
+  /** Where the clock of a new demo starts. */
+  startAt?: Date;
+  /** Jobs then run only when the demo's clock is moved. */
+  withoutTimers?: boolean;
+  logSink?: LogSink;
+  distFolder?: string;
+}
+
+export interface RunningServer {
+  port: number;
+  adminKey: string;
+  api: Api;
+  services: Services;
+  /** Answers the requests under way, lets jobs finish their batch, and closes the database. */
+  stop(): Promise<void>;
+}
+
+const startOn = async (app: FastifyInstance, db: Database, settings: Settings, options: StartOptions): Promise<RunningServer> => {
+  const { mode, smtpUrl } = settings;
+  const { log } = app;
+  const clock = new OffsetClock();
+  const events = new EventService(db, clock, log);
+  const platform = { db, clock, settings, log, events };
+  const installation = new Installation(platform);
+  await migrate(db);
+  await installation.claim(options.startAt && +options.startAt - Date.now());
+
+  const smtp = smtpUrl ? smtpMailer(smtpUrl, settings.mailFrom) : undefined;
+  const onward = [options.demoMailer, smtp].filter(mailer => mailer !== undefined);
+  const demo = mode === 'demo' ? { demoClock: new DemoClock(db, clock), outbox: new DemoOutbox(platform, onward) } : undefined;
+  await demo?.demoClock.sync();
+
+  const adminKey = findAdminKey(settings) ?? makeAdminKey(settings);
+  const services = await composeServices(platform, demo?.outbox ?? (smtp as Mailer));
+  const practiceSetup = demo && (await options.prepareDemo?.(services, adminKey));
+  const scheduler = new Scheduler(services.jobs, log);
+  const upkeep = new Scheduler([...(demo ? [demo.demoClock.job] : []), ...(db.embedded ? embeddedUpkeep(db) : [])], log);
+
+  const metrics = collectMetrics(app, { queuedRequests: () => installation.queued, waitingShoppers: () => events.wakeups.waitingShoppers });
+  setApiHeaders(app, mode);
+  await describeRoutes(app);
+  await limitByAddress(app, services.rateWindows, settings);
+  const api = new Api(app, new Gate({ ...services, ...demo, installation }, adminKey, settings.maxQueuedRequests), mode);
+  mountSystemRoutes(api, installation, metrics);
+  mountRoutes(api, services);
+  if (demo) mountDemoRoutes(api, { ...demo, clock, scheduler });
+  await app.register(async pages => {
+    const { distFolder = DIST_FOLDER } = options;
+    await setPageHeaders(pages, mode);
+    await mountApiDocs(pages);
+    await mountWebApp(pages, distFolder);
+    if (practiceSetup) await mountPracticeTill(pages, distFolder, practiceSetup);
+  });
+
+  await app.listen({ port: settings.port, host: settings.host, backlog: 4096, listenTextResolver: () => 'listening' });
+  if (!options.withoutTimers) [scheduler, upkeep].forEach(each => each.start());
+
+  const stop = async (): Promise<void> => {
+    events.endPolls();
+    // A connection that was busy when the stop began would otherwise be kept alive until its timeout.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+    await Promise.all([app.close(), scheduler.stop(), upkeep.stop()]).finally(() => clearInterval(sweep));
+    await events.wakeups.flush();
+    await db.engine.close();
+  };
+  return { port: (app.server.address() as AddressInfo).port, adminKey, api, services, stop };
+};
+
+export const startServer = async (settings: Settings, options: StartOptions = {}): Promise<RunningServer> => {
+  const app = createHttpServer(settings, options.logSink);
+  const db = await openDatabase(settings, app.log);
+  try {
+    return await startOn(app, db, settings, options);
+  } catch (error) {
+    await db.engine.close();
+    throw error;
+  }
+};

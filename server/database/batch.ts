@@ -1,0 +1,95 @@
+import pg from 'pg';
+import utils from 'pg/lib/utils.js';
+import { parserOf } from './columnTypes';
+import type { Call } from './statement';
+
+interface Column {
+  name: string;
+  parse(text: string): unknown;
+}
+
+type Prepared = Map<string, readonly Column[]>;
+type Done = (error: Error | null, results: unknown[][]) => void;
+
+const preparedByConnection = new WeakMap<pg.Connection, Prepared>();
+
+const camelCase = (name: string): string => name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
+const toWire = (value: unknown): Buffer | string | null => (value instanceof Date ? value.toISOString() : utils.prepareValue(value));
+
+/**
+ * Several statements behind one Sync: one write, one reply, and nothing runs after one that fails. Outside a transaction they are
+ * atomic. `pg` alone would describe, sync and flush each one. A pipelined client takes only subclasses of its `Query`.
+ */
+class Batch extends pg.Query {
+  private readonly results: unknown[][] = [];
+  private rowsSoFar: unknown[] = [];
+  private described: readonly Column[] = [];
+  private prepared!: Prepared;
+
+  constructor(
+    private readonly calls: readonly Call[],
+    private readonly values: (Buffer | string | null)[][],
+    private readonly done: Done
+  ) {
+    super({ text: '' });
+  }
+
+  override submit = (connection: pg.Connection): void => {
+    if (!preparedByConnection.has(connection)) preparedByConnection.set(connection, new Map());
+    this.prepared = preparedByConnection.get(connection) as Prepared;
+    connection.stream.cork();
+    this.calls.forEach(({ name, text }, index) => {
+      const isNew = !this.prepared.has(name);
+      if (isNew) {
+        // An earlier batch may have prepared it and then failed.
+        connection.close({ type: 'S', name }, true);
+        connection.parse({ name, text, types: [] }, true);
+      }
+      connection.bind({ statement: name, values: this.values[index] }, true);
+      if (isNew) connection.describe({ type: 'P', name: '' }, true);
+      connection.execute(null, true);
+    });
+    connection.sync();
+    connection.stream.uncork();
+  };
+
+  private get running(): Call {
+    return this.calls[this.results.length] as Call;
+  }
+
+  handleRowDescription({ fields }: { fields: pg.FieldDef[] }): void {
+    this.described = fields.map(field => ({ name: camelCase(field.name), parse: parserOf(field.dataTypeID) }));
+  }
+
+  handleDataRow({ fields }: { fields: (string | null)[] }): void {
+    const row: Record<string, unknown> = {};
+    (this.prepared.get(this.running.name) ?? this.described).forEach((column, index) => {
+      const text = fields[index] as string | null;
+      row[column.name] = text === null ? null : column.parse(text);
+    });
+    this.rowsSoFar.push(row);
+  }
+
+  handleCommandComplete(): void {
+    const { name } = this.running;
+    if (!this.prepared.has(name)) this.prepared.set(name, this.described);
+    this.results.push(this.rowsSoFar);
+    this.rowsSoFar = [];
+  }
+
+  handleError(error: Error): void {
+    this.done(error, []);
+  }
+
+  handleReadyForQuery(): void {
+    this.done(null, this.results);
+  }
+}
+
+/** The rows of each call, in order. */
+export const sendBatch = (client: pg.ClientBase, calls: readonly Call[]): Promise<unknown[][]> =>
+  new Promise((resolve, reject) => {
+    // Converted first, so that a value that cannot be sent leaves nothing half written on the connection.
+    const values = calls.map(call => call.values.map(toWire));
+    client.query(new Batch(calls, values, (error, results) => (error ? reject(error) : resolve(results))));
+  });

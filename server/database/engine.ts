@@ -1,0 +1,29 @@
+import type pg from 'pg';
+import { parserOf } from './columnTypes';
+import type { Lender } from './queries';
+
+/** The little that differs between a PostgreSQL server and the embedded one. */
+export interface Engine {
+  readonly embedded: boolean;
+  readonly pool: pg.Pool;
+  /** For short reads of cached tables. Never waits for a connection that a shopper's transaction holds. */
+  readonly aside: Lender;
+  /** For long writes of cached tables. */
+  readonly apart: Lender;
+  /** Hears other processes' notifications. `onGap` says that some may have been missed. */
+  listen(channel: string, onMessage: (payload: string) => void, onGap: () => void): void;
+  close(): Promise<void>;
+}
+
+export const CLIENT_CONFIG: pg.ClientConfig = { types: { getTypeParser: parserOf }, application_name: 'loyalty' };
+
+export const lenderOf =
+  (pool: pg.Pool): Lender =>
+  async use => {
+    const client = await pool.connect();
+    try {
+      return await use(client);
+    } finally {
+      client.release();
+    }
+  };

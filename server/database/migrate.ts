@@ -1,0 +1,26 @@
+import { type Migration, Migrator, sql } from 'kysely';
+import { OperatorError } from '../utils/refusal';
+import type { Database } from './database';
+import { MIGRATIONS } from './migrations';
+
+const asMigration = ([name, text]: [string, string]): [string, Migration] => [name, { up: db => sql.raw(text).execute(db).then() }];
+
+const refuseNewerDatabase = async (db: Database): Promise<void> => {
+  const { rows: made } = await sql`select 1 from pg_class where oid = to_regclass('kysely_migration')`.execute(db.kysely);
+  if (made.length === 0) return;
+  const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db.kysely);
+  const unknown = rows.map(row => row.name).filter(name => !(name in MIGRATIONS));
+  if (unknown.length > 0) {
+    throw new OperatorError(
+      `This database was made by a newer version of loyalty (it has ${unknown.join(', ')}). Run that version, or restore an earlier backup.`
+    );
+  }
+};
+
+/** Brings the schema up to date in one transaction. Processes that start together take turns. */
+export const migrate = async (db: Database): Promise<void> => {
+  await refuseNewerDatabase(db);
+  const provider = { getMigrations: async () => Object.fromEntries(Object.entries(MIGRATIONS).map(asMigration)) };
+  const { error } = await new Migrator({ db: db.kysely, provider }).migrateToLatest();
+  if (error) throw error;
+};

@@ -1,0 +1,43 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import type pg from 'pg';
+import { sendBatch } from './batch';
+import type { Call, RowsOf } from './statement';
+import type { Tables } from './tables';
+
+/** What a repository needs. The database and a transaction both offer it. */
+export interface Queries {
+  readonly kysely: Kysely<Tables>;
+  run<Row>(call: Call<Row>): Promise<Row[]>;
+  one<Row>(call: Call<Row>): Promise<Row | undefined>;
+  /** One round trip, all or nothing. */
+  together<const Calls extends readonly Call[]>(...calls: Calls): Promise<RowsOf<Calls>>;
+}
+
+export type Lender = <Result>(use: (client: pg.ClientBase) => Promise<Result>) => Promise<Result>;
+
+export const kyselyOn = (pool: PostgresPool): Kysely<Tables> =>
+  new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })] });
+
+/** Queries on whichever connection `lend` gives each time. */
+export class LentQueries implements Queries {
+  private builder?: Kysely<Tables>;
+
+  constructor(private readonly lend: Lender) {}
+
+  get kysely(): Kysely<Tables> {
+    const query = (text: string, values: unknown[]): Promise<unknown> => this.lend(client => client.query(text, values));
+    return (this.builder ??= kyselyOn({ connect: async () => ({ query, release: () => {} }) as never, end: async () => {} }));
+  }
+
+  together<const Calls extends readonly Call[]>(...calls: Calls): Promise<RowsOf<Calls>> {
+    return this.lend(client => sendBatch(client, calls)) as Promise<RowsOf<Calls>>;
+  }
+
+  async run<Row>(call: Call<Row>): Promise<Row[]> {
+    return (await this.together(call))[0];
+  }
+
+  async one<Row>(call: Call<Row>): Promise<Row | undefined> {
+    return (await this.together(call))[0][0];
+  }
+}

@@ -1,0 +1,21 @@
+import { sha256 } from '../utils/secrets';
+
+/** A statement with its values, ready to send. */
+export interface Call<Row = unknown> {
+  readonly name: string;
+  readonly text: string;
+  readonly values: readonly unknown[];
+  /** Carries the row's type; never set. */
+  readonly row?: Row;
+}
+
+export type RowsOf<Calls extends readonly Call[]> = { -readonly [Index in keyof Calls]: NonNullable<Calls[Index]['row']>[] };
+
+/**
+ * Declares SQL that each connection prepares once. Its columns arrive in camelCase. Name them: a prepared `select *` fails once a
+ * migration has added a column.
+ */
+export const statement = <Values extends unknown[] = [], Row = never>(text: string): ((...values: Values) => Call<Row>) => {
+  const name = sha256(text).toString('base64url', 0, 9);
+  return (...values) => ({ name, text, values });
+};

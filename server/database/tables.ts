@@ -1,0 +1,26 @@
+import { lookup, PER_SHOPPER, type Placement, REFERENCE } from './placement';
+import type { AccountTables } from './tables/accounts';
+
+type Domains = [
+  // One line for each domain.
+  AccountTables,
+];
+
+type AllOf<List> = List extends [infer First, ...infer Rest] ? First & AllOf<Rest> : unknown;
+
+export type Tables = AllOf<Domains>;
+
+/** Every table, by its name in TypeScript. Sharding, account deletion and card linking all work from this list. */
+export const PLACEMENTS: Readonly<Record<keyof Tables, Placement>> = {
+  installation: REFERENCE,
+  cacheVersions: REFERENCE,
+  users: PER_SHOPPER,
+  emailLookup: lookup('email'),
+  cardLookup: lookup('card_number'),
+  sessions: lookup('token_hash'),
+  signInGuards: lookup('email_hash'),
+  events: PER_SHOPPER,
+  tills: REFERENCE,
+  rateWindows: lookup('key'),
+  demoMails: lookup('id'),
+};

@@ -1,0 +1,53 @@
+import type { Language } from '@loyalty/core/api/accounts';
+import type { Happening } from '@loyalty/core/api/events';
+import type { Generated, JSONColumnType } from 'kysely';
+
+/** What sales keep on the shopper's row, so that taking the lock also reads it. */
+export type CheckoutState = object;
+
+/** A shopper's lock, account and loyalty card. An imported card that nobody has linked is a row with no e-mail. */
+export interface UsersTable {
+  userId: string;
+  /** The id that the shopper sees, where it is not `userId`: linking a card moves the account onto the card's row. */
+  accountId: string | null;
+  email: string | null;
+  passwordHash: string | null;
+  createdAt: Date;
+  favouriteStoreId: string | null;
+  preferredCategories: Generated<string[]>;
+  pushOptIn: Generated<boolean>;
+  language: Generated<Language>;
+  useReceipts: Generated<boolean>;
+  cardNumber: string | null;
+  cardStatus: Generated<'active' | 'blocked'>;
+  /** Given by the import: only the account with this address may link the card. */
+  cardEmail: string | null;
+  kittyBalanceCents: Generated<number>;
+  kittyPendingCents: Generated<number>;
+  eventSeq: Generated<number>;
+  checkout: JSONColumnType<CheckoutState, string | undefined>;
+}
+
+export interface SignInGuardsTable {
+  emailHash: Buffer;
+  codeHash: Buffer | null;
+  codeTries: Generated<number>;
+  codesSentAt: Generated<Date[]>;
+  wrongCodesAt: Generated<Date[]>;
+  passwordTriesAt: Generated<Date[]>;
+  touchedAt: Date;
+}
+
+export interface AccountTables {
+  installation: { mode: string; clockOffsetMs: number };
+  cacheVersions: { name: string; version: number };
+  users: UsersTable;
+  emailLookup: { email: string; userId: string };
+  cardLookup: { cardNumber: string; userId: string };
+  sessions: { tokenHash: Buffer; userId: string; lastUsedAt: Date };
+  signInGuards: SignInGuardsTable;
+  events: { userId: string; seq: number; createdAt: Date; happening: JSONColumnType<Happening> };
+  tills: { id: string; storeId: string; name: string; keyHash: Buffer; createdAt: Date; revokedAt: Date | null; pausedUntil: Date | null };
+  rateWindows: { key: string; endsAt: Date; count: number };
+  demoMails: { id: string; recipient: string; text: string; createdAt: Date };
+}

@@ -1,0 +1,24 @@
+import type { Happening } from '@loyalty/core/api/events';
+import { statement } from '../database/statement';
+
+export interface EventRow {
+  seq: number;
+  createdAt: Date;
+  happening: Happening;
+}
+
+export const insertEvent = statement<[userId: string, seq: number, createdAt: Date, happening: string]>(
+  'insert into events (user_id, seq, created_at, happening) values ($1, $2, $3, $4)'
+);
+
+export const eventsAfter = statement<[userId: string, seq: number], EventRow>(
+  'select seq, created_at, happening from events where user_id = $1 and seq > $2 order by seq limit 100'
+);
+
+export const latestEvents = statement<[userId: string], EventRow>(
+  'select seq, created_at, happening from events where user_id = $1 order by seq desc limit 20'
+);
+
+export const deleteEventsUpTo = statement<[userId: string, seq: number]>('delete from events where user_id = $1 and seq <= $2');
+
+export const notifyProcesses = statement<[channel: string, payload: string]>('select pg_notify($1, $2)');

@@ -1,0 +1,23 @@
+import { statement } from '../database/statement';
+
+export interface OutboxRow {
+  to: string;
+  text: string;
+  createdAt: Date;
+}
+
+export const insertDemoMail = statement<[id: string, to: string, text: string, now: Date]>(
+  'insert into demo_mails (id, recipient, text, created_at) values ($1, $2, $3, $4)'
+);
+
+export const deleteDemoMailsTo = statement<[to: string]>('delete from demo_mails where recipient = $1');
+
+const MAILS = 'select recipient as "to", text, created_at from demo_mails';
+const PUSHES = `
+  select u.email as "to", e.happening ->> 'text' as text, e.created_at from events e join users u on u.user_id = e.user_id
+  where u.push_opt_in and e.happening ->> 'kind' = 'notice'`;
+
+export const latestMails = statement<[], OutboxRow>(`${MAILS} order by created_at desc limit 200`);
+export const mailsTo = statement<[to: string], OutboxRow>(`${MAILS} where recipient = $1 order by created_at desc limit 200`);
+export const latestPushes = statement<[], OutboxRow>(`${PUSHES} order by e.created_at desc, e.seq desc limit 200`);
+export const pushesTo = statement<[userId: string], OutboxRow>(`${PUSHES} and u.user_id = $1 order by e.seq desc limit 200`);

@@ -1,0 +1,26 @@
+import type { AccountService } from '../services/accounts/accountService';
+import type { SessionService } from '../services/accounts/sessionService';
+import type { SignInService } from '../services/accounts/signInService';
+import type { Api } from './api';
+import { bearerOf } from './gate';
+
+interface AccountServices {
+  signIn: SignInService;
+  sessions: SessionService;
+  accounts: AccountService;
+}
+
+const LIMITED_BY_ADDRESS = { config: { rateLimit: {} } };
+
+export const mountAccountRoutes = (api: Api, { signIn, sessions, accounts }: AccountServices): void => {
+  api.handle('POST /auth/otp/request', ({ body }) => signIn.requestCode(body.email, body.language), LIMITED_BY_ADDRESS);
+  api.handle('POST /auth/otp/verify', ({ body }) => signIn.withCode(body.code, body), LIMITED_BY_ADDRESS);
+  api.handle('POST /auth/login', ({ body }) => signIn.withPassword(body.email, body.password), LIMITED_BY_ADDRESS);
+  api.handle('POST /auth/logout', ({ userId, request }) => sessions.signOut(userId, bearerOf(request)));
+  api.handle('POST /auth/logout-others', ({ userId, request }) => sessions.signOutOthers(userId, bearerOf(request)));
+  api.handle('POST /account/onboarding', ({ userId, body }) => accounts.onboard(userId, body));
+  api.handle('GET /account', ({ userId }) => accounts.read(userId));
+  api.handle('PATCH /account', ({ userId, body }) => accounts.change(userId, body));
+  api.handle('DELETE /account', ({ userId }) => accounts.delete(userId));
+  api.handle('PUT /admin/cards/:number/status', ({ params, body }) => accounts.setCardStatus(params.number, body.status));
+};

@@ -1,0 +1,71 @@
+import type { RouteSpec } from '@loyalty/core/api/route';
+import { type RouteAnswer, type RouteKey, type RouteRequest, ROUTES, type Routes } from '@loyalty/core/api/routeTable';
+import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods, RouteShorthandOptions } from 'fastify';
+import type { Till } from '../services/tills/tillKeyService';
+import { Refusal } from '../utils/refusal';
+import type { Mode } from '../utils/settings';
+import type { Gate } from './gate';
+
+interface Callers {
+  guest: unknown;
+  shopper: { userId: string };
+  till: { till: Till };
+  admin: unknown;
+  demo: unknown;
+}
+
+/** A body that is not JSON is left unread: take it from `request.raw`, or `request.file()` if it is multipart. */
+export type Call<Key extends RouteKey> = RouteRequest<Key> &
+  Callers[Routes[Key]['role']] & { request: FastifyRequest; reply: FastifyReply };
+
+/** A route whose answer is `{}` may return nothing. */
+type Answer<Key extends RouteKey> = RouteAnswer<Key> | (Record<string, never> extends RouteAnswer<Key> ? void : never);
+
+export type Handler<Key extends RouteKey> = (call: Call<Key>) => Answer<Key> | Promise<Answer<Key>>;
+
+/** Mounts handlers on the route table, which decides each one's path, role and validation. Only the demo mounts demo routes. */
+export class Api {
+  readonly mounted = new Set<RouteKey>();
+
+  constructor(
+    private readonly app: FastifyInstance,
+    private readonly gate: Gate,
+    private readonly mode: Mode
+  ) {}
+
+  /** Answers are sent as they are returned, not filtered by their schema: return no field that the caller may not see. */
+  handle<Key extends RouteKey>(key: Key, handler: Handler<Key>, options: Pick<RouteShorthandOptions, 'config' | 'bodyLimit'> = {}): void {
+    const spec: RouteSpec = ROUTES[key];
+    if (spec.role === 'demo' && this.mode !== 'demo') return;
+    const [method, path] = key.split(' ') as [HTTPMethods, string];
+    const { params, query: querystring, body } = spec;
+    this.mounted.add(key);
+
+    const answer = async (request: FastifyRequest, reply: FastifyReply): Promise<unknown> => {
+      const { params, query, body, userId, till } = request;
+      return (await handler({ params, query, body, userId, till, request, reply } as unknown as Call<Key>)) ?? {};
+    };
+
+    this.app.route({
+      ...options,
+      method,
+      url: `/api${path}`,
+      config: { ...options.config, key, spec },
+      schema: { ...(params && { params }), ...(querystring && { querystring }), ...(body && !spec.consumes && { body }) },
+      onRequest: request => this.gate.admit(request, spec.role),
+      handler: spec.role === 'till' ? (request, reply) => this.watchingCodes(request, () => answer(request, reply)) : answer,
+    });
+  }
+
+  private async watchingCodes(request: FastifyRequest, answer: () => Promise<unknown>): Promise<unknown> {
+    if ((request.body as { code?: string } | undefined)?.code === undefined) return answer();
+    const { tills } = this.gate;
+    tills.checkMayPresentCode(request.till as Till);
+    try {
+      return await answer();
+    } catch (error) {
+      if (error instanceof Refusal && error.code === 'unknown_code') await tills.noteInvalidCode(request.till as Till);
+      throw error;
+    }
+  }
+}

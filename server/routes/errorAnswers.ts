@@ -1,0 +1,35 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+import { badRequest, Refusal, tooLarge, unavailable } from '../utils/refusal';
+
+/** SQLSTATE classes 08, 53 and 57P, a deadlock, the system's network errors, and `pg`'s own messages, which have no code. */
+const PASSING_CODE = /^(08|53|57P|40P01|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
+const PASSING_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+
+export const malformed = (part: string, { issues: [issue] }: z.ZodError): Refusal => {
+  const field = issue?.path.join('.') || part;
+  return badRequest('invalid_request', `${field}: ${issue?.message.slice(0, 200)}`, { field });
+};
+
+const refusalOf = (error: FastifyError): Refusal => {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode === 413) return tooLarge('too_large', 'The request is too large');
+  if (error.statusCode && error.statusCode < 500) return badRequest('invalid_request', error.message.slice(0, 200));
+  if (PASSING_CODE.test(error.code) || PASSING_MESSAGE.test(error.message)) {
+    return unavailable('unavailable', 'The server cannot answer just now; try again shortly', { retryAfterSeconds: 1 });
+  }
+  return new Refusal(500, 'internal_error', 'Something went wrong on the server');
+};
+
+export const answerError = (error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply => {
+  const refusal = refusalOf(error);
+  const { status, code, message, details } = refusal;
+  if (status >= 500 && refusal !== (error as Error))
+    request.log.error({ err: error, route: request.routeOptions.config?.key }, 'a request failed');
+  if (details.retryAfterSeconds !== undefined) reply.header('retry-after', details.retryAfterSeconds);
+  if (status === 401) reply.header('www-authenticate', 'Bearer');
+  return reply
+    .code(status)
+    .type('application/json')
+    .send({ ...details, code, message });
+};

@@ -1,0 +1,54 @@
+import multipart from '@fastify/multipart';
+import { LIMITS } from '@loyalty/core/limits';
+import Fastify, { type FastifyInstance, LogController } from 'fastify';
+import type { z } from 'zod';
+import { MINUTE_MS } from '../utils/clock';
+import { loggableError } from '../utils/log';
+import { badRequest } from '../utils/refusal';
+import type { Settings } from '../utils/settings';
+import { answerError, malformed } from './errorAnswers';
+
+export interface LogSink {
+  write(line: string): void;
+}
+
+/** Long enough for the largest import over a slow line. */
+const REQUEST_TIMEOUT_MS = 15 * MINUTE_MS;
+
+const readBodies = (app: FastifyInstance): void => {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null, undefined) : parseJson(request, text, done)
+  );
+  void app.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 10 } });
+  app.addContentTypeParser('*', (request, _, done) => {
+    const isEmpty = !request.headers['transfer-encoding'] && !Number(request.headers['content-length']);
+    done(isEmpty || request.routeOptions.config.spec?.consumes ? null : badRequest('invalid_request', 'Send the body as application/json'));
+  });
+};
+
+/** Fastify with this API's conventions for bodies, validation, errors and logs, and no routes yet. */
+export const createHttpServer = (settings: Settings, logSink?: LogSink): FastifyInstance => {
+  const app = Fastify({
+    logger: { level: settings.logLevel, serializers: { err: loggableError }, stream: logSink },
+    // Addresses hold card numbers and e-mails. Metrics count the requests, and failures are logged by route.
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: logger => logger,
+    bodyLimit: LIMITS.jsonBodyBytes,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    routerOptions: { maxParamLength: 3 * LIMITS.scannedCodeLength },
+    trustProxy: settings.trustProxy,
+    return503OnClosing: false,
+    frameworkErrors: answerError,
+  });
+  app.decorateRequest('userId', undefined);
+  app.decorateRequest('till', undefined);
+  app.setErrorHandler(answerError);
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart = 'request' }) => data => {
+    const result = schema.safeParse(data ?? {});
+    return result.success ? { value: result.data } : { error: malformed(httpPart, result.error) };
+  });
+  readBodies(app);
+  return app;
+};

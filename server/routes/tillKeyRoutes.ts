@@ -1,0 +1,8 @@
+import type { TillKeyService } from '../services/tills/tillKeyService';
+import type { Api } from './api';
+
+export const mountTillKeyRoutes = (api: Api, tills: TillKeyService): void => {
+  api.handle('POST /admin/tills', ({ body }) => tills.add(body.storeId, body.name));
+  api.handle('GET /admin/tills', async () => ({ items: await tills.list() }));
+  api.handle('DELETE /admin/tills/:id', ({ params }) => tills.revoke(params.id));
+};

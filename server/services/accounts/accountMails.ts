@@ -1,0 +1,37 @@
+import type { Language } from '@loyalty/core/api/accounts';
+import type { Mail } from '../mail/mailer';
+
+type Wording = Record<Language, Omit<Mail, 'to'>>;
+
+export const codeMail = (code: string): Wording => ({
+  en: {
+    subject: 'Your Cabas sign-in code',
+    text: `Your code is ${code}. It works once, for 10 minutes.\n\nNever give it to anyone. If you did not ask for it, you can ignore this message.`,
+  },
+  fr: {
+    subject: 'Votre code de connexion Cabas',
+    text: `Votre code est ${code}. Il est valable une fois, pendant 10 minutes.\n\nNe le communiquez à personne. Si vous ne l’avez pas demandé, ignorez ce message.`,
+  },
+});
+
+export const NEW_PHONE_MAIL: Wording = {
+  en: {
+    subject: 'New sign-in to your Cabas account',
+    text: 'Someone has just signed in to your account on a new phone.\n\nIf it was not you, set a new password in the app: that signs every other phone out.',
+  },
+  fr: {
+    subject: 'Nouvelle connexion à votre compte Cabas',
+    text: 'Quelqu’un vient de se connecter à votre compte sur un nouveau téléphone.\n\nSi ce n’était pas vous, choisissez un nouveau mot de passe dans l’application\u00a0: tous les autres téléphones seront déconnectés.',
+  },
+};
+
+export const NEW_PASSWORD_MAIL: Wording = {
+  en: {
+    subject: 'Your Cabas password has changed',
+    text: 'Someone has just signed in to your account and set a new password. Every other phone has been signed out.\n\nIf it was not you, secure this mailbox, then set a new password in the app.',
+  },
+  fr: {
+    subject: 'Votre mot de passe Cabas a changé',
+    text: 'Quelqu’un vient de se connecter à votre compte et de choisir un nouveau mot de passe. Tous les autres téléphones ont été déconnectés.\n\nSi ce n’était pas vous, sécurisez cette messagerie, puis choisissez un nouveau mot de passe dans l’application.',
+  },
+};

@@ -1,0 +1,90 @@
+import { randomBytes } from 'node:crypto';
+import type { AccountChanges, LoyaltyCard, ShopperAccount } from '@loyalty/core/api/accounts';
+import { makeLoyaltyNumber } from '@loyalty/core/barcodes/shopperCodes';
+import type { ShopperTransaction } from '../../database/transaction';
+import { claimCardNumber, deleteLookups, findUser, updateUser, userIdOfCard, type UserRow } from '../../repositories/accountRepository';
+import { deleteDemoMailsTo } from '../../repositories/outboxRepository';
+import { deleteSessionsOf } from '../../repositories/sessionRepository';
+import { deleteShopperRows } from '../../repositories/shopperRows';
+import { findStoreId } from '../../repositories/tillRepository';
+import { HOUR_MS } from '../../utils/clock';
+import { conflict, notFound } from '../../utils/refusal';
+import type { Platform } from '../platform';
+import { type RateWindows, tryLater } from '../rateWindows';
+import { accountView } from './accountView';
+import { linkCard, unknownCard } from './cardLinking';
+import type { ShopperHooks } from './shopperHooks';
+
+const LINK_TRIES_PER_HOUR = 10;
+
+export interface Onboarding {
+  favouriteStoreId?: string | null;
+  pushOptIn: boolean;
+  cardNumber?: string;
+}
+
+export class AccountService {
+  constructor(
+    private readonly platform: Platform,
+    private readonly rateWindows: RateWindows,
+    private readonly hooks: readonly ShopperHooks[]
+  ) {}
+
+  async read(userId: string): Promise<ShopperAccount> {
+    const user = await findUser(this.platform.db, userId);
+    if (!user) throw notFound('unknown_shopper', 'This account no longer exists');
+    return accountView(user);
+  }
+
+  async change(userId: string, changes: AccountChanges): Promise<ShopperAccount> {
+    await this.checkStore(changes.favouriteStoreId);
+    if (Object.keys(changes).length === 0) return this.read(userId);
+    return this.platform.db.forShopper(userId, async tx => accountView(await updateUser(tx, userId, changes)));
+  }
+
+  /** Sent again, it keeps the card that it gave. */
+  async onboard(userId: string, { cardNumber, ...choices }: Onboarding): Promise<ShopperAccount> {
+    await this.checkStore(choices.favouriteStoreId);
+    if (cardNumber) {
+      const { count, leftMs } = await this.rateWindows.count(`link ${userId}`, HOUR_MS);
+      if (count > LINK_TRIES_PER_HOUR) throw tryLater('too_many_guesses', 'Too many card numbers were tried; try later', leftMs);
+    }
+    return this.withUser(userId, async (tx, user) => {
+      if (user.cardNumber && cardNumber && cardNumber !== user.cardNumber) {
+        throw conflict('card_already_linked', "This account already has a card; ask at the store's desk");
+      }
+      const holder = cardNumber && !user.cardNumber ? await linkCard(tx, user, cardNumber, this.hooks) : user;
+      return accountView(await updateUser(tx, holder.userId, { ...choices, cardNumber: holder.cardNumber ?? (await this.issueCard(tx)) }));
+    });
+  }
+
+  async setCardStatus(cardNumber: string, cardStatus: LoyaltyCard['status']): Promise<void> {
+    const { db } = this.platform;
+    const userId = await userIdOfCard(db, cardNumber);
+    if (!userId) throw unknownCard();
+    await db.forShopper(userId, tx => updateUser(tx, userId, { cardStatus }));
+  }
+
+  delete(userId: string): Promise<void> {
+    return this.withUser(userId, async (tx, user) => {
+      for (const hooks of this.hooks) await hooks.erase?.(tx);
+      await deleteShopperRows(tx, userId);
+      await deleteLookups(tx, user);
+      tx.write(deleteSessionsOf(userId, null));
+      tx.write(deleteDemoMailsTo(user.email as string));
+    });
+  }
+
+  private withUser<Result>(userId: string, work: (tx: ShopperTransaction, user: UserRow) => Promise<Result>): Promise<Result> {
+    return this.platform.db.forShopper(userId, async tx => work(tx, (await findUser(tx, userId)) as UserRow));
+  }
+
+  private async issueCard(tx: ShopperTransaction): Promise<string> {
+    const cardNumber = makeLoyaltyNumber(randomBytes, this.platform.settings.cardPrefix);
+    return (await claimCardNumber(tx, cardNumber, tx.shopper.userId)) ? cardNumber : this.issueCard(tx);
+  }
+
+  private async checkStore(storeId: string | null | undefined): Promise<void> {
+    if (storeId && (await findStoreId(this.platform.db, storeId)) !== storeId) throw notFound('store_not_found', 'No store has this id');
+  }
+}

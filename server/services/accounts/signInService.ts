@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import type { Language, ShopperAccount } from '@loyalty/core/api/accounts';
+import { hash, verify } from '@node-rs/argon2';
+import { claimEmail, findUser, insertUser, updateUser, userIdOfEmail, type UserRow } from '../../repositories/accountRepository';
+import { badRequest, type Refusal, unavailable } from '../../utils/refusal';
+import { randomSecret } from '../../utils/secrets';
+import type { Mail, Mailer } from '../mail/mailer';
+import type { Platform } from '../platform';
+import { codeMail, NEW_PASSWORD_MAIL, NEW_PHONE_MAIL } from './accountMails';
+import { accountView } from './accountView';
+import type { SessionService } from './sessionService';
+import { SignInGuards } from './signInGuards';
+
+export type SignedIn = ShopperAccount & { token: string };
+
+export interface SignUp {
+  email: string;
+  password?: string;
+  language?: Language;
+}
+
+const wrongPassword = (): Refusal => badRequest('wrong_password', 'The e-mail address or the password is wrong');
+
+/** Keyboards differ in how they encode an accent. */
+const normalised = (password: string): string => password.normalize('NFKC');
+
+export class SignInService {
+  private readonly guards: SignInGuards;
+  /** Checked when an address has no password, so that the answer takes as long as for one that has. */
+  private readonly decoyHash = hash(randomSecret());
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly sessions: SessionService,
+    private readonly mailer: Mailer
+  ) {
+    this.guards = new SignInGuards(platform);
+  }
+
+  async requestCode(email: string, language: Language = 'en'): Promise<void> {
+    const code = await this.guards.issueCode(email);
+    if (!(await this.send({ to: email, ...codeMail(code)[language] }))) {
+      throw unavailable('mail_unavailable', 'The code could not be mailed; check the address and try again', { retryAfterSeconds: 30 });
+    }
+  }
+
+  async withCode(code: string, signUp: SignUp): Promise<SignedIn> {
+    await this.guards.redeemCode(signUp.email, code);
+    return this.withProvenAddress(signUp);
+  }
+
+  /** For an address that is known to be the caller's. Makes the account if it is new; a password replaces the old one. */
+  async withProvenAddress({ email, password, language }: SignUp): Promise<SignedIn> {
+    const { db, clock } = this.platform;
+    const passwordHash = password && (await hash(normalised(password)));
+    const newId = randomUUID();
+    const userId = await db.transaction(async tx => {
+      if (!(await claimEmail(tx, email, newId))) return (await userIdOfEmail(tx, email)) as string;
+      await insertUser(tx, { userId: newId, email, language, createdAt: clock.now() });
+      return newId;
+    });
+    const signedIn = await db.forShopper(userId, async tx => {
+      if (passwordHash) await this.sessions.endAll(tx);
+      const user = await (passwordHash ? updateUser(tx, userId, { passwordHash }) : findUser(tx, userId));
+      return { token: this.sessions.open(tx), ...accountView(user as UserRow) };
+    });
+    if (userId !== newId) await this.send({ to: email, ...(password ? NEW_PASSWORD_MAIL : NEW_PHONE_MAIL)[signedIn.user.language] });
+    return signedIn;
+  }
+
+  async withPassword(email: string, password: string): Promise<SignedIn> {
+    const { db } = this.platform;
+    await this.guards.countPasswordTry(email);
+    const checked = await findUser(db, (await userIdOfEmail(db, email)) ?? randomUUID());
+    const matches = await verify(checked?.passwordHash ?? (await this.decoyHash), normalised(password));
+    if (!checked || !matches) throw wrongPassword();
+
+    const signedIn = await db.forShopper(checked.userId, async tx => {
+      const user = await findUser(tx, checked.userId);
+      // A reset that landed while the old password was being checked must keep its holder out.
+      if (user?.passwordHash !== checked.passwordHash) throw wrongPassword();
+      return { token: this.sessions.open(tx), ...accountView(user) };
+    });
+    await this.guards.forgetPasswordTries(email);
+    await this.send({ to: email, ...NEW_PHONE_MAIL[checked.language] });
+    return signedIn;
+  }
+
+  private async send(mail: Mail): Promise<boolean> {
+    try {
+      await this.mailer.send(mail);
+      return true;
+    } catch (err) {
+      this.platform.log.error({ err }, 'a mail could not be sent');
+      return false;
+    }
+  }
+}

@@ -1,0 +1,80 @@
+import type { Happening, ShopperEvent } from '@loyalty/core/api/events';
+import type { Database } from '../../database/database';
+import type { ShopperTransaction } from '../../database/transaction';
+import { deleteEventsUpTo, type EventRow, eventsAfter, insertEvent, latestEvents } from '../../repositories/eventRepository';
+import { type Clock, SECOND_MS } from '../../utils/clock';
+import type { Log } from '../../utils/log';
+import { type Notice, noticeText } from './notices';
+import { Wakeups } from './wakeups';
+
+/** A shopper keeps between one and two times this many events, so no job has to scan the table. */
+const EVENTS_KEPT = 100;
+
+export interface EventPage {
+  items: ShopperEvent[];
+  next: string;
+}
+
+const pageOf = (rows: EventRow[], after: number): EventPage => ({
+  items: rows.map(({ seq, createdAt, happening }) => ({ seq, createdAt: createdAt.toISOString(), ...happening })),
+  next: String(rows.at(-1)?.seq ?? after),
+});
+
+export class EventService {
+  readonly wakeups: Wakeups;
+  private closing = false;
+
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    log: Log
+  ) {
+    this.wakeups = new Wakeups(db, log);
+  }
+
+  /** Written with the transaction's COMMIT. The shopper's lock keeps their events in order. */
+  record(tx: ShopperTransaction, happening: Happening): void {
+    const { userId } = tx.shopper;
+    const seq = tx.nextEventSeq();
+    tx.write(insertEvent(userId, seq, this.clock.now(), JSON.stringify(happening)));
+    if (seq % EVENTS_KEPT === 0) tx.write(deleteEventsUpTo(userId, seq - EVENTS_KEPT));
+    tx.afterCommit(() => this.wakeups.announce(userId));
+  }
+
+  notice(tx: ShopperTransaction, notice: Notice): void {
+    this.record(tx, { kind: 'notice', topic: notice.topic, text: noticeText(notice, tx.shopper.language) });
+  }
+
+  /** Waits until the shopper has events after `after`, the time is up, or `signal` says that the phone has gone. */
+  async poll(userId: string, after: number | undefined, waitSeconds: number, signal: AbortSignal): Promise<EventPage> {
+    if (after === undefined) return pageOf((await this.db.run(latestEvents(userId))).reverse(), 0);
+
+    let timeIsUp = waitSeconds === 0;
+    let wake = (): void => {};
+    const giveUp = (): void => {
+      timeIsUp = true;
+      wake();
+    };
+    const unsubscribe = this.wakeups.subscribe(userId, () => wake());
+    const timer = setTimeout(giveUp, waitSeconds * SECOND_MS);
+    signal.addEventListener('abort', giveUp);
+    try {
+      for (;;) {
+        // Armed before the read, so that an event committed during it is not slept through.
+        const woken = new Promise<void>(resolve => (wake = resolve));
+        const rows = await this.db.read(eventsAfter(userId, after));
+        if (rows.length === 0 && !timeIsUp && !this.closing) await woken;
+        if (rows.length > 0 || timeIsUp || this.closing) return pageOf(rows, after);
+      }
+    } finally {
+      clearTimeout(timer);
+      unsubscribe();
+    }
+  }
+
+  /** Answers every waiting poll, so that a stop does not wait for them. */
+  endPolls(): void {
+    this.closing = true;
+    this.wakeups.wakeAll();
+  }
+}

@@ -1,0 +1,43 @@
+import { claimInstallation, ping, readInstallation } from '../repositories/installationRepository';
+import type { GroupSettings } from '@loyalty/core/api/system';
+import { dayOf } from '@loyalty/core/calendar';
+import { OperatorError, unavailable } from '../utils/refusal';
+import type { Platform } from './platform';
+
+/** The server as a whole: what its database is for, whether it can take work, and the group's settings. */
+export class Installation {
+  constructor(private readonly platform: Platform) {}
+
+  /** A demo's database has a known password and a clock that anyone may have moved; a real one must never get demo data. */
+  async claim(clockOffsetMs = 0): Promise<void> {
+    const { db, settings } = this.platform;
+    const [, [installed]] = await db.together(claimInstallation(settings.mode, clockOffsetMs), readInstallation());
+    if (installed?.mode !== settings.mode) {
+      throw new OperatorError(`This database was made by "loyalty ${installed?.mode}", so "loyalty ${settings.mode}" needs another one.`);
+    }
+  }
+
+  async checkReady(): Promise<void> {
+    await this.platform.db.aside.run(ping()).catch(() => {
+      throw unavailable('not_ready', 'The database cannot be reached', { retryAfterSeconds: 1 });
+    });
+  }
+
+  /** Requests that are waiting for a database connection. */
+  get queued(): number {
+    return this.platform.db.engine.pool.waitingCount;
+  }
+
+  groupSettings(): GroupSettings {
+    const { timeZone, earnPct, scaleTemplates, paymentProvider } = this.platform.settings;
+    const now = this.platform.clock.now();
+    return {
+      now: now.toISOString(),
+      today: dayOf(now, timeZone),
+      timeZone,
+      earnPct,
+      scaleTemplates,
+      phonePayment: Boolean(paymentProvider),
+    };
+  }
+}

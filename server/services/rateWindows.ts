@@ -1,0 +1,24 @@
+import { countInWindow } from '../repositories/guardRepository';
+import { SECOND_MS, shifted } from '../utils/clock';
+import { type Refusal, tooOften } from '../utils/refusal';
+import type { Platform } from './platform';
+
+export interface RateWindow {
+  count: number;
+  endsAt: Date;
+  leftMs: number;
+}
+
+/** Counts in the database, so that a limit holds across processes and restarts. */
+export class RateWindows {
+  constructor(private readonly platform: Platform) {}
+
+  async count(key: string, windowMs: number): Promise<RateWindow> {
+    const now = this.platform.clock.now();
+    const { count, endsAt } = (await this.platform.db.one(countInWindow(key, now, shifted(now, windowMs)))) as RateWindow;
+    return { count, endsAt, leftMs: endsAt.getTime() - now.getTime() };
+  }
+}
+
+export const tryLater = (code: string, message: string, waitMs: number): Refusal =>
+  tooOften(code, message, { retryAfterSeconds: Math.ceil(waitMs / SECOND_MS) });

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import type { TillRecord } from '@loyalty/core/api/admin';
+import { VersionLease } from '../../database/versionLease';
+import { everyTill, findStoreId, insertTill, pauseTill, revokeTill, tillOfKey, type TillRow } from '../../repositories/tillRepository';
+import { MINUTE_MS } from '../../utils/clock';
+import { notFound } from '../../utils/refusal';
+import { randomSecret, sha256 } from '../../utils/secrets';
+import type { Platform } from '../platform';
+import { type RateWindows, tryLater } from '../rateWindows';
+
+export const INVALID_CODES_PER_MINUTE = 30;
+
+export type Till = Readonly<TillRow>;
+
+export class TillKeyService {
+  private readonly lease: VersionLease;
+  private readonly knownKeys: () => Promise<Map<string, Till>>;
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly rateWindows: RateWindows
+  ) {
+    this.lease = new VersionLease(platform.db, 'tills');
+    this.knownKeys = this.lease.cache(() => new Map());
+  }
+
+  async tillOf(key: string): Promise<Till | undefined> {
+    const known = await this.knownKeys();
+    const till = known.get(key) ?? (await this.platform.db.read(tillOfKey(sha256(key))))[0];
+    if (till) known.set(key, till);
+    return till;
+  }
+
+  /** Unknown keys are never cached, so a new one needs no change of version. */
+  async add(storeIdOrCode: string, name: string): Promise<{ id: string; key: string }> {
+    const { db, clock } = this.platform;
+    const storeId = await findStoreId(db, storeIdOrCode);
+    if (!storeId) throw notFound('store_not_found', 'No store has this id or code');
+    const till = { id: randomUUID(), key: `till_${randomSecret()}` };
+    await db.run(insertTill(till.id, storeId, name, sha256(till.key), clock.now()));
+    return till;
+  }
+
+  async list(): Promise<TillRecord[]> {
+    const rows = await this.platform.db.run(everyTill());
+    return rows.map(row => ({ ...row, createdAt: row.createdAt.toISOString(), revokedAt: row.revokedAt?.toISOString() ?? null }));
+  }
+
+  revoke(id: string): Promise<void> {
+    return this.lease.change(async tx => {
+      if (!(await tx.one(revokeTill(id, this.platform.clock.now())))) throw notFound('till_not_found', 'No till has this id');
+    });
+  }
+
+  /** Refuses valid codes too while the till is paused, or the answers would still tell a guesser which is which. */
+  checkMayPresentCode({ pausedUntil }: Till): void {
+    const waitMs = pausedUntil ? +pausedUntil - +this.platform.clock.now() : 0;
+    if (waitMs > 0) throw tryLater('too_many_invalid_codes', 'This till sent too many invalid codes; try again shortly', waitMs);
+  }
+
+  async noteInvalidCode(till: Till): Promise<void> {
+    const { count, endsAt } = await this.rateWindows.count(`till ${till.id}`, MINUTE_MS);
+    if (count % INVALID_CODES_PER_MINUTE !== 0) return;
+    this.platform.log.warn({ tillId: till.id }, 'paused a till after too many invalid codes');
+    await this.lease.change(tx => tx.write(pauseTill(till.id, endsAt)));
+  }
+}

@@ -1,0 +1,55 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { RouteSpec } from '@loyalty/core/api/route';
+import { type RouteAnswer, type RouteInput, type RouteKey, ROUTES } from '@loyalty/core/api/routeTable';
+import { routeTarget } from '@loyalty/core/api/routeTarget';
+
+export interface Answer<Body = unknown> {
+  status: number;
+  body: Body & { code?: string; message?: string; [detail: string]: unknown };
+  headers: Headers;
+}
+
+/** The server does not filter its answers, so every test checks that they hold what the route declares and nothing more. */
+const checkAgainstRoute = (key: RouteKey, body: unknown) => {
+  const result = (ROUTES[key] as RouteSpec).response?.safeParse(body);
+  if (result?.error) throw new Error(`${key} broke its schema: ${result.error.message}`);
+  const plain = (value: unknown) => JSON.parse(JSON.stringify(value));
+  if (result && !isDeepStrictEqual(plain(result.data), plain(body)))
+    throw new Error(`${key} sent undeclared fields: ${JSON.stringify(body)}`);
+};
+
+export class TestClient {
+  constructor(
+    private readonly origin: () => string,
+    readonly bearer?: string
+  ) {}
+
+  /** Any request to a path from the root, such as `/api/media`. */
+  fetch(path: string, init: RequestInit = {}) {
+    const headers = { ...(this.bearer && { authorization: `Bearer ${this.bearer}` }), ...init.headers };
+    return fetch(this.origin() + path, { ...init, headers });
+  }
+
+  /** Whatever the status. A string or bytes go as CSV, a `FormData` as multipart, anything else as JSON. */
+  async send<Key extends RouteKey>(key: Key, input?: RouteInput<Key> | { params?: object; query?: object; body?: unknown }) {
+    const { body, ...parts } = (input ?? {}) as { params?: object; query?: object; body?: unknown };
+    const { method, url } = routeTarget(key, parts);
+    const isCsv = typeof body === 'string' || ArrayBuffer.isView(body);
+    const content =
+      body === undefined || body instanceof FormData
+        ? { body }
+        : { body: isCsv ? body : JSON.stringify(body), headers: { 'content-type': isCsv ? 'text/csv' : 'application/json' } };
+    const response = await this.fetch(url, { method, ...(content as RequestInit) });
+    const text = await response.text();
+    const json = response.headers.get('content-type')?.includes('json') ? JSON.parse(text) : text;
+    if (response.status === 200) checkAgainstRoute(key, json);
+    return { status: response.status, body: json, headers: response.headers } as Answer<RouteAnswer<Key>>;
+  }
+
+  /** The answer of a call that must succeed. */
+  async call<Key extends RouteKey>(key: Key, input?: RouteInput<Key>): Promise<RouteAnswer<Key>> {
+    const { status, body } = await this.send(key, input);
+    if (status >= 300) throw new Error(`${key} answered ${status}: ${JSON.stringify(body)}`);
+    return body;
+  }
+}

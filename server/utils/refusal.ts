@@ -1,0 +1,31 @@
+type Details = Readonly<Record<string, unknown>>;
+
+/** An expected "no". Thrown anywhere, it rolls the transaction back and answers `{code, message, ...details}`. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly details: Details = {}
+  ) {
+    super(message);
+  }
+}
+
+const withStatus =
+  (status: number) =>
+  (code: string, message: string, details?: Details): Refusal =>
+    new Refusal(status, code, message, details);
+
+export const badRequest = withStatus(400);
+export const unauthorised = withStatus(401);
+export const declined = withStatus(402);
+export const notFound = withStatus(404);
+export const conflict = withStatus(409);
+export const tooLarge = withStatus(413);
+/** `retryAfterSeconds` among the details also becomes the `Retry-After` header, here and for `unavailable`. */
+export const tooOften = withStatus(429);
+export const unavailable = withStatus(503);
+
+/** Something that the operator must put right. The command prints its message and no stack. */
+export class OperatorError extends Error {}

@@ -1,0 +1,66 @@
+import { DEFAULT_SCALE_TEMPLATES, SCALE_TEMPLATE_PATTERN } from '@loyalty/core/barcodes/scaleLabel';
+import { DEFAULT_LOYALTY_PREFIX } from '@loyalty/core/barcodes/shopperCodes';
+import { DEFAULT_TIME_ZONE } from '@loyalty/core/calendar';
+import { DEFAULT_EARN_PCT } from '@loyalty/core/pricing/ticket';
+import { z } from 'zod';
+import { OperatorError } from './refusal';
+
+export type Mode = 'demo' | 'serve';
+
+const isTimeZone = (timeZone: string): boolean => {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+};
+
+const whole = (min: number, max = Number.MAX_SAFE_INTEGER): z.ZodType<number> => z.coerce.number().int().min(min).max(max);
+const commaList = z.string().transform(text => text.split(',').map(each => each.trim()));
+
+/** Each setting is read from its name in capitals: `dataDir` from `DATA_DIR`. */
+const settingsSchema = z.object({
+  port: whole(0, 65_535).default(3000),
+  host: z.string().default('127.0.0.1'),
+  loyaltyUrl: z.url({ protocol: /^https?$/ }).optional(),
+  dataDir: z.string().default('.data'),
+  databaseUrl: z.string().optional(),
+  databaseConnections: whole(1, 500).default(10),
+  adminKey: z.string().regex(/^\S+$/, 'must have no spaces').optional(),
+  smtpUrl: z
+    .string()
+    .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')
+    .optional(),
+  mailFrom: z.string().default('Cabas <no-reply@localhost>'),
+  paymentProvider: z.string().optional(),
+  trustProxy: commaList.optional(),
+  logLevel: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  signInsPerMinute: whole(1).default(600),
+  maxQueuedRequests: whole(1).default(1000),
+  timeZone: z.string().refine(isTimeZone, 'must be a zone such as Europe/Paris').default(DEFAULT_TIME_ZONE),
+  earnPct: z.coerce.number().min(0).max(100).multipleOf(0.01).default(DEFAULT_EARN_PCT),
+  creditCapCents: whole(0).default(200_000),
+  rankingHalfLifeWeeks: z.coerce.number().positive().default(26),
+  rankingGroupWeeks: z.coerce.number().min(0).default(8),
+  cardPrefix: z
+    .string()
+    .regex(/^\d{1,5}$/, 'must be 1 to 5 digits')
+    .default(DEFAULT_LOYALTY_PREFIX),
+  scaleTemplates: commaList
+    .pipe(z.array(z.string().regex(SCALE_TEMPLATE_PATTERN, 'must be a list of templates such as 21AAAAAGGGGG')))
+    .default([...DEFAULT_SCALE_TEMPLATES]),
+});
+
+export type Environment = Readonly<Record<string, string | undefined>>;
+export type Settings = z.output<typeof settingsSchema> & { mode: Mode };
+
+const variableOf = (name: PropertyKey | undefined): string => String(name).replace(/[A-Z]/g, '_$&').toUpperCase();
+
+export const SETTING_VARIABLES = Object.keys(settingsSchema.shape).map(variableOf);
+
+export const readSettings = (mode: Mode, env: Environment): Settings => {
+  const given = Object.keys(settingsSchema.shape).map(name => [name, env[variableOf(name)] || undefined]);
+  const { data, error } = settingsSchema.safeParse(Object.fromEntries(given));
+  if (error) throw new OperatorError(error.issues.map(issue => `${variableOf(issue.path[0])}: ${issue.message}`).join('\n'));
+  return { ...data, mode, paymentProvider: data.paymentProvider ?? (mode === 'demo' ? 'local' : undefined) };
+};
