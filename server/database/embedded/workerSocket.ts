@@ -16,6 +16,8 @@ export class WorkerSocket extends Duplex {
 
   setNoDelay(): void {}
 
+  ref(): void {}
+
   override _read(): void {}
 
   override _writev(chunks: { chunk: Buffer }[], done: () => void): void {
