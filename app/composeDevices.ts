@@ -4,11 +4,16 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import type { KeyValueDisk } from './repositories/phoneStorage';
+import { createPriceListFile } from './repositories/priceListFile';
+import type { PriceListKeeper } from './repositories/priceListKeeper';
 import { createVault } from './repositories/vault';
 import type { Vault } from './repositories/vaultTypes';
 import { checkedServerAddress } from './services/api/serverAddress';
+import { createCameraAccess } from './services/camera/cameraAccess';
+import type { CameraAccess } from './services/camera/cameraAccessTypes';
 import { createCrashReporter } from './services/crashes/crashlytics';
 import type { CrashReporter } from './services/crashes/crashReporter';
+import { createHaptics, type Haptics } from './services/device/haptics';
 import { createPhoneSignals, type PhoneSignals } from './services/device/phoneSignals';
 import { canShowMap } from './services/links/mapSupport';
 import { createOutsideLinks, type OutsideLinks } from './services/links/outsideLinks';
@@ -33,6 +38,9 @@ export interface Devices {
   // Payment
 
   // Self-scan
+  camera: CameraAccess;
+  haptics: Haptics;
+  priceListKeeper: PriceListKeeper;
 
   // Wallet, deals and stores
   links: OutsideLinks;
@@ -58,6 +66,9 @@ export function composeDevices(): Devices {
     // Payment
 
     // Self-scan
+    camera: createCameraAccess(),
+    haptics: createHaptics(),
+    priceListKeeper: createPriceListFile(),
 
     // Wallet, deals and stores
     links: createOutsideLinks(),

@@ -2,10 +2,12 @@ import type { Devices } from './composeDevices';
 import { composeFoundation } from './composeFoundation';
 import type { AppServices } from './contexts/servicesContext';
 import { startServices } from './startServices';
+import { createSelfScan } from './state/basket/selfScan';
 
 /** The composition root. */
 export function composeServices(devices: Devices): AppServices {
   const foundation = composeFoundation(devices);
+  const selfScan = createSelfScan({ ...foundation, haptics: devices.haptics, priceListKeeper: devices.priceListKeeper });
 
   return {
     ...foundation,
@@ -14,11 +16,16 @@ export function composeServices(devices: Devices): AppServices {
     // Payment
 
     // Self-scan
+    camera: devices.camera,
+    selfScan,
 
     // Wallet, deals and stores
     links: devices.links,
     hasMap: devices.hasMap,
 
-    start: () => startServices(foundation),
+    async start() {
+      const stops = [await startServices(foundation), selfScan.start()];
+      return () => stops.forEach(stop => stop());
+    },
   };
 }

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { i18n as Translator } from 'i18next';
 import { createContext, useContext } from 'react';
 import type { ApiClient } from '../services/api/apiClient';
+import type { CameraAccess } from '../services/camera/cameraAccessTypes';
 import type { ServerClock } from '../services/clock/serverClock';
 import type { CrashReporter } from '../services/crashes/crashReporter';
 import type { PhoneSignals } from '../services/device/phoneSignals';
@@ -11,6 +12,7 @@ import type { Locator } from '../services/location/locator';
 import type { NetworkStatus } from '../services/network/networkStatus';
 import type { PushService } from '../services/push/pushService';
 import type { Toasts } from '../services/toasts/toasts';
+import type { SelfScan } from '../state/basket/selfScan';
 import type { OutgoingQueue } from '../state/outgoingQueue';
 import type { Preferences } from '../state/preferences';
 import type { Session, SessionStorage } from '../state/session';
@@ -46,6 +48,8 @@ export interface AppServices extends FoundationServices {
   // Payment
 
   // Self-scan
+  camera: CameraAccess;
+  selfScan: SelfScan;
 
   // Wallet, deals and stores
   links: OutsideLinks;

@@ -5,6 +5,8 @@ import { commonFr } from './fr/common';
 // Payment
 
 // Self-scan
+import { scanEn } from './en/scan';
+import { scanFr } from './fr/scan';
 
 // Wallet, deals and stores
 import { cataloguesEn } from './en/catalogues';
@@ -23,6 +25,7 @@ const en = {
   // Payment
 
   // Self-scan
+  scan: scanEn,
 
   // Wallet, deals and stores
   catalogues: cataloguesEn,
@@ -38,6 +41,7 @@ const fr: typeof en = {
   // Payment
 
   // Self-scan
+  scan: scanFr,
 
   // Wallet, deals and stores
   catalogues: cataloguesFr,

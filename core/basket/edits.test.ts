@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { withCheckDigit } from '../barcodes/gtin';
 import { makeScaleLabel } from '../barcodes/scaleLabel';
-import { applyEdit, undoRemoval, type AddEdit } from './edits';
+import { applyEdit, editThatAdds, type AddEdit } from './edits';
 import { linesAtFinish, type ScannedLine } from './lines';
 import { product, shelfOf } from './testing/shelf';
 
@@ -86,7 +86,7 @@ test('the 100th unit and the 301st line are refused', () => {
 
 test.each([TISSUES, '01234565', '2100001027506', `010${HAM}3102000125`, `(01)0${HAM}(3922)450`])('undo brings %s back as it was', code => {
   const [line] = basketOf([add(code, { qty: 3 })]);
-  expect(basketOf([undoRemoval(line!, line!.id)])).toEqual([line]);
+  expect(basketOf([editThatAdds(line!, line!.id)])).toEqual([line]);
 });
 
 test('a line keeps its price as units are added, and at Finish takes the lower of that and the current one', () => {

@@ -52,8 +52,8 @@ export const eansOfEdit = (edit: BasketEdit, templates: ScaleTemplates): string[
   return code ? candidateEans(code, templates) : [];
 };
 
-/** The edit that undoes a line's removal. */
-export const undoRemoval = (line: ScannedLine, opId: string): AddEdit => ({
+/** The edit that adds a line again, in the shortest code that can only mean that line. */
+export const editThatAdds = (line: ScannedLine, opId: string): AddEdit => ({
   op: 'add',
   opId,
   code: line.labelCode ?? line.ean.padStart(14, '0'),

@@ -1,0 +1,85 @@
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { themedStyles, useTheme } from '../../contexts/themeContext';
+import { radius, space } from '../../utils/theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { CameraFeed } from './CameraFeed';
+import type { CameraFeedProps } from './cameraProps';
+
+interface Props extends Pick<CameraFeedProps, 'symbologies' | 'onRead'> {
+  /** False while the screen is out of view: the camera is then released. */
+  active: boolean;
+  hint: string;
+  /** Gives it its height. */
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The viewfinder. The caller has the permission already (`useCameraPermission`). */
+export const CodeCamera = memo(function CodeCamera({ active, hint, style, ...feed }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [failed, setFailed] = useState(false);
+  const [hasTorch, setHasTorch] = useState(false);
+  const [torch, setTorch] = useState(false);
+
+  if (failed) {
+    return (
+      <View style={[styles.view, styles.failed, style]}>
+        <AppText role="alert" variant="small" centered maxFontSizeMultiplier={1.4} style={styles.onCamera}>
+          {t('scan.camera.failed')}
+        </AppText>
+        <Button compact label={t('common.tryAgain')} onPress={() => setFailed(false)} />
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.view, style]} testID="camera">
+      {active && <CameraFeed {...feed} torch={torch} onReady={facts => setHasTorch(facts.hasTorch)} onFailed={() => setFailed(true)} />}
+      <View style={styles.above} />
+      <View style={styles.middle}>
+        <View style={styles.beside} />
+        <View style={styles.frame} />
+        <View style={styles.beside} />
+      </View>
+      <View style={styles.below}>
+        <AppText variant="small" centered numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.onCamera}>
+          {hint}
+        </AppText>
+      </View>
+      {hasTorch && (
+        <IconButton
+          icon={torch ? 'flashlight-on' : 'flashlight-off'}
+          label={t(torch ? 'scan.camera.torchOff' : 'scan.camera.torchOn')}
+          variant={torch ? 'filled' : 'plain'}
+          color={torch ? undefined : colors.onCamera}
+          onPress={() => setTorch(!torch)}
+          style={styles.torch}
+        />
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ colors }) => ({
+  view: { backgroundColor: colors.camera, overflow: 'hidden' },
+  failed: { alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.md },
+  above: { height: space.md, backgroundColor: colors.scrim },
+  middle: { flex: 1, flexDirection: 'row' },
+  beside: { flex: 1, minWidth: 56, backgroundColor: colors.scrim },
+  frame: {
+    flex: 4,
+    margin: -StyleSheet.hairlineWidth * 2,
+    zIndex: 1,
+    borderWidth: 3,
+    borderRadius: radius.md,
+    borderColor: colors.cameraFrame,
+  },
+  below: { padding: space.sm, backgroundColor: colors.scrim },
+  onCamera: { color: colors.onCamera },
+  torch: { position: 'absolute', top: space.sm, right: space.xs },
+}));

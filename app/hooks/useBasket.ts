@@ -1,0 +1,10 @@
+import { useStore } from 'zustand';
+import { useServices } from '../contexts/servicesContext';
+import type { SelfScan } from '../state/basket/selfScan';
+import type { BasketState } from '../state/basket/tripStore';
+
+export { statusOf, unsentCount } from '../services/basket/trip';
+
+export const useSelfScan = (): SelfScan => useServices().selfScan;
+
+export const useBasket = <Part>(select: (state: BasketState) => Part): Part => useStore(useSelfScan().store, select);

@@ -1,0 +1,14 @@
+import type { PriceListKeeper } from './priceListKeeper';
+
+const openFile = async (): Promise<import('expo-file-system').File> => {
+  const { File, Paths } = await import('expo-file-system');
+  return new File(Paths.cache, 'price-list.txt');
+};
+
+export const createPriceListFile = (): PriceListKeeper => ({
+  read: async () => {
+    const file = await openFile();
+    return file.exists ? file.text() : undefined;
+  },
+  write: async text => (await openFile()).write(text),
+});
