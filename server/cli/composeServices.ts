@@ -33,4 +33,4 @@ const compose = async (platform: Platform, mailer: Mailer) => {
 export type Services = Awaited<ReturnType<typeof compose>>;
 
 /** The composition root: each domain's services are made here, once, and give their jobs and account hooks. */
-export const composeServices: (platform: Platform, mailer: Mailer) => Promise<Services> = compose;
+export const composeServices = (platform: Platform, mailer: Mailer): Promise<Services> => compose(platform, mailer);
