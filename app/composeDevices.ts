@@ -14,10 +14,14 @@ import type { CameraAccess } from './services/camera/cameraAccessTypes';
 import { createCrashReporter } from './services/crashes/crashlytics';
 import type { CrashReporter } from './services/crashes/crashReporter';
 import { createHaptics, type Haptics } from './services/device/haptics';
+import { displayDevice } from './services/device/displayDevice';
+import { lockDevice } from './services/device/lockDevice';
 import { createPhoneSignals, type PhoneSignals } from './services/device/phoneSignals';
 import { canShowMap } from './services/links/mapSupport';
 import { createOutsideLinks, type OutsideLinks } from './services/links/outsideLinks';
 import { createLocator, type Locator } from './services/location/locator';
+import { createLocalCardProvider } from './services/payments/cardProvider';
+import type { PaymentDevices } from './services/payments/paymentServices';
 import { createLocalPush } from './services/push/pushService';
 import { createToasts, type Toasts } from './services/toasts/toasts';
 
@@ -36,6 +40,9 @@ export interface Devices {
   // Offers and receipts
 
   // Payment
+  lock: PaymentDevices['lock'];
+  display: PaymentDevices['display'];
+  createPaymentProvider: PaymentDevices['createPaymentProvider'];
 
   // Self-scan
   camera: CameraAccess;
@@ -64,6 +71,9 @@ export function composeDevices(): Devices {
     // Offers and receipts
 
     // Payment
+    lock: lockDevice,
+    display: displayDevice,
+    createPaymentProvider: createLocalCardProvider,
 
     // Self-scan
     camera: createCameraAccess(),

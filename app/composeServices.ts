@@ -1,6 +1,7 @@
 import type { Devices } from './composeDevices';
 import { composeFoundation } from './composeFoundation';
 import type { AppServices } from './contexts/servicesContext';
+import { createPaymentServices } from './services/payments/paymentServices';
 import { startServices } from './startServices';
 import { createSelfScan } from './state/basket/selfScan';
 
@@ -14,6 +15,7 @@ export function composeServices(devices: Devices): AppServices {
     // Offers and receipts
 
     // Payment
+    payments: createPaymentServices(foundation, devices),
 
     // Self-scan
     camera: devices.camera,

@@ -10,6 +10,7 @@ import type { EventFeed } from '../services/events/eventFeed';
 import type { OutsideLinks } from '../services/links/outsideLinks';
 import type { Locator } from '../services/location/locator';
 import type { NetworkStatus } from '../services/network/networkStatus';
+import type { PaymentServices } from '../services/payments/paymentServices';
 import type { PushService } from '../services/push/pushService';
 import type { Toasts } from '../services/toasts/toasts';
 import type { SelfScan } from '../state/basket/selfScan';
@@ -46,6 +47,7 @@ export interface AppServices extends FoundationServices {
   // Offers and receipts
 
   // Payment
+  payments: PaymentServices;
 
   // Self-scan
   camera: CameraAccess;

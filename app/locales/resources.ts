@@ -3,6 +3,10 @@ import { commonFr } from './fr/common';
 // Offers and receipts
 
 // Payment
+import { kittyEn } from './en/kitty';
+import { payEn } from './en/pay';
+import { kittyFr } from './fr/kitty';
+import { payFr } from './fr/pay';
 
 // Self-scan
 import { scanEn } from './en/scan';
@@ -23,6 +27,8 @@ const en = {
   // Offers and receipts
 
   // Payment
+  pay: payEn,
+  kitty: kittyEn,
 
   // Self-scan
   scan: scanEn,
@@ -39,6 +45,8 @@ const fr: typeof en = {
   // Offers and receipts
 
   // Payment
+  pay: payFr,
+  kitty: kittyFr,
 
   // Self-scan
   scan: scanFr,

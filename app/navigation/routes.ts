@@ -12,7 +12,7 @@ export type TabRoutes = {
 
 /** Screens that open over the tabs. */
 export type PageRoutes = {
-  PayCode: undefined;
+  PayCode: { spend?: 'kitty' } | undefined;
   BankCards: undefined;
   AddBankCard: undefined;
   Plans: undefined;

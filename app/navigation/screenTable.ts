@@ -10,6 +10,10 @@ export const SCREENS: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> 
   // Offers and receipts
 
   // Payment
+  BankCards: lazyScreen(() => import('../screens/BankCardsScreen').then(m => m.BankCardsScreen), { title: 'pay.cards.title' }),
+  AddBankCard: lazyScreen(() => import('../screens/AddBankCardScreen').then(m => m.AddBankCardScreen), { title: 'pay.cards.add' }),
+  Plans: lazyScreen(() => import('../screens/PlansScreen').then(m => m.PlansScreen), { title: 'pay.plans.title' }),
+  Kitty: lazyScreen(() => import('../screens/KittyScreen').then(m => m.KittyScreen), { title: 'kitty.title' }),
 
   // Self-scan
 

@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+import { useServices } from '../contexts/servicesContext';
+import { useInView } from './useInView';
+
+/** Full brightness and no sleep while `wanted`, and only while the screen is in view. */
+export const useBrightScreen = (wanted = true): void => {
+  const { spotlight } = useServices().payments;
+  const on = useInView() && wanted;
+  useEffect(() => (on ? spotlight.hold() : undefined), [on, spotlight]);
+};

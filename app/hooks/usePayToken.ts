@@ -1,0 +1,51 @@
+import type { Choice } from '@loyalty/core/api/payments';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useServices } from '../contexts/servicesContext';
+import type { TokenState } from '../services/payments/tokenRotation';
+import { usePhoneLock } from './usePhoneLock';
+
+export type PayToken = TokenState | { status: 'unlocking' } | { status: 'locked' };
+
+/** Dragging the slider makes many choices; only the one that it rests on gets a token. */
+const SETTLE_MS = 250;
+const ACTIVATIONS_WAIT_MS = 2_000;
+const FETCHING: PayToken = { status: 'fetching' };
+
+/** A rotating token for `choice`, or none without one. A new `round` drops the token and starts again. */
+export const usePayToken = (choice: Choice | undefined, round: number): PayToken => {
+  const { payments, offers } = useServices();
+  const unlock = usePhoneLock();
+  const order = useMemo(() => choice && { choice, round }, [choice, round]);
+  const [latest, setLatest] = useState<{ order: typeof order; state: PayToken }>();
+  // Kept apart from the token, since dismissing the system's prompt brings the app back to the front, and must not raise it again.
+  const [lockedRound, setLockedRound] = useState<number>();
+  const locked = lockedRound === round;
+  const previous = useRef<typeof order>(undefined);
+
+  useEffect(() => {
+    const dragged = order?.choice.deferDays && previous.current?.choice.deferDays;
+    previous.current = order;
+    if (!order || locked) return;
+    let stop: (() => void) | undefined;
+    let wanted = true;
+    const show = (state: PayToken): void => void (wanted && setLatest({ order, state }));
+
+    const begin = async (): Promise<void> => {
+      show({ status: 'unlocking' });
+      if (!(await unlock())) return setLockedRound(order.round);
+      show(FETCHING);
+      await Promise.race([offers.flush(), new Promise(resolve => setTimeout(resolve, ACTIVATIONS_WAIT_MS))]);
+      if (wanted) stop = payments.tokens.start(order.choice, show);
+    };
+    const timer = setTimeout(begin, dragged ? SETTLE_MS : 0);
+    return () => {
+      wanted = false;
+      clearTimeout(timer);
+      stop?.();
+    };
+  }, [order, locked, payments, offers, unlock]);
+
+  if (locked) return { status: 'locked' };
+  // Compared while rendering, so that not one frame shows a token of an earlier choice or from before the app was away.
+  return order && latest?.order === order ? latest.state : FETCHING;
+};

@@ -1,0 +1,22 @@
+export const kittyEn = {
+  title: 'Kitty',
+  balance: 'Ready to spend',
+  pending: '{{amount}} of cashback is waiting for merchants to confirm it',
+  negative: 'A cashback that you had already spent was cancelled. Your next earnings make it up.',
+  spend: 'Spend it at the till',
+  empty: 'Your kitty starts with your next visit',
+  emptyHint: 'Show your barcode at the till, and part of what you pay comes back here.',
+  opening: 'Opening balance',
+  type: { till_credit: 'Earned in store', cashback: 'Cashback', spend: 'Spent', reversal: 'Return or cancelled sale' },
+  status: { pending: 'Pending', cancelled: 'Cancelled' },
+  vouchers: {
+    available: 'Available',
+    used: 'Used',
+    expired: 'Expired',
+    until: 'Valid until {{day}}',
+    ended: 'Ended on {{day}}',
+    hint: 'Tick a voucher when you show your code at the till. It is used whole, on a total of at least its value.',
+    empty: 'No vouchers yet',
+    emptyHint: 'Vouchers that the stores give you are kept here, even once they are used.',
+  },
+};

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../components/AppText';
+import { Banner } from '../components/Banner';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { OfflineNote } from '../components/OfflineNote';
+import { PagedList } from '../components/PagedList';
+import { Screen } from '../components/Screen';
+import { useFormat } from '../contexts/wordingContext';
+import { useApiPages } from '../hooks/useApi';
+import type { ScreenProps } from '../navigation/routes';
+import { KittyEntryRow } from './kitty/KittyEntryRow';
+
+export function KittyScreen({ navigation }: ScreenProps<'Kitty'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const ledger = useApiPages('GET /kitty');
+  const kitty = ledger.data?.pages[0];
+
+  const header = kitty && (
+    <>
+      <OfflineNote />
+      <Card>
+        <AppText tone="muted">{t('kitty.balance')}</AppText>
+        <AppText variant="display" tone="saving" testID="kitty-balance">
+          {format.money(kitty.balanceCents)}
+        </AppText>
+        {kitty.pendingCents > 0 && (
+          <AppText variant="small" tone="muted">
+            {t('kitty.pending', { amount: format.money(kitty.pendingCents) })}
+          </AppText>
+        )}
+        {kitty.balanceCents > 0 && <Button label={t('kitty.spend')} onPress={() => navigation.navigate('PayCode', { spend: 'kitty' })} />}
+      </Card>
+      {kitty.balanceCents < 0 && <Banner text={t('kitty.negative')} />}
+    </>
+  );
+
+  return (
+    <Screen scroll={false}>
+      <PagedList
+        query={ledger}
+        header={header}
+        keyOf={entry => entry.id}
+        renderItem={entry => <KittyEntryRow entry={entry} />}
+        empty={{ icon: 'savings', title: t('kitty.empty'), hint: t('kitty.emptyHint') }}
+      />
+    </Screen>
+  );
+}

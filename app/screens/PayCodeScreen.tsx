@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useOpenTab } from '../hooks/useOpenTab';
+import { useTillPayment } from '../hooks/useTillPayment';
+import type { ScreenProps } from '../navigation/routes';
+import { CodeView } from './pay/CodeView';
+import { DeclinedPanel } from './pay/DeclinedPanel';
+import { PaidSummary } from './pay/PaidSummary';
+import { PendingPanel } from './pay/PendingPanel';
+
+export function PayCodeScreen({ route }: ScreenProps<'PayCode'>): ReactElement {
+  const payment = useTillPayment({ useKitty: route.params?.spend === 'kitty' });
+  const openTab = useOpenTab();
+  const { outcome, choice, means, setChoice, showAgain } = payment;
+
+  if (outcome?.status === 'paid' && outcome.receiptId) return <PaidSummary receiptId={outcome.receiptId} onDone={() => openTab('Home')} />;
+  if (outcome?.status === 'pending') return <PendingPanel onShowCode={showAgain} />;
+  if (outcome?.status !== 'declined') return <CodeView payment={payment} />;
+  return (
+    <DeclinedPanel
+      reason={outcome.reason}
+      choice={choice}
+      means={means}
+      onRetry={next => {
+        setChoice(next);
+        showAgain();
+      }}
+    />
+  );
+}

@@ -1,0 +1,127 @@
+import type { Choice } from '@loyalty/core/api/payments';
+import { debitsOf } from '@loyalty/core/instalments';
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { OptionRow } from '../../components/OptionRow';
+import { Section } from '../../components/Section';
+import { useFormat } from '../../contexts/wordingContext';
+import type { KnownPayMeans } from '../../hooks/usePayChoice';
+import { useToday } from '../../hooks/useToday';
+import { cardFor } from '../../utils/payChoice';
+import { space } from '../../utils/theme';
+import { CardOptions } from './CardOptions';
+import { CreditBlockedBanner } from './CreditBlockedBanner';
+import { DebitDates } from './DebitDates';
+import { DeferDays } from './DeferDays';
+
+interface Props {
+  choice: Choice;
+  onChange(choice: Choice): void;
+  means: KnownPayMeans;
+  /** What the card will pay, where that is known already. */
+  amountCents?: number;
+}
+
+const MODES = [
+  ['immediate', 'bolt'],
+  ['deferred', 'event'],
+  ['instalments4', 'date-range'],
+] as const;
+
+/** When to pay, with which savings and with which card. It goes with `usePayChoice`. */
+export function ChoicePicker({ choice, onChange, means, amountCents }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const today = useToday();
+  const hasCard = cardFor(means.cards) !== undefined;
+  const voucherIds = choice.voucherIds ?? [];
+  const change = (changes: Partial<Choice>): void => onChange({ ...choice, ...changes });
+  const addCard = { label: t('pay.cards.add'), onPress: () => navigation.navigate('AddBankCard') };
+
+  return (
+    <>
+      {hasCard && (
+        <Section title={t('pay.choice.when')}>
+          <View role="radiogroup" aria-label={t('pay.choice.when')} style={styles.options}>
+            {MODES.map(([mode, icon]) => (
+              <Fragment key={mode}>
+                <OptionRow
+                  icon={icon}
+                  title={t(`pay.choice.${mode}`)}
+                  subtitle={t(`pay.choice.${mode}Hint`)}
+                  selected={choice.mode === mode}
+                  disabled={means.creditBlocked && mode !== 'immediate'}
+                  onPress={() => change({ mode })}
+                />
+                {mode === 'deferred' && choice.deferDays && (
+                  <DeferDays days={choice.deferDays} onChange={deferDays => change({ deferDays })} />
+                )}
+              </Fragment>
+            ))}
+          </View>
+          {choice.mode === 'instalments4' && amountCents ? <DebitDates debits={debitsOf(choice.mode, amountCents, today)} /> : null}
+          {means.creditBlocked && <CreditBlockedBanner onSettle={() => navigation.navigate('Plans')} />}
+        </Section>
+      )}
+
+      {!hasCard && means.ready && means.phonePayment && (
+        <Banner icon="add-card" text={t(means.cards.length > 0 ? 'pay.choice.noGoodCard' : 'pay.choice.noCard')} actions={[addCard]} />
+      )}
+
+      {(means.kittyCents > 0 || means.vouchers.length > 0) && (
+        <Section title={t('pay.choice.savings')}>
+          {means.kittyCents > 0 && (
+            <OptionRow
+              multiple
+              icon="savings"
+              title={t('pay.choice.useKitty')}
+              subtitle={t('pay.choice.kittyHint', { amount: format.money(means.kittyCents) })}
+              selected={Boolean(choice.useKitty)}
+              onPress={() => change({ useKitty: !choice.useKitty })}
+            />
+          )}
+          {means.vouchers.map(({ id, label, valueCents, expiresAt }) => (
+            <OptionRow
+              key={id}
+              multiple
+              icon="confirmation-number"
+              title={label}
+              subtitle={t('pay.choice.voucherHint', { amount: format.money(valueCents), day: format.shortDay(expiresAt) })}
+              selected={voucherIds.includes(id)}
+              onPress={() =>
+                change({ voucherIds: voucherIds.includes(id) ? voucherIds.filter(other => other !== id) : [...voucherIds, id] })
+              }
+            />
+          ))}
+        </Section>
+      )}
+
+      {hasCard && (
+        <Section title={t('pay.choice.payWith')}>
+          <View role="radiogroup" aria-label={t('pay.choice.payWith')} style={styles.options}>
+            <CardOptions
+              cards={means.cards}
+              selectedId={choice.paymentMethodId}
+              onSelect={paymentMethodId => change({ paymentMethodId, mode: choice.mode === 'at_till' ? 'immediate' : choice.mode })}
+            />
+            <OptionRow
+              icon="point-of-sale"
+              title={t('pay.choice.at_till')}
+              subtitle={t('pay.choice.at_tillHint')}
+              selected={choice.mode === 'at_till'}
+              onPress={() => change({ mode: 'at_till' })}
+            />
+          </View>
+          <Button variant="plain" icon="add" {...addCard} />
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ options: { gap: space.sm } });

@@ -1,0 +1,51 @@
+import { addDays } from '@loyalty/core/calendar';
+import { DEFER_DAYS } from '@loyalty/core/limits';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { StepSlider } from '../../components/StepSlider';
+import { useFormat } from '../../contexts/wordingContext';
+import { useToday } from '../../hooks/useToday';
+import { space } from '../../utils/theme';
+
+export function DeferDays({ days, onChange }: { days: number; onChange(days: number): void }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const count = t('pay.choice.days', { count: days });
+  const debit = t('pay.choice.debitedOn', { day: format.day(addDays(useToday(), days), 'weekday') });
+  return (
+    <Card>
+      <View style={styles.words}>
+        <AppText variant="strong">{count}</AppText>
+        <AppText variant="small" tone="muted">
+          {debit}
+        </AppText>
+      </View>
+      <View style={styles.controls}>
+        <IconButton
+          icon="remove"
+          variant="soft"
+          label={t('pay.choice.fewerDays')}
+          disabled={days <= DEFER_DAYS.min}
+          onPress={() => onChange(days - 1)}
+        />
+        <StepSlider {...DEFER_DAYS} label={t('pay.choice.deferBy')} value={days} valueText={`${count}. ${debit}`} onChange={onChange} />
+        <IconButton
+          icon="add"
+          variant="soft"
+          label={t('pay.choice.moreDays')}
+          disabled={days >= DEFER_DAYS.max}
+          onPress={() => onChange(days + 1)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: space.sm },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+});

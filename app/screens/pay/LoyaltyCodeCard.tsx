@@ -1,0 +1,62 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { LinearBarcode } from '../../components/symbols/LinearBarcode';
+import { themedStyles } from '../../contexts/themeContext';
+import { useErrorText } from '../../contexts/wordingContext';
+import type { ShownCode } from '../../hooks/useTillPayment';
+import { space } from '../../utils/theme';
+
+interface Props {
+  number: string;
+  code: Exclude<ShownCode, { kind: 'token' | 'preparing' }>;
+  onShowAgain(): void;
+}
+
+/** The loyalty barcode, and why it is not a payment code. */
+export function LoyaltyCodeCard({ number, code, onShowAgain }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const errorText = useErrorText();
+  const action = (label: string): ComponentProps<typeof Banner>['actions'] => [
+    { label, variant: 'filled', tone: 'primary', onPress: onShowAgain },
+  ];
+
+  const reason = (): ComponentProps<typeof Banner> => {
+    switch (code.kind) {
+      case 'loyalty':
+        return { tone: 'neutral', icon: 'loyalty', text: t('pay.code.loyaltyHint') };
+      case 'offline':
+        return { tone: 'saving', icon: 'cloud-off', title: t('pay.code.offline'), text: t('pay.code.offlineHint') };
+      case 'locked':
+        return { icon: 'lock', title: t('pay.code.locked'), actions: action(t('pay.code.unlock')) };
+      case 'idle':
+        return { icon: 'pause-circle', title: t('pay.code.idle'), actions: action(t('pay.code.resume')) };
+      case 'blocked':
+        return { tone: 'danger', title: t('pay.code.blocked'), text: t('pay.code.blockedHint') };
+      case 'refused':
+        return { tone: 'danger', text: errorText(code.error), actions: action(t('common.tryAgain')) };
+    }
+  };
+
+  return (
+    <Card flush testID="till-code">
+      <View style={styles.paper}>
+        <LinearBarcode format="ean13" value={number} label={t('pay.code.loyalty')} height={132} />
+        <AppText variant="subheading" centered style={styles.digits}>
+          {number.replace(/^(.)(.{6})/, '$1 $2 ')}
+        </AppText>
+      </View>
+      <Banner {...reason()} style={styles.reason} />
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  paper: { paddingTop: space.md, paddingBottom: space.sm, gap: space.xs, backgroundColor: colors.paper },
+  digits: { color: colors.ink, letterSpacing: 2 },
+  reason: { borderRadius: 0 },
+}));

@@ -1,0 +1,114 @@
+import type { Choice } from '@loyalty/core/api/payments';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Spinner } from '../../components/Spinner';
+import { LinearBarcode } from '../../components/symbols/LinearBarcode';
+import { QrCode } from '../../components/symbols/QrCode';
+import { themedStyles, useTheme } from '../../contexts/themeContext';
+import { groupInFours } from '../../utils/cardEntry';
+import { cardFor, cardName, TOKEN_SECONDS, type PayMeans } from '../../utils/payChoice';
+import { radius, space } from '../../utils/theme';
+
+interface Props {
+  /** Absent while the one for this choice is on its way. The card keeps its size, so that nothing moves under the thumb. */
+  token?: string;
+  secondsLeft?: number;
+  choice: Choice;
+  means: PayMeans;
+  onRenew(): void;
+}
+
+const BARS_HEIGHT = 88;
+const QR_SIZE = 116;
+
+const Bars = memo(LinearBarcode);
+const Square = memo(QrCode);
+
+export function TokenCard({ token, secondsLeft = 0, choice, means, onRenew }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const card = choice.mode !== 'at_till' && cardFor(means.cards, choice.paymentMethodId);
+  const when = [t(`pay.choice.${choice.mode}`), choice.deferDays && t('pay.choice.days', { count: choice.deferDays })];
+  const savings = [
+    choice.useKitty && t('kitty.title'),
+    choice.voucherIds && t('pay.choice.withVouchers', { count: choice.voucherIds.length }),
+  ];
+
+  return (
+    <Card flush testID="till-code">
+      <View style={styles.paper}>
+        <View style={styles.bars}>
+          {token ? (
+            <Bars format="code128" value={token} label={t('pay.code.token')} height={BARS_HEIGHT} />
+          ) : (
+            <Spinner large silent color={colors.ink} />
+          )}
+        </View>
+        <AppText variant="strong" centered testID={token && 'token-digits'} style={styles.digits}>
+          {token ? groupInFours(token) : t('pay.code.preparing')}
+        </AppText>
+      </View>
+      <View style={styles.details}>
+        <View style={styles.qr}>{token && <Square value={token} label={t('pay.code.qr')} maxSize={QR_SIZE} />}</View>
+        <View style={styles.summary}>
+          <View>
+            <AppText variant="strong">{when.filter(Boolean).join(', ')}</AppText>
+            {card && (
+              <AppText variant="small" tone="muted">
+                {cardName(card)}
+              </AppText>
+            )}
+            {savings.some(Boolean) && (
+              <AppText variant="label" tone="saving">
+                {savings.filter(Boolean).join(' + ')}
+              </AppText>
+            )}
+          </View>
+          <View style={styles.countdown}>
+            <View style={styles.time}>
+              <AppText variant="small" tone="muted" role="timer">
+                {token ? t('pay.code.validFor', { seconds: secondsLeft }) : '\u00a0'}
+              </AppText>
+              <View style={styles.track}>
+                <View style={[styles.left, { flex: secondsLeft / TOKEN_SECONDS }]} />
+              </View>
+            </View>
+            <IconButton icon="refresh" label={t('pay.code.renew')} onPress={onRenew} />
+          </View>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+  paper: { paddingTop: space.md, paddingBottom: space.sm, gap: space.xs, backgroundColor: colors.paper },
+  bars: { height: BARS_HEIGHT, justifyContent: 'center' },
+  digits: { color: colors.ink, fontVariant: ['tabular-nums'], letterSpacing: 1, paddingHorizontal: space.sm },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.sm,
+    backgroundColor: tones.neutral.soft,
+  },
+  qr: {
+    width: QR_SIZE,
+    height: QR_SIZE,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    backgroundColor: colors.paper,
+  },
+  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 140, justifyContent: 'space-between', paddingLeft: space.xs, paddingTop: space.xs },
+  countdown: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  time: { flex: 1, gap: space.xs },
+  track: { flexDirection: 'row', height: space.xs, borderRadius: radius.pill, backgroundColor: colors.surface },
+  left: { borderRadius: radius.pill, backgroundColor: tones.primary.solid },
+}));

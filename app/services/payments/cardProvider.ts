@@ -1,0 +1,26 @@
+import type { TokenizedCard } from '@loyalty/core/api/payments';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { CardFacts } from '../../utils/cardEntry';
+
+export interface PaymentProvider {
+  /** Shows the provider's own secure form. Resolves with what may be stored, or with nothing if the shopper backs out. */
+  tokenizeCard(): Promise<TokenizedCard | undefined>;
+}
+
+/** Open while the local provider waits for its form. The number stays in the form: only brand, last digits and expiry come back. */
+export type LocalCardForm = StoreApi<{ close?: (facts?: CardFacts) => void }>;
+
+export const createLocalCardForm = (): LocalCardForm => createStore(() => ({}));
+
+export const createLocalCardProvider = (form: LocalCardForm, newId: () => string): PaymentProvider => ({
+  tokenizeCard: () =>
+    new Promise(resolve => {
+      form.getState().close?.();
+      form.setState({
+        close(facts) {
+          form.setState({ close: undefined });
+          resolve(facts && { ...facts, providerToken: `local_${newId()}` });
+        },
+      });
+    }),
+});
