@@ -1,4 +1,30 @@
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
+
 const swc = ['@swc/jest', { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } }];
+
+/** The app's tests run once for each platform, against one demo server. */
+const phone = platform => {
+  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [, babel] = preset.transform['\\.[jt]sx?$'];
+  const presets = ['babel-preset-expo'];
+  return {
+    ...preset,
+    displayName: platform,
+    roots: ['<rootDir>/app'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': ['babel-jest', { ...babel, presets, plugins: ['@babel/plugin-transform-dynamic-import'] }],
+    },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map(pattern => pattern.replace('|expo|', '|expo|@shopify/flash-list|')),
+    resolver: 'react-native-worklets/jest/resolver',
+    globalSetup: '<rootDir>/app/testing/startServer.cjs',
+    globalTeardown: '<rootDir>/app/testing/stopServer.cjs',
+    setupFilesAfterEnv: ['<rootDir>/app/testing/setup.ts'],
+  };
+};
 
 export default {
   testTimeout: 60_000,
@@ -11,5 +37,7 @@ export default {
       transform: { '\\.[jt]sx?$': swc },
       transformIgnorePatterns: ['/node_modules/(?!(.*/node_modules/)?(cookie|content-disposition)/)'],
     },
+    phone('ios'),
+    phone('android'),
   ],
 };

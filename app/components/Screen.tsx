@@ -12,12 +12,14 @@ interface Props {
   scroll?: boolean;
   /** Stays in view above the keyboard and the home bar. */
   footer?: ReactNode;
+  /** Above the content, from edge to edge. It scrolls with it. */
+  hero?: ReactNode;
   onRefresh?(): unknown;
   /** Of the content. */
   style?: StyleProp<ViewStyle>;
 }
 
-export function Screen({ children, scroll = true, footer, onRefresh, style }: Props): ReactElement {
+export function Screen({ children, scroll = true, footer, hero, onRefresh, style }: Props): ReactElement {
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -37,9 +39,10 @@ export function Screen({ children, scroll = true, footer, onRefresh, style }: Pr
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
-            contentContainerStyle={[styles.column, styles.content, style]}
+            contentContainerStyle={styles.scrolled}
           >
-            {children}
+            {hero}
+            <View style={[styles.column, styles.content, style]}>{children}</View>
           </ScrollView>
         ) : (
           <View style={[styles.column, styles.fill, style]}>{children}</View>
@@ -59,6 +62,7 @@ const useStyles = themedStyles(({ colors }) => ({
   underFooter: { backgroundColor: colors.surface },
   column: { width: '100%', maxWidth: size.page, alignSelf: 'center' },
   content: { flexGrow: 1, padding: space.md, gap: space.md },
+  scrolled: { flexGrow: 1 },
   fill: { flex: 1 },
   footer: { backgroundColor: colors.surface, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
   footerContent: { padding: space.md, gap: space.sm },

@@ -19,7 +19,7 @@ function ToastCard({ text, tone, action, hide }: Message & { hide(): void }): Re
     action?.onPress();
   };
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, !action && styles.seeThrough]}>
       <Banner tone={tone} text={text} actions={action && [{ label: action.label, onPress: act }]} style={styles.card} />
     </View>
   );
@@ -34,6 +34,8 @@ export function ToastHost(): ReactElement {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  frame: { width: '100%', maxWidth: size.page, paddingHorizontal: size.header },
+  frame: { width: '100%', maxWidth: size.page, paddingHorizontal: space.sm },
+  // It lies over the header, whose Back button must go on working.
+  seeThrough: { pointerEvents: 'none' },
   card: { borderRadius: radius.lg, boxShadow: `0 4px 16px -4px ${colors.scrim}` },
 }));

@@ -4,11 +4,14 @@ import { useStore } from 'zustand';
 import { useServices } from '../contexts/servicesContext';
 import { useErrorText } from '../contexts/wordingContext';
 import type { SessionState } from '../state/session';
+import { useWaitingWrites } from './useWaitingWrites';
 
 export const useSessionState = <Part>(select: (state: SessionState) => Part): Part => useStore(useServices().session.store, select);
 
 /** Null for a guest. */
 export const useAccount = (): ShopperAccount | null => useSessionState(state => state.account);
+
+export const useHasUnsentPreferences = (): boolean => useWaitingWrites(useServices().preferences.changes).length > 0;
 
 /** The change shows at once and is queued. If it cannot be saved, the shopper is told. */
 export function useChangeAccount(): (changes: AccountChanges) => Promise<void> {

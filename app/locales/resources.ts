@@ -1,3 +1,7 @@
+import { accountEn } from './en/account';
+import { homeEn } from './en/home';
+import { accountFr } from './fr/account';
+import { homeFr } from './fr/home';
 import { commonEn } from './en/common';
 import { commonFr } from './fr/common';
 // Offers and receipts
@@ -23,6 +27,8 @@ import { storesFr } from './fr/stores';
 import { walletFr } from './fr/wallet';
 
 const en = {
+  account: accountEn,
+  home: homeEn,
   common: commonEn,
   // Offers and receipts
 
@@ -41,6 +47,8 @@ const en = {
 };
 
 const fr: typeof en = {
+  account: accountFr,
+  home: homeFr,
   common: commonFr,
   // Offers and receipts
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useTheme } from '../contexts/themeContext';
 import { useSessionStage } from '../hooks/useSessionStage';
 import { LINKING } from './linking';
+import { PushToasts } from './PushToasts';
 import { StackNavigator } from './StackNavigator';
 
 interface Props {
@@ -36,6 +37,7 @@ export function AppNavigation({ initialState, onReady }: Props): ReactElement {
       documentTitle={{ formatter: options => (options?.title && options.title !== appName ? `${options.title} · ${appName}` : appName) }}
     >
       <StackNavigator stage={stage} />
+      <PushToasts />
     </NavigationContainer>
   );
 }

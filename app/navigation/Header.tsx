@@ -14,10 +14,11 @@ interface Props {
   /** Blue, on a tab's first screen. */
   branded?: boolean;
   onBack?(): void;
+  leading?: ReactNode;
   trailing?: ReactNode;
 }
 
-export function Header({ title, branded, onBack, trailing }: Props): ReactElement {
+export function Header({ title, branded, onBack, leading, trailing }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, dark } = useTheme();
@@ -28,6 +29,7 @@ export function Header({ title, branded, onBack, trailing }: Props): ReactElemen
       {focused && <StatusBar style={branded || dark ? 'light' : 'dark'} />}
       <View style={styles.bar}>
         {onBack && <IconButton icon="arrow-back" label={t('common.back')} color={colors.text} onPress={onBack} />}
+        {leading}
         <AppText
           role="heading"
           variant={branded ? 'heading' : 'subheading'}

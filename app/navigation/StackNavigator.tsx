@@ -24,7 +24,12 @@ const REACHABLE: Record<SessionStage, Name[]> = {
 };
 
 const header = ({ options, navigation, back }: NativeStackHeaderProps): ReactElement => (
-  <Header title={options.title} onBack={back && navigation.goBack} trailing={options.headerRight?.({ canGoBack: Boolean(back) })} />
+  <Header
+    title={options.title}
+    onBack={back && navigation.goBack}
+    leading={options.headerLeft?.({})}
+    trailing={options.headerRight?.({ canGoBack: Boolean(back) })}
+  />
 );
 
 export function StackNavigator({ stage }: { stage: SessionStage }): ReactElement {

@@ -5,6 +5,13 @@ type Routes = EntryRoutes & TabRoutes & PageRoutes;
 
 /** Every screen, with its title and whether guests may open it. */
 export const SCREENS: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> } = {
+  Welcome: lazyScreen(() => import('../screens/WelcomeScreen').then(m => m.WelcomeScreen), { title: 'common.appName', guests: true }),
+  SignIn: lazyScreen(() => import('../screens/SignInScreen').then(m => m.SignInScreen), { title: 'common.signIn', guests: true }),
+  Profile: lazyScreen(() => import('../screens/ProfileScreen').then(m => m.ProfileScreen), { title: 'account.profile.title' }),
+  Password: lazyScreen(() => import('../screens/PasswordScreen').then(m => m.PasswordScreen), { title: 'account.password.title' }),
+  DeleteAccount: lazyScreen(() => import('../screens/DeleteAccountScreen').then(m => m.DeleteAccountScreen), {
+    title: 'account.deletion.title',
+  }),
   More: lazyScreen(() => import('../screens/MoreScreen').then(m => m.MoreScreen), { title: 'common.tabs.more', guests: true }),
 
   // Offers and receipts

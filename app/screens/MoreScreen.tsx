@@ -1,6 +1,51 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { ListRow } from '../components/ListRow';
 import { Screen } from '../components/Screen';
+import { useAccount } from '../hooks/useAccount';
+import type { ScreenProps } from '../navigation/routes';
 
-export function MoreScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+const MENU = [
+  { route: 'Kitty', label: 'account.more.kitty', icon: 'savings', tone: 'saving' },
+  { route: 'Deals', label: 'account.more.deals', icon: 'redeem', tone: 'saving' },
+  { route: 'BankCards', label: 'account.more.bankCards', icon: 'credit-card', tone: 'success' },
+  { route: 'Plans', label: 'account.more.plans', icon: 'event-repeat', tone: 'success' },
+  { route: 'Catalogues', label: 'account.more.catalogues', icon: 'menu-book', tone: 'primary', guests: true },
+  { route: 'StoreFinder', label: 'account.more.stores', icon: 'storefront', tone: 'primary', guests: true },
+  { route: 'Profile', label: 'account.profile.title', icon: 'person', tone: 'neutral' },
+] as const;
+
+export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const rows = MENU.filter(row => account || 'guests' in row);
+
+  return (
+    <Screen>
+      <Card flush>
+        {rows.map(({ route, label, icon, tone }, index) => (
+          <ListRow
+            key={route}
+            title={t(label)}
+            icon={icon}
+            tone={tone}
+            last={index === rows.length - 1}
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
+      </Card>
+      {!account && (
+        <Card>
+          <AppText variant="strong">{t('account.more.guestTitle')}</AppText>
+          <AppText variant="small" tone="muted">
+            {t('common.guest.hint')}
+          </AppText>
+          <Button label={t('account.welcome.start')} onPress={() => navigation.navigate('SignIn')} />
+        </Card>
+      )}
+    </Screen>
+  );
 }

@@ -30,8 +30,8 @@ export interface Session {
   browseAsGuest(): Promise<void>;
   /** After a 401: hides the shopper's data, and keeps it for their return. */
   lapse(token: string): Promise<void>;
-  /** Forgets the shopper and wipes their data. */
-  end(): Promise<void>;
+  /** Forgets the shopper and wipes their data, once `lastCall` has succeeded. */
+  end(lastCall?: () => Promise<unknown>): Promise<void>;
 }
 
 interface Dependencies {
@@ -50,7 +50,7 @@ export function createSession({ vault, phoneStorage, shopperStorage, onFault }: 
   const loaders: (() => Promise<void> | void)[] = [];
   const leaving = createListeners();
   let credentials: Credentials | undefined;
-  let signingIn = false;
+  let expecting401 = false;
 
   function become(state: SessionState): Promise<void> {
     store.setState(state);
@@ -81,6 +81,16 @@ export function createSession({ vault, phoneStorage, shopperStorage, onFault }: 
     await become({ status: 'signedIn', account: { user, card }, lapsed: false });
   }
 
+  /** Setting a password or deleting the account ends this phone's token, and a 401 may arrive before the answer does. */
+  async function endingToken(task: () => Promise<unknown>): Promise<void> {
+    expecting401 = true;
+    try {
+      await task();
+    } finally {
+      expecting401 = false;
+    }
+  }
+
   return {
     store,
     credentials: () => credentials,
@@ -95,15 +105,7 @@ export function createSession({ vault, phoneStorage, shopperStorage, onFault }: 
       if (credentials) store.setState(saved);
     },
 
-    async signIn(call) {
-      // Setting a password ends every earlier sign-in, this phone's too, a moment before the new token arrives.
-      signingIn = true;
-      try {
-        await adopt(await call());
-      } finally {
-        signingIn = false;
-      }
-    },
+    signIn: call => endingToken(async () => adopt(await call())),
 
     async setAccount(account) {
       if (account.user.id === store.getState().account?.user.id) await become({ status: 'signedIn', account, lapsed: false });
@@ -112,10 +114,11 @@ export function createSession({ vault, phoneStorage, shopperStorage, onFault }: 
     browseAsGuest: () => become({ ...SIGNED_OUT, status: 'guest' }),
 
     async lapse(token) {
-      if (!signingIn && token === credentials?.token) await leave({ ...SIGNED_OUT, lapsed: true });
+      if (!expecting401 && token === credentials?.token) await leave({ ...SIGNED_OUT, lapsed: true });
     },
 
-    async end() {
+    async end(lastCall) {
+      if (lastCall) await endingToken(lastCall);
       await leave(SIGNED_OUT);
       await shopperStorage.wipeOthers();
     },

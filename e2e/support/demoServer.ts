@@ -5,7 +5,7 @@ import type { PracticeSetup } from '@loyalty/core/api/demo';
 import { demoClient } from '../../scripts/support/apiCaller';
 import { startLoyalty } from '../../scripts/support/loyaltyProcess';
 
-const ADMIN_KEY = 'browser-tests-admin-key-0123456789abcdef';
+export const ADMIN_KEY = 'browser-tests-admin-key-0123456789abcdef';
 
 export const startDemo = (DATA_DIR: string, PORT = '0') => startLoyalty(['demo'], { ADMIN_KEY, DATA_DIR, PORT });
 

@@ -1,0 +1,21 @@
+import type { homeEn } from '../en/home';
+
+export const homeFr: typeof homeEn = {
+  kitty: 'Votre cagnotte',
+  pending: '{{amount}} en attente',
+  unknown: 'Pas encore chargé',
+  card: 'Carte de fidélité',
+  barcode: 'Code-barres de fidélité {{number}}',
+  enlarge: 'Afficher le code en plein écran',
+  pay: 'Payer avec mon téléphone',
+  blocked: 'Cette carte est bloquée',
+  blockedHint: 'Elle ne permet ni de cagnotter ni de payer. Adressez-vous à l’accueil de votre magasin.',
+  activeOffers_one: 'offre activée',
+  activeOffers_other: 'offres activées',
+  saved: 'économisés ce mois-ci',
+  chooseStore: 'Choisissez votre magasin',
+  chooseStoreHint: 'Retrouvez ici ses horaires et ses catalogues.',
+  yourStore: 'Votre magasin',
+  deals: 'Bons plans',
+  dealsHint: 'Achetez en ligne et gagnez du cashback dans votre cagnotte.',
+};

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useOpenTab } from '../hooks/useOpenTab';
+import { usePushMessages } from '../hooks/usePush';
+import { useToasts } from '../hooks/useToasts';
+
+/** Shows a push that arrives while the app is open, with a way to the screen that it is about. */
+export function PushToasts(): null {
+  const { t } = useTranslation();
+  const toasts = useToasts();
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+
+  usePushMessages(({ topic, text }) => {
+    const view = (onPress: () => void) => ({ label: t('common.view'), onPress });
+    if (topic === 'payment_failed' || topic === 'credit_blocked')
+      toasts.show({ text, tone: 'danger', action: view(() => navigation.navigate('Plans')) });
+    else if (topic === 'new_offers') toasts.show({ text, tone: 'saving', action: view(() => openTab('Offers')) });
+    else toasts.show({ text, tone: topic === 'test' ? 'primary' : 'success' });
+  });
+  return null;
+}

@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../components/AppText';
+import { Banner } from '../components/Banner';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { Dialog } from '../components/Dialog';
+import { NoDataYet } from '../components/QueryState';
+import { Screen } from '../components/Screen';
+import { useErrorText, useFormat } from '../contexts/wordingContext';
+import { useApiQuery, useRefresh } from '../hooks/useApi';
+import { useAccountDeletion } from '../hooks/useLeaving';
+import type { ScreenProps } from '../navigation/routes';
+import { isRefusal } from '../utils/apiError';
+
+const FRESH = { refetchOnMount: 'always' } as const;
+
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const errorText = useErrorText();
+  const refresh = useRefresh();
+  const kitty = useApiQuery('GET /kitty', {}, FRESH);
+  const credit = useApiQuery('GET /payments/credit', {}, FRESH);
+  const deletion = useAccountDeletion();
+  const [confirming, setConfirming] = useState(false);
+  const reload = (): Promise<void> => refresh('GET /kitty', 'GET /payments/credit');
+
+  // The warning must name today's amounts, so a saved answer will not do.
+  if (!kitty.isSuccess || !credit.isSuccess || !kitty.isFetchedAfterMount || !credit.isFetchedAfterMount) {
+    return (
+      <Screen>
+        <NoDataYet error={kitty.error ?? credit.error} onRetry={reload} />
+      </Screen>
+    );
+  }
+
+  const { balanceCents, pendingCents } = kitty.data;
+  const owedCents = credit.data.outstandingCents;
+  const losses = [
+    balanceCents > 0 && t('account.deletion.kittyLost', { amount: money(balanceCents) }),
+    pendingCents > 0 && t('account.deletion.pendingLost', { amount: money(pendingCents) }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+  function refused(): void {
+    setConfirming(false);
+    void reload();
+  }
+
+  const footer = (
+    <>
+      {deletion.error && (
+        <Banner
+          tone="danger"
+          text={isRefusal(deletion.error, 'sale_pending') ? t('account.deletion.salePending') : errorText(deletion.error)}
+        />
+      )}
+      <Button label={t('account.deletion.action')} tone="danger" disabled={owedCents > 0} onPress={() => setConfirming(true)} />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      {owedCents > 0 && (
+        <Banner
+          title={t('account.deletion.debts', { amount: money(owedCents) })}
+          text={t('account.deletion.debtsHint')}
+          actions={[
+            { label: t('account.deletion.payNow'), tone: 'success', variant: 'filled', onPress: () => navigation.navigate('Plans') },
+          ]}
+        />
+      )}
+      {losses ? <Banner tone="saving" icon="savings" title={losses} /> : null}
+      <Card>
+        <AppText variant="strong">{t('account.deletion.intro')}</AppText>
+        <AppText tone="muted">{t('account.deletion.removed')}</AppText>
+        <AppText tone="muted">{t('account.deletion.kept')}</AppText>
+      </Card>
+      <Dialog
+        visible={confirming}
+        title={t('account.deletion.confirm')}
+        text={losses || t('account.deletion.intro')}
+        actions={[
+          {
+            label: t('account.deletion.confirmAction'),
+            tone: 'danger',
+            busy: deletion.isPending,
+            onPress: () => deletion.mutate(undefined, { onError: refused }),
+          },
+          { label: t('account.deletion.keep'), disabled: deletion.isPending, onPress: () => setConfirming(false) },
+        ]}
+        onClose={() => setConfirming(deletion.isPending)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Store } from '@loyalty/core/api/stores';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
+import { IconButton } from '../components/IconButton';
+import { useTheme } from '../contexts/themeContext';
+import { useSignOut } from '../hooks/useLeaving';
+import { useOnboarding } from '../hooks/useSignIn';
+import type { ScreenProps } from '../navigation/routes';
+import { CardStep } from './onboarding/CardStep';
+import { PushStep } from './onboarding/PushStep';
+import { StoreStep } from './onboarding/StoreStep';
+
+export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const onboarding = useOnboarding();
+  const { signOut } = useSignOut();
+  const [step, setStep] = useState(1);
+  const [store, setStore] = useState<Store>();
+  const [pushOptIn, setPushOptIn] = useState(false);
+  const [typedCard, setTypedCard] = useState<string>();
+
+  useEffect(() => {
+    const stepBack = (): boolean => {
+      setStep(Math.max(1, step - 1));
+      return step > 1;
+    };
+    navigation.setOptions({
+      headerLeft: () => step > 1 && <IconButton icon="arrow-back" label={t('common.back')} color={colors.text} onPress={stepBack} />,
+      headerRight: () => <IconButton icon="logout" tone="neutral" label={t('account.profile.signOut')} onPress={signOut} />,
+    });
+    const hardwareBack = Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', stepBack) : undefined;
+    return () => hardwareBack?.remove();
+  }, [navigation, step, signOut, colors, t]);
+
+  function answerPush(optIn: boolean): void {
+    setPushOptIn(optIn);
+    setStep(3);
+  }
+
+  function changeCard(typed: string | undefined): void {
+    setTypedCard(typed);
+    if (onboarding.isError) onboarding.reset();
+  }
+
+  if (step === 1) return <StoreStep store={store} onPick={setStore} onNext={() => setStep(2)} />;
+  if (step === 2) return <PushStep onAnswer={answerPush} />;
+  return (
+    <CardStep
+      typed={typedCard}
+      onChange={changeCard}
+      busy={onboarding.isPending}
+      error={onboarding.error}
+      onFinish={cardNumber => onboarding.mutate({ favouriteStoreId: store?.id, pushOptIn, cardNumber })}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { ErrorBanner } from '../components/ErrorBanner';
+import { Screen } from '../components/Screen';
+import { useAccount } from '../hooks/useAccount';
+import { useCodeRequest } from '../hooks/useSignIn';
+import { useToasts } from '../hooks/useToasts';
+import type { ScreenProps } from '../navigation/routes';
+import { CodeForm } from './entry/CodeForm';
+
+export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactElement {
+  const { t } = useTranslation();
+  const toasts = useToasts();
+  const email = useAccount()?.user.email ?? '';
+  const codeRequest = useCodeRequest();
+
+  function finish(): void {
+    toasts.show({ tone: 'success', text: t('account.password.saved') });
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <Screen>
+      {codeRequest.isSuccess ? (
+        <CodeForm email={email} withPassword onDone={finish} />
+      ) : (
+        <>
+          <AppText>{t('account.password.intro', { email })}</AppText>
+          <ErrorBanner error={codeRequest.error} />
+          <Button label={t('account.signIn.sendCode')} busy={codeRequest.isPending} onPress={() => codeRequest.mutate(email)} />
+        </>
+      )}
+    </Screen>
+  );
+}

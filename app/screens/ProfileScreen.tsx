@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { ListRow } from '../components/ListRow';
+import { OfflineNote } from '../components/OfflineNote';
+import { Screen } from '../components/Screen';
+import { Section } from '../components/Section';
+import { Segments } from '../components/Segments';
+import { SwitchRow } from '../components/SwitchRow';
+import { useAccount, useChangeAccount, useHasUnsentPreferences } from '../hooks/useAccount';
+import { usePushSetting } from '../hooks/usePush';
+import { AccountActions } from './profile/AccountActions';
+import { OfferPreferences } from './profile/OfferPreferences';
+
+// Each in its own language, so that it can be found from the other.
+const LANGUAGES = [
+  { value: 'en', label: 'English' },
+  { value: 'fr', label: 'Français' },
+] as const;
+
+export function ProfileScreen(): ReactElement | null {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const changeAccount = useChangeAccount();
+  const unsent = useHasUnsentPreferences();
+  const push = usePushSetting();
+  if (!account) return null;
+
+  const { user, card } = account;
+  return (
+    <Screen>
+      <OfflineNote text={unsent ? t('common.offline.queued') : undefined} />
+      <Card flush>
+        <ListRow icon="person" last title={user.email} subtitle={t('account.profile.card', { number: card?.number })} />
+      </Card>
+      <OfferPreferences user={user} />
+      <Section title={t('account.profile.notifications')}>
+        <Card>
+          <SwitchRow
+            title={t('account.profile.push')}
+            subtitle={t('account.profile.pushHint')}
+            value={push.optedIn}
+            onChange={push.setOptedIn}
+          />
+          {push.optedIn && push.sendTest && (
+            <Button label={t('account.profile.sendTest')} variant="outline" compact onPress={push.sendTest} />
+          )}
+        </Card>
+      </Section>
+      <Section title={t('account.profile.language')}>
+        <Segments
+          label={t('account.profile.language')}
+          options={LANGUAGES}
+          value={user.language}
+          onChange={language => changeAccount({ language })}
+        />
+      </Section>
+      <AccountActions hasPassword={user.hasPassword} />
+    </Screen>
+  );
+}

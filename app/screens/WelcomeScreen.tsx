@@ -1,0 +1,73 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../components/AppText';
+import { Banner } from '../components/Banner';
+import { Button } from '../components/Button';
+import { IconTile } from '../components/IconTile';
+import { RowText } from '../components/RowText';
+import { Screen } from '../components/Screen';
+import { themedStyles, useTheme } from '../contexts/themeContext';
+import { useSessionState } from '../hooks/useAccount';
+import { useBrowseAsGuest } from '../hooks/useSignIn';
+import type { ScreenProps } from '../navigation/routes';
+import { space } from '../utils/theme';
+import { BrandMark } from './entry/BrandMark';
+
+const BENEFITS = [
+  { key: 'offers', icon: 'local-offer', tone: 'saving' },
+  { key: 'scan', icon: 'qr-code-scanner', tone: 'primary' },
+  { key: 'pay', icon: 'contactless', tone: 'success' },
+] as const;
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const lapsed = useSessionState(state => state.lapsed);
+  const browseAsGuest = useBrowseAsGuest();
+
+  const hero = (
+    <View style={styles.hero}>
+      <BrandMark size={72} color={colors.onHeader} />
+      <AppText role="heading" variant="display" style={styles.onHero}>
+        {t('common.appName')}
+      </AppText>
+      <AppText centered style={styles.onHero}>
+        {t('account.welcome.promise')}
+      </AppText>
+    </View>
+  );
+  const footer = (
+    <>
+      <Button label={t('account.welcome.start')} onPress={() => navigation.navigate('SignIn')} />
+      <Button label={t('account.welcome.guest')} variant="plain" onPress={browseAsGuest} />
+    </>
+  );
+
+  return (
+    <View style={[styles.page, { paddingTop: top }]}>
+      <StatusBar style="light" />
+      <Screen hero={hero} footer={footer} style={styles.content}>
+        {lapsed && <Banner text={t('account.welcome.lapsed')} />}
+        {BENEFITS.map(({ key, icon, tone }) => (
+          <View key={key} style={styles.benefit}>
+            <IconTile name={icon} tone={tone} size={48} />
+            <RowText variant="strong" title={t(`account.welcome.${key}`)} subtitle={t(`account.welcome.${key}Hint`)} />
+          </View>
+        ))}
+      </Screen>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.header },
+  hero: { flexGrow: 3, alignItems: 'center', justifyContent: 'center', gap: space.xs, padding: space.lg, backgroundColor: colors.header },
+  onHero: { color: colors.onHeader },
+  content: { justifyContent: 'center', padding: space.lg },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+}));

@@ -1,0 +1,44 @@
+import type { Store } from '@loyalty/core/api/stores';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { space } from '../../utils/theme';
+import { StorePicker } from '../stores/StorePicker';
+import { StepTrail } from './StepTrail';
+
+interface Props {
+  store: Store | undefined;
+  onPick(store: Store): void;
+  onNext(): void;
+}
+
+export function StoreStep({ store, onPick, onNext }: Props): ReactElement {
+  const { t } = useTranslation();
+  const footer = store ? (
+    <>
+      <AppText variant="small" tone="muted" centered numberOfLines={2}>
+        {t('account.onboarding.storeChosen', { name: store.name })}
+      </AppText>
+      <Button label={t('common.continue')} onPress={onNext} />
+    </>
+  ) : (
+    <Button label={t('account.onboarding.skip')} variant="outline" onPress={onNext} />
+  );
+
+  return (
+    <Screen scroll={false} footer={footer}>
+      <View style={styles.intro}>
+        <StepTrail step={1} />
+        <AppText role="heading" aria-level={2} variant="heading" centered>
+          {t('account.onboarding.storeTitle')}
+        </AppText>
+      </View>
+      <StorePicker selectedId={store?.id} onPick={onPick} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ intro: { gap: space.sm, paddingHorizontal: space.md, paddingTop: space.md } });

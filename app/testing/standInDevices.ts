@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { AxiosError, type AxiosAdapter } from 'axios';
+import { composeDevices, type Devices } from '../composeDevices';
+import type { KeyValueDisk } from '../repositories/phoneStorage';
+import type { Whereabouts } from '../services/location/locator';
+import type { ToastMessage } from '../services/toasts/toasts';
+import { createListeners } from '../utils/listeners';
+
+// The presets have no XMLHttpRequest that reaches a network, so requests leave through Node's.
+const nodeAdapter: AxiosAdapter = require('axios/dist/node/axios.cjs').getAdapter('http');
+
+export const memoryDisk = (values = new Map<string, string>()): KeyValueDisk => ({
+  getItem: async key => values.get(key) ?? null,
+  setItem: async (key, value) => void values.set(key, value),
+  removeItem: async key => void values.delete(key),
+  getAllKeys: async () => [...values.keys()],
+  multiRemove: async keys => keys.forEach(key => values.delete(key)),
+});
+
+/** A phone's hardware, with the switches that a test throws. It outlives a restart of the app. */
+export function standInDevices(overrides: Partial<Devices> = {}) {
+  const stored = new Map<string, string>();
+  const secrets = new Map<string, string>();
+  const keychain = memoryDisk(secrets);
+  const link = createListeners<boolean>();
+  const foreground = createListeners<boolean>();
+  let connected = true;
+
+  const hardware = {
+    stored,
+    secrets,
+    toasts: [] as ToastMessage[],
+    /** Each as `GET /api/offers`. */
+    requests: [] as string[],
+    whereabouts: { status: 'denied' } as Whereabouts,
+    crashes: { recordError: jest.fn(), setUserId: jest.fn() },
+    setOnline(online: boolean) {
+      connected = online;
+      link.emit(online);
+    },
+    setInFront: foreground.emit,
+  };
+
+  const devices: Devices = {
+    ...composeDevices(),
+    async httpAdapter(request) {
+      hardware.requests.push(`${request.method?.toUpperCase()} ${request.url}`);
+      const response = connected ? await nodeAdapter({ ...request, proxy: false }) : undefined;
+      if (!response || !connected) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, request);
+      return response;
+    },
+    disk: memoryDisk(stored),
+    vault: { read: keychain.getItem, write: keychain.setItem, remove: keychain.removeItem },
+    signals: {
+      onLink(listener) {
+        listener(connected);
+        return link.add(listener);
+      },
+      onForeground: foreground.add,
+    },
+    location: { locate: async () => hardware.whereabouts },
+    crashes: hardware.crashes,
+    toasts: { show: message => void hardware.toasts.push(message) },
+    phoneLanguage: 'en',
+    newId: randomUUID,
+    ...overrides,
+  };
+  return Object.assign(hardware, { devices });
+}
