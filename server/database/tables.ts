@@ -1,9 +1,11 @@
 import { lookup, PER_SHOPPER, type Placement, REFERENCE } from './placement';
 import type { AccountTables } from './tables/accounts';
+import type { BasketTables } from './tables/baskets';
 
 type Domains = [
   // One line for each domain.
   AccountTables,
+  BasketTables,
 ];
 
 type AllOf<List> = List extends [infer First, ...infer Rest] ? First & AllOf<Rest> : unknown;
@@ -20,6 +22,7 @@ export const PLACEMENTS: Readonly<Record<keyof Tables, Placement>> = {
   sessions: lookup('token_hash'),
   signInGuards: lookup('email_hash'),
   events: PER_SHOPPER,
+  baskets: PER_SHOPPER,
   tills: REFERENCE,
   rateWindows: lookup('key'),
   demoMails: lookup('id'),

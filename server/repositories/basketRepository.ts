@@ -1,0 +1,39 @@
+import { statement } from '../database/statement';
+import type { BasketRow } from '../database/tables/baskets';
+
+const SELECT = 'select user_id, id, store_id, status, version, created_at, edited_at, lines, edit_log, spot_check, exit from baskets';
+const LIVE = `status in ('open', 'awaiting_payment')`;
+
+export const basketById = statement<[userId: string, id: string], BasketRow>(`${SELECT} where user_id = $1 and id = $2`);
+
+export const liveBasket = statement<[userId: string], BasketRow>(`${SELECT} where user_id = $1 and ${LIVE}`);
+
+/** A scan does not take the shopper's lock, so whoever changes a basket in a transaction reads it with one of these two. */
+export const lockBasket = statement<[userId: string, id: string], BasketRow>(`${SELECT} where user_id = $1 and id = $2 for update`);
+
+export const lockLiveBasket = statement<[userId: string], BasketRow>(`${SELECT} where user_id = $1 and ${LIVE} for update`);
+
+export const cardStatusOf = statement<[userId: string], { cardStatus: string | null }>('select card_status from users where user_id = $1');
+
+export const insertBasket = statement<[userId: string, id: string, storeId: string, now: Date, spotCheck: boolean], never>(
+  `insert into baskets (user_id, id, store_id, status, version, created_at, edited_at, lines, edit_log, spot_check)
+   values ($1, $2, $3, 'open', 1, $4, $4, '[]', '', $5)`
+);
+
+/** Gives a row if an earlier basket still had a spot check that staff never cleared. */
+export const takeUnclearedSpotCheck = statement<[userId: string], { id: string }>(
+  'update baskets set spot_check = false where user_id = $1 and spot_check returning id'
+);
+
+export const abandonOpenBasket = statement<[userId: string, id: string], never>(
+  `update baskets set status = 'abandoned', version = version + 1 where user_id = $1 and id = $2 and status = 'open'`
+);
+
+/** Gives no row if the basket has changed since `version`. */
+export const saveEditedLines = statement<
+  [userId: string, id: string, version: number, lines: string, editLog: string, now: Date],
+  { version: number }
+>(
+  `update baskets set lines = $4, edit_log = $5, edited_at = $6, version = version + 1
+   where user_id = $1 and id = $2 and version = $3 and status = 'open' returning version`
+);

@@ -1,0 +1,60 @@
+import type { BasketEdit } from '@loyalty/core/api/baskets';
+import { applyEdit, type EditRefusalCode } from '@loyalty/core/basket/edits';
+import type { ScannedLine, ShelfPrices } from '@loyalty/core/basket/lines';
+import { LIMITS } from '@loyalty/core/limits';
+import type { BasketRow } from '../../database/tables/baskets';
+import { loggedResult, logKeyOf, withLogged } from './editLog';
+
+type RefusalCode = EditRefusalCode | 'basket_finished' | 'basket_closed';
+
+export interface EditRefusal {
+  code: RefusalCode;
+  message: string;
+  label?: string;
+}
+
+const MESSAGES: Record<RefusalCode, string> = {
+  invalid_code: 'This is not a product code',
+  item_not_found: 'Item not found — ask a staff member',
+  line_not_found: 'The basket has no such line',
+  needs_weighing: 'This product is sold by the kilo and must be weighed',
+  item_recalled: 'This product has been recalled',
+  too_many_units: `A line holds at most ${LIMITS.lineQty} units`,
+  too_many_lines: `A basket holds at most ${LIMITS.basketLines} lines`,
+  basket_finished: 'The basket is finished; reopen it to change it',
+  basket_closed: 'The basket is paid or abandoned',
+};
+
+export const refusalOf = (code: RefusalCode, label?: string): EditRefusal => ({ code, message: MESSAGES[code], ...(label && { label }) });
+
+export const notOpenRefusal = ({ status }: BasketRow): EditRefusal =>
+  refusalOf(status === 'awaiting_payment' ? 'basket_finished' : 'basket_closed');
+
+export interface EditedBasket {
+  lines: readonly ScannedLine[];
+  /** The same text as the row's when there is nothing to save. */
+  editLog: string;
+  /** One for each edit. */
+  refusals: (EditRefusal | undefined)[];
+}
+
+/**
+ * Applies edits in order. A queue's refusals are logged too: sent again after a lost answer, an edit that was refused must
+ * not succeed because of one that came after it.
+ */
+export const editBasket = (row: BasketRow, edits: readonly BasketEdit[], prices: ShelfPrices, logRefusals: boolean): EditedBasket => {
+  let { lines, editLog } = row;
+  const refusals = edits.map(edit => {
+    const key = logKeyOf(edit.opId);
+    const earlier = loggedResult(editLog, key);
+    if (earlier) return earlier === 'applied' ? undefined : refusalOf(earlier);
+    if (row.status !== 'open') return notOpenRefusal(row);
+
+    const outcome = applyEdit(lines, edit, prices);
+    if (!outcome.refused || logRefusals) editLog = withLogged(editLog, key, outcome.refused ?? 'applied');
+    if (outcome.refused) return refusalOf(outcome.refused, outcome.label);
+    lines = outcome.lines;
+    return undefined;
+  });
+  return { lines, editLog, refusals };
+};
