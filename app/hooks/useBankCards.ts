@@ -16,7 +16,7 @@ export const useChangeBankCard = (): UseMutationResult<unknown, Error, BankCardC
   const { api } = useServices();
   const refresh = useRefresh();
   return useMutation({
-    mutationFn: ({ kind, card: { id } }: BankCardChange) =>
+    mutationFn: ({ kind, card: { id } }: BankCardChange): Promise<unknown> =>
       kind === 'delete'
         ? api.call('DELETE /payment-methods/:id', { params: { id } })
         : api.call('PATCH /payment-methods/:id', { params: { id }, body: { isDefault: true } }),

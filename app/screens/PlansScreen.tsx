@@ -37,7 +37,7 @@ export function PlansScreen(): ReactElement {
           </AppText>
         </Card>
       )}
-      <Segments
+      <Segments<typeof shown>
         label={t('pay.plans.show')}
         value={shown}
         onChange={setShown}
