@@ -1,11 +1,13 @@
 import { lookup, PER_SHOPPER, type Placement, REFERENCE } from './placement';
 import type { AccountTables } from './tables/accounts';
 import type { BasketTables } from './tables/baskets';
+import type { OfferTables } from './tables/offers';
 
 type Domains = [
   // One line for each domain.
   AccountTables,
   BasketTables,
+  OfferTables,
 ];
 
 type AllOf<List> = List extends [infer First, ...infer Rest] ? First & AllOf<Rest> : unknown;
@@ -26,4 +28,9 @@ export const PLACEMENTS: Readonly<Record<keyof Tables, Placement>> = {
   tills: REFERENCE,
   rateWindows: lookup('key'),
   demoMails: lookup('id'),
+  offerActivations: PER_SHOPPER,
+  offerResults: REFERENCE,
+  shoppingHabits: PER_SHOPPER,
+  offerWeeks: lookup('week_id'),
+  offerAnnouncements: PER_SHOPPER,
 };
