@@ -23,6 +23,8 @@ import { createLocator, type Locator } from './services/location/locator';
 import { createLocalCardProvider } from './services/payments/cardProvider';
 import type { PaymentDevices } from './services/payments/paymentServices';
 import { createLocalPush } from './services/push/pushService';
+import { createPdfSharer } from './services/receipts/pdfSharer';
+import type { PdfSharer } from './services/receipts/pdfSharerTypes';
 import { createToasts, type Toasts } from './services/toasts/toasts';
 
 /** Everything that touches the phone or the outside world. Tests hand in stand-ins. */
@@ -38,6 +40,7 @@ export interface Devices {
   phoneLanguage: string | null;
   createPush: typeof createLocalPush;
   // Offers and receipts
+  pdfSharer: PdfSharer;
 
   // Payment
   lock: PaymentDevices['lock'];
@@ -69,6 +72,7 @@ export function composeDevices(): Devices {
     phoneLanguage: getLocales()[0].languageCode,
     createPush: createLocalPush,
     // Offers and receipts
+    pdfSharer: createPdfSharer(),
 
     // Payment
     lock: lockDevice,

@@ -4,6 +4,7 @@ import type { AppServices } from './contexts/servicesContext';
 import { createPaymentServices } from './services/payments/paymentServices';
 import { startServices } from './startServices';
 import { createSelfScan } from './state/basket/selfScan';
+import { createOfferActivations } from './state/offerActivations';
 
 /** The composition root. */
 export function composeServices(devices: Devices): AppServices {
@@ -13,6 +14,8 @@ export function composeServices(devices: Devices): AppServices {
   return {
     ...foundation,
     // Offers and receipts
+    offers: createOfferActivations(foundation),
+    pdfSharer: devices.pdfSharer,
 
     // Payment
     payments: createPaymentServices(foundation, devices),

@@ -12,8 +12,10 @@ import type { Locator } from '../services/location/locator';
 import type { NetworkStatus } from '../services/network/networkStatus';
 import type { PaymentServices } from '../services/payments/paymentServices';
 import type { PushService } from '../services/push/pushService';
+import type { PdfSharer } from '../services/receipts/pdfSharerTypes';
 import type { Toasts } from '../services/toasts/toasts';
 import type { SelfScan } from '../state/basket/selfScan';
+import type { OfferActivations } from '../state/offerActivations';
 import type { OutgoingQueue } from '../state/outgoingQueue';
 import type { Preferences } from '../state/preferences';
 import type { Session, SessionStorage } from '../state/session';
@@ -45,6 +47,8 @@ export interface FoundationServices {
 
 export interface AppServices extends FoundationServices {
   // Offers and receipts
+  offers: OfferActivations;
+  pdfSharer: PdfSharer;
 
   // Payment
   payments: PaymentServices;

@@ -5,6 +5,10 @@ import { homeFr } from './fr/home';
 import { commonEn } from './en/common';
 import { commonFr } from './fr/common';
 // Offers and receipts
+import { offersEn } from './en/offers';
+import { receiptsEn } from './en/receipts';
+import { offersFr } from './fr/offers';
+import { receiptsFr } from './fr/receipts';
 
 // Payment
 import { kittyEn } from './en/kitty';
@@ -31,6 +35,8 @@ const en = {
   home: homeEn,
   common: commonEn,
   // Offers and receipts
+  offers: offersEn,
+  receipts: receiptsEn,
 
   // Payment
   pay: payEn,
@@ -51,6 +57,8 @@ const fr: typeof en = {
   home: homeFr,
   common: commonFr,
   // Offers and receipts
+  offers: offersFr,
+  receipts: receiptsFr,
 
   // Payment
   pay: payFr,

@@ -15,6 +15,9 @@ export const SCREENS: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> 
   More: lazyScreen(() => import('../screens/MoreScreen').then(m => m.MoreScreen), { title: 'common.tabs.more', guests: true }),
 
   // Offers and receipts
+  Offers: lazyScreen(() => import('../screens/OffersScreen').then(m => m.OffersScreen), { title: 'common.tabs.offers' }),
+  OfferDetail: lazyScreen(() => import('../screens/OfferDetailScreen').then(m => m.OfferDetailScreen), { title: 'offers.detailTitle' }),
+  ReceiptDetail: lazyScreen(() => import('../screens/ReceiptDetailScreen').then(m => m.ReceiptDetailScreen), { title: 'receipts.title' }),
 
   // Payment
   BankCards: lazyScreen(() => import('../screens/BankCardsScreen').then(m => m.BankCardsScreen), { title: 'pay.cards.title' }),

@@ -33,7 +33,7 @@ export const rankedOfferSchema = shopperOfferSchema.extend({
 });
 
 export const offerProductsSchema = z.object({
-  storeName: z.string().nullable().describe("The shopper's favourite store, whose prices these are"),
+  storeName: z.string().nullable().describe('Null when there is no store to price them in'),
   items: z.array(
     z.object({
       ean: z.string(),
@@ -69,8 +69,9 @@ export const offerRoutes = {
   'GET /offers': { role: 'shopper', summary: 'Every current offer, ranked for the shopper', response: listOf(rankedOfferSchema) },
   'GET /offers/:id/products': {
     role: 'shopper',
-    summary: "An offer's products, at the favourite store's prices",
+    summary: "An offer's products, at a store's prices",
     params: idParams,
+    query: z.object({ storeId: idSchema.optional().describe('By default the favourite store') }),
     response: offerProductsSchema,
   },
   'POST /offers/activations': {

@@ -27,6 +27,7 @@ export const offerOutcomeSchema = lineOfferSchema.extend({
   reason: z
     .enum(['excluded', 'capped', 'other_offer', 'max_units', 'rounded_to_zero', 'already_used', 'out_of_dates', 'not_activated'])
     .optional(),
+  lineId: z.string().optional().describe('The line that `reason` is about'),
   maxUnits: z.int().optional().describe('With `max_units`'),
   missedCents: centsSchema.optional().describe('With `not_activated`: what it would have given'),
 });

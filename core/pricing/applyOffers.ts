@@ -60,6 +60,8 @@ function settleOffer({ offer, eans, candidates }: Match): OfferOutcome {
   let unitsLeft = offer.maxUnits;
   let givenCents = 0;
   let reason: OfferOutcome['reason'];
+  const bestLineId = candidates[0]!.working.line.id;
+  let lineId = bestLineId;
 
   for (const { working, faceCents, cappedCents } of candidates) {
     const units = Math.min(unitsLeft, working.line.qty);
@@ -76,16 +78,18 @@ function settleOffer({ offer, eans, candidates }: Match): OfferOutcome {
     else if (cents < units * cappedCents) reason = 'other_offer';
     else if (units > 0 && cappedCents < faceCents) reason = 'capped';
     else if (units < working.line.qty && cappedCents > 0) reason = 'max_units';
+    if (reason) lineId = working.line.id;
   }
 
   if (offer.state !== 'activated') {
     outcome.reason = WHY_NOT[offer.state];
+    outcome.lineId = bestLineId;
     if (offer.state === 'available') outcome.missedCents = givenCents;
     return outcome;
   }
   outcome[offer.discountType === 'kitty' ? 'kittyCents' : 'discountCents'] = givenCents;
   if (givenCents === 0) reason ??= 'rounded_to_zero';
-  if (reason) outcome.reason = reason;
+  if (reason) Object.assign(outcome, { reason, lineId });
   if (reason === 'max_units') outcome.maxUnits = offer.maxUnits;
   return outcome;
 }

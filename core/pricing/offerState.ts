@@ -1,6 +1,6 @@
 import type { Offer, OfferState } from '../api/offers';
 import type { OfferOutcome } from '../api/totals';
-import { addDays, type Day } from '../calendar';
+import { daysBetween, type Day } from '../calendar';
 import type { TicketOffer } from './ticket';
 
 /** How long an offer stays on the list, greyed, and is explained on receipts, after its last day. */
@@ -24,7 +24,7 @@ export function ticketOffersOf(offers: Iterable<Offer>, usesByOffer: UsesByOffer
     const uses = usesByOffer[id];
     const state = offerStateOf(offer, uses, day);
     const current = validFrom <= day && day <= validTo;
-    if (current || (uses !== undefined && state !== 'used' && day <= addDays(validTo, ENDED_OFFER_DAYS))) {
+    if (current || (uses !== undefined && state !== 'used' && daysBetween(validTo, day) <= ENDED_OFFER_DAYS)) {
       found.push({ id, code, title, productEans, discountType, value, validTo, maxUnits, state });
     }
   }

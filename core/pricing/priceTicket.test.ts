@@ -57,6 +57,11 @@ describe('offers', () => {
     expect(priced.shares.map(share => share.kittyEarnedCents)).toEqual([0, 3]);
   });
 
+  test('a reason points at the line that it is about', () => {
+    const { offers } = price([item('A', 500), item('B', 900, { maxBenefitPct: 0 })], [offer('O', ['A', 'B'], 'amount', 50)]).totals;
+    expect(offers).toMatchObject([{ discountCents: 50, reason: 'excluded', lineId: 'B@900' }]);
+  });
+
   test('each scale label is a line and one unit', () => {
     const labels = ['one', 'two'].map(id => item('A', 550, { id, grams: 2750 }));
     expect(price(labels, [offer('O', ['A'], 'percent', 10)]).totals.lines).toMatchObject([

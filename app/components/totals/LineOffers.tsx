@@ -1,0 +1,65 @@
+import type { OfferOutcome, TotalsLine } from '@loyalty/core/api/totals';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../contexts/themeContext';
+import { space } from '../../utils/theme';
+import { lineOfferRows, lineRemarks } from '../../utils/totalsWording';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { AmountLine } from './AmountLine';
+import { useWording } from './useWording';
+
+interface Props {
+  line: TotalsLine;
+  /** The ticket's `offers`. */
+  outcomes: readonly OfferOutcome[];
+  /** Puts a button beside an offer that is not activated. */
+  onActivate?(offerId: string): void;
+  /** Words it for a receipt. */
+  settled?: boolean;
+}
+
+/** Goes under a line: what each offer gave it, and why one gave less or nothing. */
+export function LineOffers({ line, outcomes, onActivate, settled = false }: Props): ReactElement | null {
+  const wording = useWording();
+  const { colors, tones } = useTheme();
+  const rows = lineOfferRows(line, wording);
+  const remarks = lineRemarks(line, outcomes, settled, wording);
+  if (rows.length + remarks.length === 0) return null;
+
+  const action = wording.t('offers.activate');
+  return (
+    <View style={styles.offers}>
+      {rows.map((row, index) => (
+        <AmountLine key={index} {...row} />
+      ))}
+      {remarks.map(({ offerId, title, text, missed }) => (
+        <View key={offerId} style={styles.remark}>
+          <View style={styles.words}>
+            <Icon name={missed ? 'local-offer' : 'info-outline'} size={16} color={missed ? tones.primary.text : colors.muted} />
+            <AppText variant="caption" tone={missed ? 'primary' : 'muted'} style={styles.text}>
+              {text}
+            </AppText>
+          </View>
+          {missed && onActivate && (
+            <Button
+              compact
+              variant="outline"
+              label={action}
+              aria-label={wording.t('offers.actionOn', { action, title })}
+              onPress={() => onActivate(offerId)}
+            />
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  offers: { gap: space.xs },
+  remark: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', flexDirection: 'row', gap: space.xs },
+  text: { flex: 1 },
+});

@@ -1,0 +1,44 @@
+import type { TicketOffer } from '@loyalty/core/pricing/ticket';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../contexts/servicesContext';
+import type { OfferActivations } from '../state/offerActivations';
+import { isRunning, offerEntriesOf, wishesOf, type OfferEntry } from '../utils/offerEntries';
+import { useSessionState } from './useAccount';
+import { useApiQuery } from './useApi';
+import { useOnline } from './useOnline';
+import { useWaitingWrites } from './useWaitingWrites';
+
+/** The ranked list, with the activations that are still queued laid over it. */
+export function useOffers(): { data: OfferEntry[] | undefined; error: unknown; refetch(): unknown } {
+  const { offers, clock } = useServices();
+  const enabled = useSessionState(state => state.status === 'signedIn');
+  const { data: list, error, refetch } = useApiQuery('GET /offers', undefined, { enabled });
+  const changes = useWaitingWrites(offers.changes);
+  const online = useOnline();
+  const stalled = useStore(offers.delivery, state => state.stalled) || !online;
+  const today = online ? undefined : clock.today();
+  const data = useMemo(() => list && offerEntriesOf(list.items, changes, { stalled, today }), [list, changes, stalled, today]);
+  return { data, error, refetch };
+}
+
+/** Undefined until the list has been loaded once. */
+export const useActivatedOfferCount = (): number | undefined => useOffers().data?.filter(({ state }) => state === 'activated').length;
+
+/** The offers to hand to `priceTicket`: those that the server would price with. */
+export function useTicketOffers(): TicketOffer[] {
+  const { data } = useOffers();
+  return useMemo(
+    () => (data ?? []).filter(entry => isRunning(entry) || entry.offer.activatedAt).map(({ offer, state }) => ({ ...offer, state })),
+    [data]
+  );
+}
+
+/** How many activations the server has not heard of, and a way to send them now. */
+export function useWaitingActivations(): { count: number; send(): Promise<boolean> } {
+  const { offers } = useServices();
+  const changes = useWaitingWrites(offers.changes);
+  return useMemo(() => ({ count: [...wishesOf(changes).values()].filter(Boolean).length, send: offers.flush }), [changes, offers]);
+}
+
+export const useOfferActions = (): Pick<OfferActivations, 'activate' | 'activateAll' | 'deactivate'> => useServices().offers;

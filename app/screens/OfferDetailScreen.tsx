@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../components/AppText';
+import { Banner } from '../components/Banner';
+import { Button, type ButtonSpec } from '../components/Button';
+import { Card } from '../components/Card';
+import { EmptyState } from '../components/EmptyState';
+import { QueryState } from '../components/QueryState';
+import { Screen } from '../components/Screen';
+import { Section } from '../components/Section';
+import { useWording } from '../components/totals/useWording';
+import { useOfferActions, useOffers } from '../hooks/useOffers';
+import { useOpenTab } from '../hooks/useOpenTab';
+import type { ScreenProps } from '../navigation/routes';
+import type { OfferEntry } from '../utils/offerEntries';
+import { OfferProducts } from './offers/OfferProducts';
+import { OfferSummary } from './offers/OfferSummary';
+
+function OfferStanding({ offer, state, waiting }: OfferEntry): ReactElement {
+  const { t, format } = useWording();
+  const gaveNothing = offer.usedAt && offer.uses === 0 && t('offers.detail.gaveNothing', { when: format.instant(offer.usedAt) });
+  return (
+    <>
+      {waiting && <Banner tone="neutral" icon="cloud-off" title={t('offers.waiting')} text={t('common.offline.queued')} />}
+      {!waiting && state === 'activated' && (
+        <Banner tone="success" title={t('offers.states.activated')} text={gaveNothing || t('offers.detail.applies')} />
+      )}
+      {offer.savedCents > 0 && <Banner tone="saving" title={t('offers.saved', { amount: format.money(offer.savedCents) })} />}
+    </>
+  );
+}
+
+function OfferDetail(entry: OfferEntry): ReactElement {
+  const { t } = useWording();
+  const { activate, deactivate } = useOfferActions();
+  const { offer, state } = entry;
+  const button: ButtonSpec =
+    state === 'available'
+      ? { label: t('offers.activate'), onPress: () => void activate(offer.id) }
+      : state === 'activated' && offer.uses === 0
+        ? { label: t('offers.deactivate'), variant: 'outline', onPress: () => void deactivate(offer.id) }
+        : { label: t(`offers.states.${state}`), disabled: true, onPress: () => undefined };
+
+  return (
+    <Screen footer={<Button {...button} />}>
+      <Card>
+        <OfferSummary offer={offer} state={state} large />
+      </Card>
+      <OfferStanding {...entry} />
+      <OfferProducts offer={offer} />
+      <Section title={t('offers.detail.whyTitle')}>
+        <AppText tone="muted">{t(`offers.why.${offer.why}`, { category: offer.category })}</AppText>
+      </Section>
+    </Screen>
+  );
+}
+
+export function OfferDetailScreen({ route }: ScreenProps<'OfferDetail'>): ReactElement {
+  const { t } = useWording();
+  const openTab = useOpenTab();
+  const query = useOffers();
+  const entry = query.data?.find(({ offer }) => offer.id === route.params.offerId);
+  if (entry) return <OfferDetail {...entry} />;
+
+  const action = { label: t('offers.empty.showAll'), onPress: () => openTab('Offers') };
+  return (
+    <Screen>
+      <QueryState query={query}>
+        {() => <EmptyState icon="local-offer" title={t('offers.empty.gone.title')} hint={t('offers.empty.gone.hint')} action={action} />}
+      </QueryState>
+    </Screen>
+  );
+}

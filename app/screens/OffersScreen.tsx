@@ -1,0 +1,102 @@
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Banner } from '../components/Banner';
+import { Button } from '../components/Button';
+import type { EmptyStateProps } from '../components/EmptyState';
+import { OfflineNote } from '../components/OfflineNote';
+import { PagedList } from '../components/PagedList';
+import { Screen } from '../components/Screen';
+import { useAccount } from '../hooks/useAccount';
+import { useOfferActions, useOffers } from '../hooks/useOffers';
+import { useToasts } from '../hooks/useToasts';
+import type { ScreenProps } from '../navigation/routes';
+import { isRunning, type OfferEntry } from '../utils/offerEntries';
+import { size, space } from '../utils/theme';
+import { filterOffers, NO_FILTER } from './offers/filterOffers';
+import { OfferCard } from './offers/OfferCard';
+import { OfferFilters } from './offers/OfferFilters';
+
+const keyOf = ({ offer }: OfferEntry): string => offer.id;
+
+export function OffersScreen({ navigation, route }: ScreenProps<'Offers'>): ReactElement {
+  const { t } = useTranslation();
+  const toasts = useToasts();
+  const query = useOffers();
+  const { activate, activateAll } = useOfferActions();
+  const blocked = useAccount()?.card?.status === 'blocked';
+  const [filter, setFilter] = useState(NO_FILTER);
+
+  const askedFilter = route.params?.filter;
+  useEffect(() => {
+    if (!askedFilter) return;
+    setFilter({ ...NO_FILTER, activatedOnly: true });
+    navigation.setParams({ filter: undefined });
+  }, [askedFilter, navigation]);
+
+  const entries = useMemo(() => query.data ?? [], [query.data]);
+  const shown = useMemo(() => filterOffers(entries, filter), [entries, filter]);
+  const categories = [...new Set([...entries.map(({ offer }) => offer.category), ...(filter.category ? [filter.category] : [])])];
+  const available = shown.filter(({ state }) => state === 'available').map(keyOf);
+  const narrowed = Boolean(filter.search || filter.category);
+
+  const open = useCallback((offerId: string) => navigation.navigate('OfferDetail', { offerId }), [navigation]);
+  const renderCard = useCallback((entry: OfferEntry) => <OfferCard {...entry} onOpen={open} onActivate={activate} />, [open, activate]);
+  const activateShown = (): void => {
+    void activateAll(available);
+    toasts.show({ tone: 'success', text: t('offers.activatedMany', { count: available.length }) });
+  };
+
+  const nothing = entries.length === 0 ? 'none' : narrowed ? 'search' : 'activated';
+  const empty: EmptyStateProps = {
+    icon: nothing === 'search' ? 'search-off' : 'local-offer',
+    title: t(`offers.empty.${nothing}.title`),
+    hint: t(`offers.empty.${nothing}.hint`),
+    action: nothing === 'none' ? undefined : { label: t('offers.empty.showAll'), variant: 'outline', onPress: () => setFilter(NO_FILTER) },
+  };
+
+  const header = entries.length > 0 && (
+    <>
+      <OfferFilters filter={filter} categories={categories} onChange={change => setFilter({ ...filter, ...change })} />
+      <OfflineNote text={t('offers.offline')} />
+      {blocked && <Banner tone="danger" text={t('offers.cardBlocked')} />}
+      {shown.length > 0 && (
+        <View style={styles.tally}>
+          <AppText role="status" variant="small" tone="muted" style={styles.counts}>
+            {t('offers.count', { count: shown.filter(isRunning).length })}
+            {' · '}
+            {t('offers.activatedCount', { count: shown.filter(({ state }) => state === 'activated').length })}
+          </AppText>
+          {available.length > 0 && (
+            <Button
+              compact
+              variant="outline"
+              icon="done-all"
+              label={t(narrowed ? 'offers.activateThese' : 'offers.activateAll')}
+              onPress={activateShown}
+            />
+          )}
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <Screen scroll={false}>
+      <PagedList query={query} items={shown} renderItem={renderCard} keyOf={keyOf} header={header} empty={empty} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tally: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  counts: { flexShrink: 1 },
+});

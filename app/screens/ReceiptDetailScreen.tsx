@@ -1,0 +1,97 @@
+import type { Receipt } from '@loyalty/core/api/receipts';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Banner } from '../components/Banner';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { QueryState } from '../components/QueryState';
+import { Screen } from '../components/Screen';
+import { Section } from '../components/Section';
+import { AmountLine } from '../components/totals/AmountLine';
+import { LineOffers } from '../components/totals/LineOffers';
+import { TotalsBlock } from '../components/totals/TotalsBlock';
+import { useWording } from '../components/totals/useWording';
+import { themedStyles } from '../contexts/themeContext';
+import { useReceipt } from '../hooks/useReceipts';
+import { useShareReceipt } from '../hooks/useShareReceipt';
+import type { ScreenProps } from '../navigation/routes';
+import { lineDetail, receiptSections, savedCentsOf } from '../utils/receiptWording';
+import { space } from '../utils/theme';
+
+function ReceiptBody({ receipt }: { receipt: Receipt }): ReactElement {
+  const styles = useStyles();
+  const wording = useWording();
+  const { t, format } = wording;
+  const voided = receipt.status === 'voided';
+  const savedCents = savedCentsOf(receipt);
+
+  return (
+    <>
+      <View>
+        <AppText role="heading" aria-level={2} variant="heading">
+          {receipt.storeName}
+        </AppText>
+        <AppText tone="muted">{format.instant(receipt.datetime)}</AppText>
+      </View>
+      {voided && <Banner tone="danger" title={t('receipts.voided')} text={t('receipts.voidedText')} />}
+      {!voided && savedCents > 0 && <Banner tone="saving" title={t('receipts.youSaved', { amount: format.money(savedCents) })} />}
+
+      <Card>
+        {receipt.lines.map(line => {
+          const detail = lineDetail(line, receipt, wording);
+          return (
+            <View key={line.id} style={styles.line}>
+              <AmountLine label={line.label} amount={format.money(line.totalCents + line.discountCents)} emphasis="strong" />
+              {detail ? <AmountLine label={detail} /> : null}
+              <LineOffers line={line} outcomes={receipt.offers} settled />
+            </View>
+          );
+        })}
+        <TotalsBlock totals={receipt} settled />
+      </Card>
+
+      {receiptSections(receipt, wording).map(({ title, rows }, section) => (
+        <Section key={section} title={title}>
+          <Card>
+            {rows.map((row, index) => (
+              <AmountLine key={index} {...row} />
+            ))}
+          </Card>
+        </Section>
+      ))}
+
+      <Card>
+        <AppText selectable variant="strong" centered>
+          {t('receipts.number', { number: receipt.number })}
+        </AppText>
+        {!voided && (
+          <AppText variant="small" tone="muted" centered>
+            {t('receipts.showAtTill')}
+          </AppText>
+        )}
+      </Card>
+    </>
+  );
+}
+
+export function ReceiptDetailScreen({ route }: ScreenProps<'ReceiptDetail'>): ReactElement {
+  const wording = useWording();
+  const query = useReceipt(route.params.receiptId);
+  const { share, busy } = useShareReceipt(wording);
+  const { data: receipt } = query;
+  return (
+    <Screen
+      onRefresh={query.refetch}
+      footer={
+        receipt && <Button variant="outline" icon="share" label={wording.t('receipts.share')} busy={busy} onPress={() => share(receipt)} />
+      }
+    >
+      <QueryState query={query}>{loaded => <ReceiptBody receipt={loaded} />}</QueryState>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  line: { gap: 2, paddingBottom: space.sm, borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
+}));

@@ -1,0 +1,56 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Button, type ButtonSpec } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { useWording } from '../../components/totals/useWording';
+import { Touchable } from '../../components/Touchable';
+import type { OfferEntry } from '../../utils/offerEntries';
+import { space } from '../../utils/theme';
+import { OfferSummary } from './OfferSummary';
+
+interface Props extends OfferEntry {
+  onOpen(offerId: string): void;
+  onActivate(offerId: string): void;
+}
+
+function OfferBadge({ offer, state, waiting }: OfferEntry): ReactElement | null {
+  const { t, format } = useWording();
+  if (waiting) return <Badge label={t('offers.waiting')} />;
+  if (offer.savedCents > 0) return <Badge tone="saving" label={t('offers.saved', { amount: format.money(offer.savedCents) })} />;
+  return state !== 'expired' && (offer.why === 'preferred' || offer.why === 'bought') ? (
+    <Badge tone="primary" label={t('offers.forYou')} />
+  ) : null;
+}
+
+export const OfferCard = memo(function OfferCard({ offer, state, waiting, onOpen, onActivate }: Props): ReactElement {
+  const { t } = useWording();
+  const open = (): void => onOpen(offer.id);
+  // One button throughout, so that focus stays on it. A second tap opens the offer: it never undoes the first.
+  const button: ButtonSpec =
+    state === 'available'
+      ? { label: t('offers.activate'), onPress: () => onActivate(offer.id) }
+      : state === 'activated'
+        ? { label: t('offers.states.activated'), variant: 'outline', tone: 'success', icon: 'check', onPress: open }
+        : { label: t(`offers.states.${state}`), disabled: true, onPress: open };
+
+  return (
+    <Card testID={`offer-${offer.code}`}>
+      <Touchable onPress={open}>
+        <OfferSummary offer={offer} state={state} />
+      </Touchable>
+      <View style={styles.footer}>
+        <View style={styles.badge}>
+          <OfferBadge offer={offer} state={state} waiting={waiting} />
+        </View>
+        <Button compact {...button} aria-label={t('offers.actionOn', { action: button.label, title: offer.title })} style={styles.button} />
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  badge: { maxWidth: '100%' },
+  button: { minWidth: 120, marginLeft: 'auto' },
+});

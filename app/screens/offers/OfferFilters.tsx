@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { SearchField } from '../../components/SearchField';
+import type { OfferFilter } from './filterOffers';
+
+interface Props {
+  filter: OfferFilter;
+  categories: readonly string[];
+  onChange(change: Partial<OfferFilter>): void;
+}
+
+export function OfferFilters({ filter, categories, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { search, activatedOnly, category: chosen } = filter;
+  return (
+    <>
+      <SearchField label={t('offers.search')} value={search} onChangeText={text => onChange({ search: text })} />
+      <ChipRow>
+        <Chip
+          label={t('offers.filters.all')}
+          selected={!activatedOnly && !chosen}
+          onPress={() => onChange({ activatedOnly: false, category: undefined })}
+        />
+        <Chip label={t('offers.filters.activated')} selected={activatedOnly} onPress={() => onChange({ activatedOnly: !activatedOnly })} />
+        {categories.map(category => (
+          <Chip
+            key={category}
+            label={category}
+            selected={category === chosen}
+            onPress={() => onChange({ category: category === chosen ? undefined : category })}
+          />
+        ))}
+      </ChipRow>
+    </>
+  );
+}

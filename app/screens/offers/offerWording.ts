@@ -1,0 +1,19 @@
+import type { Offer, OfferState, ShopperOffer } from '@loyalty/core/api/offers';
+import { formatPercent } from '@loyalty/core/money';
+import type { Wording } from '../../utils/totalsWording';
+
+export function benefitText({ discountType, value }: Pick<Offer, 'discountType' | 'value'>, { t, format }: Wording): string {
+  const amount = discountType === 'percent' ? formatPercent(value, format.language) : format.money(value);
+  return t(discountType === 'kitty' ? 'offers.benefit.kitty' : 'offers.benefit.off', { amount });
+}
+
+export function datesText({ validFrom, validTo }: Offer, state: OfferState, { t, format }: Wording): string {
+  const days = { from: format.day(validFrom, 'dayMonth'), to: format.day(validTo, 'dayMonth') };
+  return t(state === 'expired' ? 'offers.dates.ended' : 'offers.dates.span', days);
+}
+
+export function limitsText({ maxUnits, maxVisits, uses }: ShopperOffer, { t }: Wording): string {
+  const partlyUsed = uses > 0 && uses < maxVisits;
+  const visits = partlyUsed ? t('offers.visitsLeft', { count: maxVisits - uses }) : t('offers.visits', { count: maxVisits });
+  return `${t('offers.units', { count: maxUnits })} · ${visits}`;
+}

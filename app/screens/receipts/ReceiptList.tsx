@@ -1,0 +1,51 @@
+import type { Receipt } from '@loyalty/core/api/receipts';
+import { sumOf } from '@loyalty/core/money';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { PagedList } from '../../components/PagedList';
+import { AmountLine } from '../../components/totals/AmountLine';
+import { useWording } from '../../components/totals/useWording';
+import { useReceipts } from '../../hooks/useReceipts';
+import { savedCentsOf } from '../../utils/receiptWording';
+import { space } from '../../utils/theme';
+
+const ReceiptCard = memo(function ReceiptCard({ receipt }: { receipt: Receipt }): ReactElement {
+  const { t, format } = useWording();
+  const navigation = useNavigation();
+  const voided = receipt.status === 'voided';
+  const savedCents = voided ? 0 : savedCentsOf(receipt);
+  const refundedCents = sumOf(receipt.refunds, refund => refund.refundCents);
+
+  return (
+    <Card onPress={() => navigation.navigate('ReceiptDetail', { receiptId: receipt.id })}>
+      <View>
+        <AmountLine label={receipt.storeName} amount={format.money(receipt.totalCents)} emphasis="strong" />
+        <AppText variant="small" tone="muted">
+          {format.instant(receipt.datetime)} · {t('receipts.items', { count: sumOf(receipt.lines, line => line.qty) })}
+        </AppText>
+      </View>
+      {(voided || savedCents + refundedCents > 0) && (
+        <View style={styles.badges}>
+          {voided && <Badge tone="danger" label={t('receipts.voided')} />}
+          {savedCents > 0 && <Badge tone="saving" label={t('receipts.saved', { amount: format.money(savedCents) })} />}
+          {refundedCents > 0 && <Badge label={t('receipts.refunded', { amount: format.money(refundedCents) })} />}
+        </View>
+      )}
+    </Card>
+  );
+});
+
+const renderReceipt = (receipt: Receipt): ReactElement => <ReceiptCard receipt={receipt} />;
+const keyOf = (receipt: Receipt): string => receipt.id;
+
+export function ReceiptList(): ReactElement {
+  const { t } = useWording();
+  const empty = { icon: 'receipt-long', title: t('receipts.empty.title'), hint: t('receipts.empty.hint') } as const;
+  return <PagedList query={useReceipts()} renderItem={renderReceipt} keyOf={keyOf} empty={empty} />;
+}
+
+const styles = StyleSheet.create({ badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });

@@ -1,0 +1,55 @@
+import type { Receipt } from '@loyalty/core/api/receipts';
+import type { TotalsLine } from '@loyalty/core/api/totals';
+import { lineDetail, receiptSections, savedCentsOf } from '../../utils/receiptWording';
+import { lineOfferRows, lineRemarks, totalsRows, type AmountRow, type Wording } from '../../utils/totalsWording';
+
+const STYLE = `
+  @page { margin: 18mm; }
+  body { max-width: 130mm; margin: 0 auto; font: 10pt/1.4 system-ui, sans-serif; overflow-wrap: anywhere; }
+  h1 { margin: 0; font-size: 16pt; }
+  h2 { margin: 6mm 0 1mm; font-size: 11pt; break-after: avoid; }
+  p { margin: 0 0 2mm; }
+  table { width: 100%; border-collapse: collapse; }
+  tbody { border-top: 0.3pt solid gray; break-inside: avoid; }
+  td { padding: 0.6mm 0; vertical-align: baseline; }
+  td + td { padding-left: 6mm; text-align: right; white-space: nowrap; }
+  .strong { font-weight: 600; }
+  .total { font-size: 13pt; font-weight: 700; }`;
+
+/** Every text goes through here: labels come from price lists and tills. */
+const tag = (name: string, text = ''): string => `<${name}>${text.replace(/[&<>]/g, sign => `&#${sign.charCodeAt(0)};`)}</${name}>`;
+
+const rowGroup = (rows: AmountRow[]): string =>
+  `<tbody>${rows.map(({ label, amount, emphasis = '' }) => `<tr class="${emphasis}">${tag('td', label)}${tag('td', amount)}</tr>`).join('')}</tbody>`;
+
+function lineRows(line: TotalsLine, receipt: Receipt, wording: Wording): AmountRow[] {
+  const detail = lineDetail(line, receipt, wording);
+  return [
+    { label: line.label, amount: wording.format.money(line.totalCents + line.discountCents), emphasis: 'strong' },
+    ...(detail ? [{ label: detail }] : []),
+    ...lineOfferRows(line, wording),
+    ...lineRemarks(line, receipt.offers, true, wording).map(({ text }) => ({ label: text })),
+  ];
+}
+
+/** A page to print, which loads nothing and runs nothing. */
+export function receiptHtml(receipt: Receipt, wording: Wording): string {
+  const { t, format } = wording;
+  const number = t('receipts.number', { number: receipt.number });
+  const savedCents = savedCentsOf(receipt);
+  const notice =
+    receipt.status === 'voided' ? t('receipts.voidedText') : savedCents > 0 && t('receipts.youSaved', { amount: format.money(savedCents) });
+
+  return [
+    `<!doctype html><html lang="${format.language}"><head><meta charset="utf-8">${tag('title', number)}<style>${STYLE}</style></head><body>`,
+    tag('h1', receipt.storeName),
+    tag('p', `${format.instant(receipt.datetime)} · ${number}`),
+    notice ? `<p>${tag('strong', notice)}</p>` : '',
+    '<table>',
+    ...receipt.lines.map(line => rowGroup(lineRows(line, receipt, wording))),
+    rowGroup(totalsRows(receipt, true, wording)),
+    '</table>',
+    ...receiptSections(receipt, wording).map(({ title, rows }) => `${tag('h2', title)}<table>${rowGroup(rows)}</table>`),
+    '</body></html>',
+  ].join('');
+}

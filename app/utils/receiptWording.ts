@@ -1,0 +1,62 @@
+import type { Receipt } from '@loyalty/core/api/receipts';
+import type { TotalsLine } from '@loyalty/core/api/totals';
+import { formatPercent, sumOf } from '@loyalty/core/money';
+import { quantityText, type AmountRow, type Wording } from './totalsWording';
+
+export interface ReceiptSection {
+  title: string;
+  rows: AmountRow[];
+}
+
+const REFUND_PARTS = ['debtReducedCents', 'cardCents', 'tillCents', 'kittyCents'] as const;
+
+export const savedCentsOf = ({ discountCents, voucherCents }: Receipt): number => discountCents + voucherCents;
+
+/** The small print under a line's name: its quantity, and how much of it has come back. */
+export function lineDetail(line: TotalsLine, { refunds }: Receipt, wording: Wording): string {
+  const count = sumOf(refunds, refund => sumOf(refund.lines, ({ id, qty }) => (id === line.id ? qty : 0)));
+  return [quantityText(line, wording), count > 0 && wording.t('receipts.returned', { count })].filter(Boolean).join(' · ');
+}
+
+function paymentSection({ mode, dueCents, cardLast4: last4, schedule }: Receipt, { t, format }: Wording): ReceiptSection {
+  const debits = mode === 'immediate' ? [] : schedule;
+  return {
+    title: t('receipts.payment.title'),
+    rows: [
+      { label: t(`receipts.payment.${dueCents === 0 ? 'nothingDue' : mode}`), amount: format.money(dueCents), emphasis: 'strong' },
+      ...(last4 ? [{ label: t('receipts.payment.card', { last4 }) }] : []),
+      ...debits.map(({ dueDate, amountCents }) => ({
+        label: t('receipts.payment.debit', { day: format.day(dueDate) }),
+        amount: format.money(amountCents),
+      })),
+    ],
+  };
+}
+
+function refundSection(refund: Receipt['refunds'][number], { lines }: Receipt, { t, format }: Wording): ReceiptSection {
+  const part = (key: (typeof REFUND_PARTS)[number] | 'withheldCents'): AmountRow[] =>
+    refund[key] > 0 ? [{ label: t(`receipts.refund.${key}`), amount: format.money(refund[key]) }] : [];
+  return {
+    title: t('receipts.refund.title', { when: format.instant(refund.datetime) }),
+    rows: [
+      ...refund.lines.map(({ id, qty }) => ({ label: `${qty} × ${lines.find(line => line.id === id)?.label ?? id}` })),
+      ...part('withheldCents'),
+      { label: t('receipts.refund.total'), amount: format.money(refund.refundCents), emphasis: 'strong' },
+      ...REFUND_PARTS.flatMap(part),
+    ],
+  };
+}
+
+/** Everything under the totals: payment, refunds and VAT. */
+export function receiptSections(receipt: Receipt, wording: Wording): ReceiptSection[] {
+  const { t, format } = wording;
+  const vatRows = receipt.vat.map(({ vatPct, grossCents, vatCents }) => ({
+    label: t('receipts.vat.band', { rate: formatPercent(vatPct, format.language), amount: format.money(grossCents) }),
+    amount: format.money(vatCents),
+  }));
+  return [
+    paymentSection(receipt, wording),
+    ...receipt.refunds.map(refund => refundSection(refund, receipt, wording)),
+    { title: t('receipts.vat.title'), rows: vatRows },
+  ].filter(({ rows }) => rows.length > 0);
+}

@@ -1,0 +1,72 @@
+import type { OfferOutcome, Totals, TotalsLine } from '@loyalty/core/api/totals';
+import { formatGrams } from '@loyalty/core/money';
+import type { TFunction } from 'i18next';
+import type { Formats } from './formats';
+
+/** The screens and the PDF take their words from here, so that they cannot disagree. */
+export interface Wording {
+  t: TFunction;
+  format: Formats;
+}
+
+export interface AmountRow {
+  label: string;
+  amount?: string;
+  emphasis?: 'total' | 'strong' | 'saving' | 'earning';
+}
+
+export interface OfferRemark {
+  offerId: string;
+  title: string;
+  text: string;
+  /** The offer was there and not activated. */
+  missed: boolean;
+}
+
+/** `settled` is true on a receipt, and false while there is still time to change the outcome. */
+export function totalsRows(totals: Totals, settled: boolean, { t, format }: Wording): AmountRow[] {
+  const { subtotalCents, discountCents, totalCents, voucherCents, kittySpentCents, dueCents, kittyEarnedCents } = totals;
+  const partlyCovered = dueCents !== totalCents;
+  const rows: (AmountRow | false)[] = [
+    discountCents > 0 && { label: t('receipts.totals.subtotal'), amount: format.money(subtotalCents) },
+    discountCents > 0 && { label: t('receipts.totals.offers'), amount: format.money(-discountCents), emphasis: 'saving' },
+    { label: t('receipts.totals.total'), amount: format.money(totalCents), emphasis: partlyCovered ? 'strong' : 'total' },
+    voucherCents > 0 && { label: t('receipts.totals.vouchers'), amount: format.money(-voucherCents), emphasis: 'saving' },
+    kittySpentCents > 0 && { label: t('receipts.totals.kittySpent'), amount: format.money(-kittySpentCents) },
+    partlyCovered && {
+      label: t(settled ? 'receipts.totals.paid' : 'receipts.totals.due'),
+      amount: format.money(dueCents),
+      emphasis: 'total',
+    },
+    kittyEarnedCents > 0 && {
+      label: t(settled ? 'receipts.totals.kittyEarned' : 'receipts.totals.kittyToEarn'),
+      amount: `+${format.money(kittyEarnedCents)}`,
+      emphasis: 'earning',
+    },
+  ];
+  return rows.filter(row => row !== false);
+}
+
+/** "3 × €2.00" or "2.750 kg"; nothing for a single unit. */
+export function quantityText({ qty, grams, unitCents }: TotalsLine, { format }: Wording): string {
+  const parts = [grams !== undefined && formatGrams(grams, format.language), qty > 1 && `${qty} × ${format.money(unitCents)}`];
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function lineOfferRows({ offers = [] }: TotalsLine, { t, format }: Wording): AmountRow[] {
+  return offers.map(({ title, discountCents, kittyCents }) =>
+    kittyCents > 0
+      ? { label: t('receipts.line.kitty', { title }), amount: `+${format.money(kittyCents)}`, emphasis: 'earning' }
+      : { label: title, amount: format.money(-discountCents), emphasis: 'saving' }
+  );
+}
+
+/** Why each offer that concerns this line gave it less than it promises, or nothing. */
+export function lineRemarks(line: TotalsLine, outcomes: readonly OfferOutcome[], settled: boolean, { t, format }: Wording): OfferRemark[] {
+  return outcomes.flatMap(({ offerId, title, reason, lineId, maxUnits = 1, missedCents = 0 }) => {
+    const missed = reason === 'not_activated';
+    if (!reason || lineId !== line.id || (missed && missedCents === 0)) return [];
+    const why = t(`receipts.reasons.${missed && !settled ? 'worth' : reason}`, { count: maxUnits, amount: format.money(missedCents) });
+    return { offerId, title, missed, text: t('receipts.line.reason', { title, reason: why }) };
+  });
+}

@@ -1,0 +1,11 @@
+const LIGATURES: Record<string, string> = { œ: 'oe', æ: 'ae' };
+
+/** What a search compares: lower case, no accents, and single spaces where there was punctuation. */
+export const searchKey = (text: string): string =>
+  text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[œæ]/g, ligature => LIGATURES[ligature]!)
+    .replace(/[\s'’.,-]+/g, ' ')
+    .trim();
