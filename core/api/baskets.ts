@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { amountSchema, idParams, idSchema, instantSchema, refusalSchema, textSchema } from './common';
-import { choiceSchema } from './payments';
+import { choiceSchema, declineReasonSchema } from './payments';
 import type { RouteTable } from './route';
 import { totalsLineSchema, totalsSchema } from './totals';
 
@@ -23,9 +23,10 @@ export const selfScanBasketSchema = totalsSchema.extend({
   version: z.int().describe('Rises with every change'),
   exitCode: z.string().optional(),
   exitExpiresInMs: z.int().optional(),
-  choice: choiceSchema.optional().describe('The last one sent; the totals follow it'),
+  choice: choiceSchema.optional().describe('The last one confirmed; the totals follow it'),
   confirmed: z.boolean().describe('False again after a decline, or when more is due than was confirmed'),
   till: z.enum(['scanned', 'pending', 'declined']).optional(),
+  declined: declineReasonSchema.optional(),
   checks: z.array(staffCheckSchema).describe('A spot check shows only once a till has scanned the exit code'),
   receiptId: idSchema.optional(),
 });

@@ -1,10 +1,12 @@
 import { accountsMigration } from './migrations/001_accounts';
 import { offersMigration } from './migrations/003_offers';
+import { moneyMigration } from './migrations/004_money';
 import { basketsMigration } from './migrations/005_baskets';
 
 /** Plain SQL, run in the order of the names. */
 export const MIGRATIONS: Readonly<Record<string, string>> = {
   '001_accounts': accountsMigration,
-  '005_baskets': basketsMigration,
   '003_offers': offersMigration,
+  '004_money': moneyMigration,
+  '005_baskets': basketsMigration,
 };

@@ -1,11 +1,13 @@
 import { lookup, PER_SHOPPER, type Placement, REFERENCE } from './placement';
 import type { AccountTables } from './tables/accounts';
 import type { BasketTables } from './tables/baskets';
+import type { MoneyTables } from './tables/money';
 import type { OfferTables } from './tables/offers';
 
 type Domains = [
   // One line for each domain.
   AccountTables,
+  MoneyTables,
   BasketTables,
   OfferTables,
 ];
@@ -24,6 +26,16 @@ export const PLACEMENTS: Readonly<Record<keyof Tables, Placement>> = {
   sessions: lookup('token_hash'),
   signInGuards: lookup('email_hash'),
   events: PER_SHOPPER,
+  kittyEntries: PER_SHOPPER,
+  vouchers: PER_SHOPPER,
+  bankCards: PER_SHOPPER,
+  bankCardLookup: lookup('token_hash'),
+  tillCodes: lookup('code_hash'),
+  saleLookup: lookup('receipt_number'),
+  refundLookup: lookup('refund_id'),
+  sales: PER_SHOPPER,
+  providerBook: lookup('key'),
+  providerSwitch: REFERENCE,
   baskets: PER_SHOPPER,
   tills: REFERENCE,
   rateWindows: lookup('key'),

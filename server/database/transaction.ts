@@ -3,7 +3,7 @@ import type pg from 'pg';
 import { sendBatch } from './batch';
 import { LentQueries } from './queries';
 import { type Call, type RowsOf, statement } from './statement';
-import type { CheckoutState } from './tables/accounts';
+import type { CheckoutState } from './tables/money';
 
 const BEGIN = statement('begin')();
 const COMMIT = statement('commit')();

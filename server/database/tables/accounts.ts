@@ -1,9 +1,7 @@
 import type { Language } from '@loyalty/core/api/accounts';
 import type { Happening } from '@loyalty/core/api/events';
 import type { Generated, JSONColumnType } from 'kysely';
-
-/** What sales keep on the shopper's row, so that taking the lock also reads it. */
-export type CheckoutState = object;
+import type { CheckoutState } from './money';
 
 /** A shopper's lock, account and loyalty card. An imported card that nobody has linked is a row with no e-mail. */
 export interface UsersTable {

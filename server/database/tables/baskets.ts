@@ -1,9 +1,24 @@
 import type { SelfScanBasket } from '@loyalty/core/api/baskets';
+import type { Choice } from '@loyalty/core/api/payments';
 import type { ScannedLine } from '@loyalty/core/basket/lines';
+import type { Day } from '@loyalty/core/calendar';
 import type { ColumnType } from 'kysely';
 
 /** Everything from Finish on. */
-export type BasketExit = Record<string, unknown>;
+export interface BasketExit {
+  /** Absent once paid, and when a till took the basket by loyalty number. */
+  code?: string;
+  /** The day whose offers apply. */
+  day: Day;
+  /** In epoch milliseconds, as is the claim's. */
+  endsAt: number;
+  choice?: Choice;
+  confirmed?: { totalCents: number; dueCents: number };
+  /** The sale that has the basket. */
+  claim?: { saleId: string; endsAt: number };
+  till?: SelfScanBasket['till'];
+  ageCleared?: boolean;
+}
 
 export interface BasketRow {
   userId: string;
