@@ -13,19 +13,23 @@ interface Props {
   icon?: IconName;
   tone?: Tone;
   trailing?: ReactNode;
+  /** Further lines under the title. */
+  children?: ReactNode;
   onPress?(): void;
   /** The last row of a card has no hairline under it. */
   last?: boolean;
   'aria-label'?: string;
 }
 
-export function ListRow({ title, subtitle, icon, tone, trailing, onPress, last, ...aria }: Props): ReactElement {
+export function ListRow({ title, subtitle, icon, tone, trailing, children, onPress, last, ...aria }: Props): ReactElement {
   const styles = useStyles();
   const style = [styles.row, !last && styles.ruled];
   const content = (
     <>
       {icon && <IconTile name={icon} tone={tone} />}
-      <RowText title={title} subtitle={subtitle} />
+      <RowText title={title} subtitle={subtitle}>
+        {children}
+      </RowText>
       {trailing}
     </>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TextVariant, Tone } from '../utils/theme';
 import { AppText } from './AppText';
@@ -8,10 +8,11 @@ interface Props {
   subtitle?: string;
   variant?: TextVariant;
   tone?: Tone | 'muted';
+  children?: ReactNode;
 }
 
 /** The middle of a row: a title over a grey line, taking the width that is left. */
-export function RowText({ title, subtitle, variant = 'body', tone }: Props): ReactElement {
+export function RowText({ title, subtitle, variant = 'body', tone, children }: Props): ReactElement {
   return (
     <View style={styles.text}>
       <AppText variant={variant} tone={tone}>
@@ -22,6 +23,7 @@ export function RowText({ title, subtitle, variant = 'body', tone }: Props): Rea
           {subtitle}
         </AppText>
       ) : null}
+      {children}
     </View>
   );
 }

@@ -1,12 +1,16 @@
+import { HomeScreen } from '../screens/HomeScreen';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
 import type { EntryRoutes, PageRoutes, ScreenProps, TabRoutes } from './routes';
-import { lazyScreen, type ScreenEntry } from './screenEntry';
+import { eagerScreen, lazyScreen, type ScreenEntry } from './screenEntry';
 
 type Routes = EntryRoutes & TabRoutes & PageRoutes;
 
 /** Every screen, with its title and whether guests may open it. */
 export const SCREENS: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> } = {
-  Welcome: lazyScreen(() => import('../screens/WelcomeScreen').then(m => m.WelcomeScreen), { title: 'common.appName', guests: true }),
+  Home: eagerScreen(HomeScreen, { title: 'common.appName' }),
+  Welcome: eagerScreen(WelcomeScreen, { title: 'common.appName', guests: true }),
   SignIn: lazyScreen(() => import('../screens/SignInScreen').then(m => m.SignInScreen), { title: 'common.signIn', guests: true }),
+  Onboarding: lazyScreen(() => import('../screens/OnboardingScreen').then(m => m.OnboardingScreen), { title: 'account.onboarding.title' }),
   Profile: lazyScreen(() => import('../screens/ProfileScreen').then(m => m.ProfileScreen), { title: 'account.profile.title' }),
   Password: lazyScreen(() => import('../screens/PasswordScreen').then(m => m.PasswordScreen), { title: 'account.password.title' }),
   DeleteAccount: lazyScreen(() => import('../screens/DeleteAccountScreen').then(m => m.DeleteAccountScreen), {

@@ -25,6 +25,7 @@ export function standInDevices(overrides: Partial<Devices> = {}) {
   const link = createListeners<boolean>();
   const foreground = createListeners<boolean>();
   let connected = true;
+  let priceList: string | undefined;
 
   const hardware = {
     stored,
@@ -61,6 +62,12 @@ export function standInDevices(overrides: Partial<Devices> = {}) {
     location: { locate: async () => hardware.whereabouts },
     crashes: hardware.crashes,
     toasts: { show: message => void hardware.toasts.push(message) },
+    lock: { authenticate: async () => true },
+    display: { lightUp: async () => async () => undefined },
+    camera: { permission: async () => 'granted', openSettings: async () => true },
+    haptics: { accepted: jest.fn(), refused: jest.fn() },
+    priceListKeeper: { read: async () => priceList, write: async text => void (priceList = text) },
+    pdfSharer: { share: async () => undefined },
     phoneLanguage: 'en',
     newId: randomUUID,
     ...overrides,

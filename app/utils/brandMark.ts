@@ -1,3 +1,5 @@
+export const BRAND_COLOR = '#1565C0';
+
 /** A shopping bag whose front is a barcode, on a 48-unit square. The app and the icon script both draw from it. */
 export const BRAND_MARK = {
   viewBox: '0 0 48 48',

@@ -1,4 +1,5 @@
 import { Platform, type TextStyle } from 'react-native';
+import { BRAND_COLOR } from './brandMark';
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 export const radius = { md: 8, lg: 16, pill: 999 } as const;
@@ -56,8 +57,9 @@ const lightPalette = {
   muted: '#5B6470',
   border: '#E0E3E8',
   outline: '#7D8590',
-  header: '#1565C0',
+  header: BRAND_COLOR,
   onHeader: '#FFFFFF',
+  headerTint: 'rgba(255, 255, 255, 0.16)',
   scrim: 'rgba(0, 0, 0, 0.55)',
 };
 
@@ -94,6 +96,7 @@ export const DARK_THEME: AppTheme = {
     outline: '#7D8590',
     header: '#123A66',
     onHeader: '#FFFFFF',
+    headerTint: 'rgba(255, 255, 255, 0.12)',
     scrim: 'rgba(0, 0, 0, 0.7)',
   },
   tones: {

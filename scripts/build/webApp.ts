@@ -2,6 +2,7 @@ import { renameSync, rmSync } from 'node:fs';
 import { runExpo } from '../support/expo';
 import { precompress } from './compress';
 import { buildDecoder } from './decoder';
+import { buildServiceWorker } from './serviceWorker';
 
 const OUTPUT = 'dist/web';
 
@@ -10,5 +11,6 @@ export const buildWebApp = async (): Promise<void> => {
   rmSync(OUTPUT, { recursive: true, force: true });
   renameSync('app/dist', OUTPUT);
   await buildDecoder(OUTPUT);
+  await buildServiceWorker(OUTPUT);
   await precompress(OUTPUT);
 };

@@ -116,6 +116,13 @@ export const accountEn = {
     salePending: 'A payment is still being confirmed. Try again in a minute.',
   },
   refusals: {
+    wrong_code: 'That is not the code we sent. Check it and try again.',
+    code_expired: 'That code no longer works. Ask for a new one.',
+    wrong_password: 'The e-mail or the password is wrong. You can also sign in with a code.',
+    unknown_card: 'No card has this number. Check the digits, or create a new card.',
+    card_claimed: 'This card belongs to another account. Ask at your store’s desk.',
+    ask_at_desk: 'This card is not registered to your e-mail. Ask at your store’s desk.',
+    card_already_linked: 'Your account already has a card. Ask at your store’s desk.',
     debts_unpaid: 'Pay what is left on your plans first.',
   },
 };

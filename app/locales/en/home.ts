@@ -2,7 +2,7 @@ export const homeEn = {
   kitty: 'Your kitty',
   pending: '{{amount}} pending',
   unknown: 'Not loaded yet',
-  card: 'Loyalty card',
+  offline: 'You are offline. Your card still works at the till.',
   barcode: 'Loyalty barcode {{number}}',
   enlarge: 'Show the code full screen',
   pay: 'Pay with my phone',

@@ -119,6 +119,13 @@ export const accountFr: typeof accountEn = {
     salePending: 'Un paiement est en cours de confirmation. Réessayez dans une minute.',
   },
   refusals: {
+    wrong_code: 'Ce n’est pas le code envoyé. Vérifiez-le et réessayez.',
+    code_expired: 'Ce code n’est plus valable. Demandez-en un nouveau.',
+    wrong_password: 'E-mail ou mot de passe incorrect. Vous pouvez aussi vous connecter avec un code.',
+    unknown_card: 'Aucune carte ne porte ce numéro. Vérifiez les chiffres ou créez une carte.',
+    card_claimed: 'Cette carte est liée à un autre compte. Adressez-vous à l’accueil de votre magasin.',
+    ask_at_desk: 'Cette carte n’est pas enregistrée avec votre e-mail. Adressez-vous à l’accueil de votre magasin.',
+    card_already_linked: 'Votre compte a déjà une carte. Adressez-vous à l’accueil de votre magasin.',
     debts_unpaid: 'Réglez d’abord le solde de vos échéanciers.',
   },
 };

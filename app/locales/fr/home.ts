@@ -4,7 +4,7 @@ export const homeFr: typeof homeEn = {
   kitty: 'Votre cagnotte',
   pending: '{{amount}} en attente',
   unknown: 'Pas encore chargé',
-  card: 'Carte de fidélité',
+  offline: 'Vous êtes hors ligne. Votre carte fonctionne toujours en caisse.',
   barcode: 'Code-barres de fidélité {{number}}',
   enlarge: 'Afficher le code en plein écran',
   pay: 'Payer avec mon téléphone',

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../components/Card';
+import { ListRow } from '../components/ListRow';
+import { OfflineNote } from '../components/OfflineNote';
+import { Screen } from '../components/Screen';
+import { useFormat } from '../contexts/wordingContext';
+import { useAccount } from '../hooks/useAccount';
+import { useApiQuery, useRefresh } from '../hooks/useApi';
+import { useActivatedOfferCount } from '../hooks/useOffers';
+import type { ScreenProps } from '../navigation/routes';
+import { space } from '../utils/theme';
+import { FavouriteStoreRow } from './home/FavouriteStoreRow';
+import { FigureTile } from './home/FigureTile';
+import { BAND_OVERLAP, KittyBand } from './home/KittyBand';
+import { LoyaltyPass } from './home/LoyaltyPass';
+import { PayResumeBanner } from './pay/PayResumeBanner';
+import { BasketResumeBanner } from './scan/BasketResumeBanner';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement | null {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const account = useAccount();
+  const refresh = useRefresh();
+  const activeOffers = useActivatedOfferCount();
+  const savings = useApiQuery('GET /savings').data;
+  if (!account?.card) return null;
+
+  return (
+    <Screen
+      hero={<KittyBand onPress={() => navigation.navigate('Kitty')} />}
+      onRefresh={() => refresh('GET /kitty', 'GET /offers', 'GET /savings', 'GET /stores/:id')}
+      style={styles.content}
+    >
+      {/* First and always in one place: a banner that arrives late must not move it from under a scanner or a thumb. */}
+      <LoyaltyPass card={account.card} onOpen={() => navigation.navigate('PayCode')} />
+      <PayResumeBanner />
+      <BasketResumeBanner />
+      <OfflineNote text={t('home.offline')} />
+      <View style={styles.figures}>
+        <FigureTile
+          figure={activeOffers?.toString()}
+          caption={t('home.activeOffers', { count: activeOffers ?? 0 })}
+          icon="local-offer"
+          tone="primary"
+          onPress={() => navigation.navigate('Offers', { filter: activeOffers ? 'activated' : undefined })}
+        />
+        <FigureTile
+          figure={savings && money(savings.savedCents)}
+          caption={t('home.saved')}
+          icon="trending-up"
+          tone="saving"
+          onPress={() => navigation.navigate('Wallet', { segment: 'receipts' })}
+        />
+      </View>
+      <Card flush>
+        <FavouriteStoreRow storeId={account.user.favouriteStoreId} />
+        <ListRow
+          icon="redeem"
+          tone="saving"
+          last
+          title={t('home.deals')}
+          subtitle={t('home.dealsHint')}
+          onPress={() => navigation.navigate('Deals')}
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { marginTop: -BAND_OVERLAP, paddingTop: 0 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+});

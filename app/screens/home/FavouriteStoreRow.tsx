@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+import { StoreHoursLine } from '../../components/stores/StoreHoursLine';
+import { useStore } from '../../hooks/useStores';
+
+export function FavouriteStoreRow({ storeId }: { storeId: string | null }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const store = useStore(storeId).data;
+
+  if (!storeId) {
+    return (
+      <ListRow
+        icon="storefront"
+        title={t('home.chooseStore')}
+        subtitle={t('home.chooseStoreHint')}
+        onPress={() => navigation.navigate('StoreFinder')}
+      />
+    );
+  }
+  return (
+    <ListRow icon="storefront" title={store?.name ?? t('home.yourStore')} onPress={() => navigation.navigate('StoreDetail', { storeId })}>
+      {store && <StoreHoursLine store={store} withToday />}
+    </ListRow>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import type { IconName } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { space, type Tone } from '../../utils/theme';
+
+/** In place of a figure that has not come yet: a zero would be a lie. */
+export const NOT_KNOWN = '–';
+
+interface Props {
+  figure: string | undefined;
+  caption: string;
+  icon: IconName;
+  tone: Tone;
+  onPress(): void;
+}
+
+export function FigureTile({ figure, caption, icon, tone, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card aria-label={figure ? `${figure} ${caption}` : `${caption}, ${t('home.unknown')}`} onPress={onPress} style={styles.tile}>
+      <View style={styles.top}>
+        <AppText variant="title" tone={tone}>
+          {figure ?? NOT_KNOWN}
+        </AppText>
+        <IconTile name={icon} tone={tone} size={32} />
+      </View>
+      <AppText variant="small" tone="muted">
+        {caption}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Side by side at equal widths, until a figure needs more than its half.
+  tile: { flexGrow: 1, minWidth: '46%', maxWidth: '100%', gap: space.xs },
+  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.xs },
+});

@@ -1,0 +1,29 @@
+// Lets the web build open with no network. The build defines BUILD: its version, and the path of each of its files.
+const { version, files } = BUILD;
+const SERVER_PAGES = /^\/(api|till)(\/|$)|\.\w+$/;
+
+self.addEventListener('install', event => {
+  const fresh = files.map(path => new Request(path, { cache: /[0-9a-f]{32}/.test(path) ? 'default' : 'no-cache' }));
+  event.waitUntil(caches.open(`build-${version}`).then(cache => cache.addAll(fresh).then(() => self.skipWaiting())));
+});
+
+self.addEventListener('activate', event => {
+  // The build before stays, for a page that is still open on it and has yet to load a screen.
+  const dropOldBuilds = async () => {
+    const others = (await caches.keys()).filter(name => name.startsWith('build-') && name !== `build-${version}`);
+    await Promise.all(others.slice(0, -1).map(name => caches.delete(name)));
+  };
+  event.waitUntil(dropOldBuilds().then(() => self.clients.claim()));
+});
+
+self.addEventListener('fetch', event => {
+  const { request } = event;
+  const { origin, pathname } = new URL(request.url);
+  if (request.method !== 'GET' || origin !== self.location.origin) return;
+
+  const isScreen = request.mode === 'navigate' && !SERVER_PAGES.test(pathname);
+  const path = isScreen ? '/index.html' : pathname;
+  const cacheName = files.includes(path) ? `build-${version}` : undefined;
+  if (!cacheName && !path.startsWith('/_expo/')) return;
+  event.respondWith(caches.match(path, { cacheName, ignoreVary: true }).then(stored => stored ?? fetch(request)));
+});
