@@ -20,6 +20,7 @@ import { createPhoneSignals, type PhoneSignals } from './services/device/phoneSi
 import { canShowMap } from './services/links/mapSupport';
 import { createOutsideLinks, type OutsideLinks } from './services/links/outsideLinks';
 import { createLocator, type Locator } from './services/location/locator';
+import { createPhotoPicker, type PhotoPicker } from './services/media/photoPicker';
 import { createLocalCardProvider } from './services/payments/cardProvider';
 import type { PaymentDevices } from './services/payments/paymentServices';
 import { createLocalPush } from './services/push/pushService';
@@ -53,6 +54,7 @@ export interface Devices {
   priceListKeeper: PriceListKeeper;
 
   // Wallet, deals and stores
+  photoPicker: PhotoPicker;
   links: OutsideLinks;
   hasMap: boolean;
 
@@ -85,6 +87,7 @@ export function composeDevices(): Devices {
     priceListKeeper: createPriceListFile(),
 
     // Wallet, deals and stores
+    photoPicker: createPhotoPicker(),
     links: createOutsideLinks(),
     hasMap: canShowMap(),
 

@@ -5,6 +5,7 @@ import { createPaymentServices } from './services/payments/paymentServices';
 import { startServices } from './startServices';
 import { createSelfScan } from './state/basket/selfScan';
 import { createOfferActivations } from './state/offerActivations';
+import { createOtherCards } from './state/otherCards';
 
 /** The composition root. */
 export function composeServices(devices: Devices): AppServices {
@@ -25,6 +26,7 @@ export function composeServices(devices: Devices): AppServices {
     selfScan,
 
     // Wallet, deals and stores
+    otherCards: createOtherCards(foundation, devices.photoPicker),
     links: devices.links,
     hasMap: devices.hasMap,
 

@@ -8,6 +8,8 @@ export const LIMITS = {
   jsonBodyBytes: 256 * 1024,
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 50_000_000,
+  pdfBytes: 5 * 1024 * 1024,
+  unattachedFiles: 50,
   otherCards: 200,
   importBytes: 200 * 1024 * 1024,
   importRows: 3_000_000,

@@ -16,6 +16,7 @@ import type { PdfSharer } from '../services/receipts/pdfSharerTypes';
 import type { Toasts } from '../services/toasts/toasts';
 import type { SelfScan } from '../state/basket/selfScan';
 import type { OfferActivations } from '../state/offerActivations';
+import type { OtherCards } from '../state/otherCards';
 import type { OutgoingQueue } from '../state/outgoingQueue';
 import type { Preferences } from '../state/preferences';
 import type { Session, SessionStorage } from '../state/session';
@@ -58,6 +59,7 @@ export interface AppServices extends FoundationServices {
   selfScan: SelfScan;
 
   // Wallet, deals and stores
+  otherCards: OtherCards;
   links: OutsideLinks;
   hasMap: boolean;
 

@@ -32,6 +32,18 @@ export const SCREENS: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> 
   // Self-scan
 
   // Wallet, deals and stores
+  Wallet: lazyScreen(() => import('../screens/WalletScreen').then(m => m.WalletScreen), { title: 'common.tabs.wallet' }),
+  OtherCard: lazyScreen(() => import('../screens/OtherCardScreen').then(m => m.OtherCardScreen), { title: 'wallet.cardTitle' }),
+  OtherCardForm: lazyScreen(() => import('../screens/OtherCardFormScreen').then(m => m.OtherCardFormScreen), { title: 'wallet.add' }),
+  Deals: lazyScreen(() => import('../screens/DealsScreen').then(m => m.DealsScreen), { title: 'deals.title' }),
+  Catalogues: lazyScreen(() => import('../screens/CataloguesScreen').then(m => m.CataloguesScreen), {
+    title: 'catalogues.title',
+    guests: true,
+  }),
+  CatalogueViewer: lazyScreen(() => import('../screens/CatalogueViewerScreen').then(m => m.CatalogueViewerScreen), {
+    title: 'catalogues.title',
+    guests: true,
+  }),
   StoreFinder: lazyScreen(() => import('../screens/StoreFinderScreen').then(m => m.StoreFinderScreen), {
     title: 'stores.title',
     guests: true,

@@ -30,7 +30,7 @@ export const walletRoutes = {
   'GET /cards': { role: 'shopper', summary: "Every card of other retailers, by retailer's name", response: listOf(otherCardSchema) },
   'POST /cards': {
     role: 'shopper',
-    summary: "Keeps another retailer's card; 409 `too_many_cards`",
+    summary: "Keeps another retailer's card; 409 `too_many_other_cards`",
     body: cardFieldsSchema.extend({ id: idSchema.optional().describe('Made by the phone, so that a resend adds nothing') }),
     response: otherCardSchema,
   },

@@ -3,9 +3,11 @@ import { SessionService } from '../services/accounts/sessionService';
 import type { ShopperHooks } from '../services/accounts/shopperHooks';
 import { SignInService } from '../services/accounts/signInService';
 import type { Mailer } from '../services/mail/mailer';
+import { MediaService } from '../services/media/mediaService';
 import type { Platform } from '../services/platform';
 import { RateWindows } from '../services/rateWindows';
 import { TillKeyService } from '../services/tills/tillKeyService';
+import { OtherCardService } from '../services/wallet/otherCardService';
 import type { Job } from '../utils/job';
 
 const compose = async (platform: Platform, mailer: Mailer) => {
@@ -23,6 +25,8 @@ const compose = async (platform: Platform, mailer: Mailer) => {
     platform,
     jobs,
     rateWindows,
+    otherCards: new OtherCardService(platform),
+    media: new MediaService(platform),
     tills,
     sessions,
     signIn,

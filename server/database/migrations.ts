@@ -2,6 +2,8 @@ import { accountsMigration } from './migrations/001_accounts';
 import { offersMigration } from './migrations/003_offers';
 import { moneyMigration } from './migrations/004_money';
 import { basketsMigration } from './migrations/005_baskets';
+import { walletMigration } from './migrations/006_wallet';
+import { dealsMigration } from './migrations/007_deals';
 
 /** Plain SQL, run in the order of the names. */
 export const MIGRATIONS: Readonly<Record<string, string>> = {
@@ -9,4 +11,6 @@ export const MIGRATIONS: Readonly<Record<string, string>> = {
   '003_offers': offersMigration,
   '004_money': moneyMigration,
   '005_baskets': basketsMigration,
+  '006_wallet': walletMigration,
+  '007_deals': dealsMigration,
 };

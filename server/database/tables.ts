@@ -2,12 +2,16 @@ import { lookup, PER_SHOPPER, type Placement, REFERENCE } from './placement';
 import type { AccountTables } from './tables/accounts';
 import type { BasketTables } from './tables/baskets';
 import type { MoneyTables } from './tables/money';
+import type { DealTables } from './tables/deals';
 import type { OfferTables } from './tables/offers';
+import type { WalletTables } from './tables/wallet';
 
 type Domains = [
   // One line for each domain.
   AccountTables,
   MoneyTables,
+  WalletTables,
+  DealTables,
   BasketTables,
   OfferTables,
 ];
@@ -37,6 +41,11 @@ export const PLACEMENTS: Readonly<Record<keyof Tables, Placement>> = {
   providerBook: lookup('key'),
   providerSwitch: REFERENCE,
   baskets: PER_SHOPPER,
+  media: PER_SHOPPER,
+  otherCards: PER_SHOPPER,
+  merchants: REFERENCE,
+  cashbackClicks: PER_SHOPPER,
+  catalogues: REFERENCE,
   tills: REFERENCE,
   rateWindows: lookup('key'),
   demoMails: lookup('id'),

@@ -9,4 +9,6 @@ export const KEPT_QUERIES: Partial<Record<ReadRoute, number>> = {
   'GET /receipts': 1,
   'GET /vouchers': 3,
   'GET /stores/:id': 8,
+  'GET /cards': 1,
+  'GET /catalogues': 1,
 };

@@ -1,0 +1,20 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useServices } from '../contexts/servicesContext';
+import { useErrorText } from '../contexts/wordingContext';
+import { type ApiPages, useApiPages } from './useApi';
+import { useSettled } from './useSettled';
+
+export function useMerchants(text: string, category: string | undefined): ApiPages<'GET /merchants'> {
+  const q = useSettled(text.trim()) || undefined;
+  return useApiPages('GET /merchants', { query: { q, category } }, { keepPrevious: true });
+}
+
+/** Takes a merchant's id. The link opens only once the click is stored: an order placed without it would earn nothing. */
+export function useShopAtMerchant(): UseMutationResult<unknown, Error, string> {
+  const { api, links, toasts } = useServices();
+  const errorText = useErrorText();
+  return useMutation({
+    mutationFn: async (merchantId: string) => links.openInBrowser((await api.call('POST /cashback/click', { body: { merchantId } })).url),
+    onError: error => toasts.show({ tone: 'danger', text: errorText(error) }),
+  });
+}

@@ -1,0 +1,39 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../contexts/servicesContext';
+import { type KeptCard, withCardWrite } from '../services/cards/cardWrites';
+import { useApiQuery } from './useApi';
+import { useWaitingWrites } from './useWaitingWrites';
+
+export interface ShownCard extends KeptCard {
+  /** It has changes that the server has not yet been sent. */
+  waiting: boolean;
+  /** A photo that is still only on this phone. */
+  unsentPhoto?: string;
+}
+
+/** The cards by retailer, with queued changes applied. */
+export function useOtherCards(): { query: UseQueryResult<unknown>; cards: ShownCard[] } {
+  const { otherCards } = useServices();
+  const query = useApiQuery('GET /cards');
+  const writes = useWaitingWrites(otherCards.writes);
+  const photos = useWaitingWrites(otherCards.photos);
+
+  const cards = useMemo(() => {
+    const shown = (card: KeptCard): ShownCard => {
+      const photo = photos.find(({ cardId }) => cardId === card.id);
+      const waiting = writes.some(({ id }) => id === card.id);
+      return { ...card, waiting, photoUrl: photo ? null : card.photoUrl, unsentPhoto: photo?.uri ?? undefined };
+    };
+    const { compare } = new Intl.Collator();
+    return writes
+      .reduce<KeptCard[]>(withCardWrite, query.data?.items ?? [])
+      .map(shown)
+      .sort((a, b) => compare(a.retailer, b.retailer) || compare(a.id, b.id));
+  }, [query.data, writes, photos]);
+
+  return { query, cards };
+}
+
+export const useIsUploadingPhoto = (cardId: string): boolean => useStore(useServices().otherCards.upload, state => state.cardId === cardId);

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '../components/Screen';
+import { Segments } from '../components/Segments';
+import type { ScreenProps } from '../navigation/routes';
+import { space } from '../utils/theme';
+import { OtherCardList } from './cards/OtherCardList';
+import { ReceiptList } from './receipts/ReceiptList';
+import { VoucherList } from './vouchers/VoucherList';
+
+const SEGMENTS = ['receipts', 'vouchers', 'cards'] as const;
+const LISTS = { receipts: ReceiptList, vouchers: VoucherList, cards: OtherCardList };
+
+export function WalletScreen({ navigation, route }: ScreenProps<'Wallet'>): ReactElement {
+  const { t } = useTranslation();
+  const segment = SEGMENTS.find(name => name === route.params?.segment) ?? 'receipts';
+  const List = LISTS[segment];
+
+  return (
+    <Screen scroll={false}>
+      <View style={styles.segments}>
+        <Segments
+          label={t('wallet.segmentsLabel')}
+          options={SEGMENTS.map(value => ({ value, label: t(`wallet.segments.${value}`) }))}
+          value={segment}
+          onChange={chosen => navigation.setParams({ segment: chosen })}
+        />
+      </View>
+      <List />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ segments: { paddingHorizontal: space.md, paddingTop: space.md } });

@@ -1,0 +1,39 @@
+import { scannedCard } from '@loyalty/core/otherCards';
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { CameraDenied } from '../../components/camera/CameraDenied';
+import type { Symbology } from '../../components/camera/cameraProps';
+import { CodeCamera } from '../../components/camera/CodeCamera';
+import { useCameraPermission } from '../../hooks/useCameraPermission';
+import { useInView } from '../../hooks/useInView';
+import { radius } from '../../utils/theme';
+
+const DRAWABLE: Symbology[] = ['ean13', 'upc_a', 'code128', 'qr'];
+
+export function CardScanner({ onCard }: { onCard(card: NonNullable<ReturnType<typeof scannedCard>>): void }): ReactElement {
+  const { t } = useTranslation();
+  const { permission, recheck, openSettings } = useCameraPermission();
+  const inView = useInView();
+  const lastRead = useRef<Record<string, string>>({});
+
+  /** Two frames must agree: one alone can be a misread whose check digit passes. */
+  const read = (code: string, symbology: string): void => {
+    const card = lastRead.current[symbology] === code && scannedCard(code, symbology);
+    lastRead.current[symbology] = code;
+    if (card) onCard(card);
+  };
+
+  if (permission === 'denied') return <CameraDenied onOpenSettings={openSettings} onRecheck={recheck} />;
+  return (
+    <CodeCamera
+      active={inView && permission === 'granted'}
+      symbologies={DRAWABLE}
+      onRead={read}
+      hint={t('wallet.form.scanHint')}
+      style={styles.camera}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ camera: { height: 240, borderRadius: radius.md } });

@@ -1,0 +1,112 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { i18n as Translator } from 'i18next';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ApiClient } from '../services/api/apiClient';
+import { type CardDetails, type CardWrite, type KeptCard, withCardWrite } from '../services/cards/cardWrites';
+import type { PhotoPicker } from '../services/media/photoPicker';
+import { uploadMedia } from '../services/media/uploadMedia';
+import { apiKey } from '../services/query/queryKeys';
+import type { Toasts } from '../services/toasts/toasts';
+import { errorText } from '../services/wording/errorText';
+import { isRefusal, unreachableError } from '../utils/apiError';
+import type { OutgoingQueue, WriteLane } from './outgoingQueue';
+import type { Session } from './session';
+
+/** A null `uri` removes the card's photo. */
+export interface PhotoWrite {
+  cardId: string;
+  uri: string | null;
+}
+
+export interface OtherCards {
+  writes: WriteLane<CardWrite>;
+  /** Apart from `writes`, so that an upload that keeps failing holds up no card. */
+  photos: WriteLane<PhotoWrite>;
+  upload: StoreApi<{ cardId?: string }>;
+  pickPhoto: PhotoPicker['pick'];
+  /** Resolves once it is saved on the phone. With no `photo`, the card keeps the one that it has. */
+  save(card: { id: string; isNew: boolean; details: CardDetails; photo?: string | null }): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
+interface Dependencies {
+  api: ApiClient;
+  i18n: Translator;
+  queryClient: QueryClient;
+  queue: OutgoingQueue;
+  session: Session;
+  toasts: Toasts;
+}
+
+const queryKey = apiKey('GET /cards');
+
+export function createOtherCards({ api, i18n, queryClient, queue, session, toasts }: Dependencies, picker: PhotoPicker): OtherCards {
+  const upload = createStore<{ cardId?: string }>(() => ({}));
+  const warn = (text: string): void => toasts.show({ tone: 'danger', text });
+  const isGone = (error: unknown): boolean => isRefusal(error, 'other_card_not_found');
+  const fetchCards = (): Promise<void> => queryClient.prefetchQuery({ queryKey, queryFn: () => api.call('GET /cards'), staleTime: 0 });
+
+  /** Done before a write leaves the queue, so that its card never drops out of view, even if the signal goes now. */
+  async function noteSent(change: (cards: KeptCard[]) => KeptCard[]): Promise<void> {
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData<{ items: KeptCard[] }>(queryKey, kept => ({ items: change(kept?.items ?? []) }));
+    void fetchCards();
+  }
+
+  const writes = queue.register<CardWrite>({
+    name: 'other-card',
+    async send(write) {
+      const params = { id: write.id };
+      if (write.op === 'add') await api.call('POST /cards', { body: { ...params, ...write.details } });
+      if (write.op === 'edit') await api.call('PATCH /cards/:id', { params, body: write.details });
+      if (write.op === 'delete')
+        await api.call('DELETE /cards/:id', { params }).catch((error: unknown) => isGone(error) || Promise.reject(error));
+      await noteSent(cards => withCardWrite(cards, write));
+    },
+    onRefused(write, error) {
+      const reason = errorText(i18n, error);
+      warn(write.op === 'delete' ? reason : i18n.t('wallet.refused', { retailer: write.details.retailer, reason }));
+      void fetchCards();
+    },
+  });
+
+  async function sendPhoto({ cardId, uri }: PhotoWrite): Promise<void> {
+    if (!(await writes.flush())) throw unreachableError();
+    const file = uri === null ? null : await picker.fileAt(uri);
+    if (file === undefined) return warn(i18n.t('wallet.photo.lost'));
+    const photoUrl = file && (await uploadMedia(api, file));
+    const saved = await api.call('PATCH /cards/:id', { params: { id: cardId }, body: { photoUrl } });
+    await noteSent(cards => cards.map(card => (card.id === cardId ? { ...card, photoUrl: saved.photoUrl } : card)));
+  }
+
+  const photos = queue.register<PhotoWrite>({
+    name: 'card-photo',
+    replaces: (next, waiting) => next.cardId === waiting.cardId,
+    send(write) {
+      upload.setState({ cardId: write.cardId });
+      return sendPhoto(write).finally(() => upload.setState({ cardId: undefined }));
+    },
+    onRefused: (_, error) => void (isGone(error) || warn(i18n.t('wallet.photo.refused', { reason: errorText(i18n, error) }))),
+  });
+
+  // Fetched unasked, so that the cards open offline on a phone where the wallet was never visited.
+  session.store.subscribe(({ account }, before) => {
+    if (account && account.user.id !== before.account?.user.id) void fetchCards();
+  });
+
+  return {
+    writes,
+    photos,
+    upload,
+    pickPhoto: picker.pick,
+    async save({ id, isNew, details, photo }) {
+      await writes.add({ op: isNew ? 'add' : 'edit', id, details });
+      if (photo !== undefined) await photos.add({ cardId: id, uri: photo });
+    },
+    async remove(id) {
+      await writes.add({ op: 'delete', id });
+      // Replaces the waiting upload, so that a deleted card's photo is not sent.
+      if (photos.store.getState().waiting.some(({ cardId }) => cardId === id)) await photos.add({ cardId: id, uri: null });
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import type { Merchant } from '@loyalty/core/api/deals';
+import type { RouteAnswer, RouteRequest } from '@loyalty/core/api/routeTable';
+import { searchKey } from '@loyalty/core/text';
+import type { VersionLease } from '../../database/versionLease';
+import { everyMerchant, insertClick } from '../../repositories/dealRepository';
+import { pageByOffset } from '../../utils/offsetPaging';
+import { notFound } from '../../utils/refusal';
+import { compareNames, searchWords } from '../../utils/nameSearch';
+import type { Platform } from '../platform';
+
+interface MerchantBook {
+  byName: { merchant: Merchant; name: string; category: string }[];
+  byId: Map<string, Merchant>;
+  categories: string[];
+}
+
+const merchantBook = (merchants: Merchant[]): MerchantBook => {
+  const byName = merchants
+    .toSorted((a, b) => compareNames(a.name, b.name))
+    .map(merchant => ({ merchant, name: searchKey(merchant.name), category: searchKey(merchant.category) }));
+  const spellings = new Map(byName.map(({ category, merchant }) => [category, merchant.category]));
+  return {
+    byName,
+    byId: new Map(merchants.map(merchant => [merchant.id, merchant])),
+    categories: [...spellings.values()].sort(compareNames),
+  };
+};
+
+export class DealService {
+  private readonly book: () => Promise<MerchantBook>;
+
+  /** `lease` is the one that imports write under. */
+  constructor(
+    private readonly platform: Platform,
+    lease: VersionLease
+  ) {
+    this.book = lease.cache(async () => merchantBook(await platform.db.aside.run(everyMerchant())));
+  }
+
+  async merchants({ q, category, cursor }: RouteRequest<'GET /merchants'>['query']): Promise<RouteAnswer<'GET /merchants'>> {
+    const { byName, categories } = await this.book();
+    const words = searchWords(q);
+    const wanted = category === undefined ? undefined : searchKey(category);
+    const found = byName.filter(
+      entry => (wanted === undefined || entry.category === wanted) && words.every(word => entry.name.includes(word))
+    );
+    return { ...pageByOffset(cursor, count => found.slice(0, count).map(entry => entry.merchant)), categories };
+  }
+
+  /** The merchant learns the click's id and nothing of the shopper. */
+  async click(userId: string, merchantId: string): Promise<{ id: string; url: string }> {
+    const { db, clock } = this.platform;
+    const merchant = (await this.book()).byId.get(merchantId);
+    if (!merchant) throw notFound('merchant_not_found', 'No merchant has this id');
+    const id = randomUUID();
+    await db.forShopper(userId, async tx => tx.write(insertClick(userId, id, merchantId, merchant.cashbackRatePct, clock.now())));
+    return { id, url: merchant.trackingUrl.replaceAll('{clickId}', id) };
+  }
+}

@@ -1,0 +1,47 @@
+import type { RouteAnswer, RouteRequest } from '@loyalty/core/api/routeTable';
+import type { Store } from '@loyalty/core/api/stores';
+import { pageByOffset } from '../../utils/offsetPaging';
+import { badRequest, notFound } from '../../utils/refusal';
+import type { ReferenceData } from '../reference/referenceData';
+import { StoreIndex } from './storeIndex';
+
+/** Named field by field: the back office's record also says how often baskets are checked. */
+const publicStore = ({ id, code, name, banner, lat, lng, address, hours, timeZone, services, selfScan }: Store): Store => ({
+  id,
+  code,
+  name,
+  banner,
+  lat,
+  lng,
+  address,
+  hours,
+  timeZone,
+  services,
+  selfScan,
+});
+
+export class StoreFinder {
+  private readonly indexes = new WeakMap<object, StoreIndex>();
+
+  constructor(private readonly reference: ReferenceData) {}
+
+  async search({ lat, lng, cursor, ...filters }: RouteRequest<'GET /stores'>['query']): Promise<RouteAnswer<'GET /stores'>> {
+    const position = lat === undefined || lng === undefined ? undefined : { lat, lng };
+    if (!position && (lat ?? lng) !== undefined) throw badRequest('invalid_request', 'A position needs both lat and lng');
+    const index = await this.index();
+    return { ...pageByOffset(cursor, count => index.find({ ...filters, position }, count)), services: index.services };
+  }
+
+  async read(id: string): Promise<Store> {
+    const store = (await this.reference.stores()).byId(id);
+    if (!store) throw notFound('store_not_found', 'No store has this id');
+    return publicStore(store);
+  }
+
+  private async index(): Promise<StoreIndex> {
+    const book = await this.reference.stores();
+    const index = this.indexes.get(book) ?? new StoreIndex(book.all.map(publicStore));
+    this.indexes.set(book, index);
+    return index;
+  }
+}
