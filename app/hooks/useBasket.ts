@@ -1,9 +1,12 @@
+import { countUnits } from '@loyalty/core/basket/lines';
 import { useStore } from 'zustand';
 import { useServices } from '../contexts/servicesContext';
 import type { SelfScan } from '../state/basket/selfScan';
 import type { BasketState } from '../state/basket/tripStore';
 
 export { statusOf, unsentCount } from '../services/basket/trip';
+
+export const itemCount = ({ trip, lines }: BasketState): number => countUnits(lines) + (trip?.unpriced.length ?? 0);
 
 export const useSelfScan = (): SelfScan => useServices().selfScan;
 

@@ -16,8 +16,6 @@ const screens: Required<PathConfigMap<StackRoutes>> = {
   OfferDetail: 'offers/:offerId',
   ReceiptDetail: 'receipts/:receiptId',
 
-  BasketExit: 'scan/exit',
-
   OtherCard: 'cards/:cardId',
   OtherCardForm: 'card-form',
   Deals: 'deals',

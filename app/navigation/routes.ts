@@ -21,8 +21,6 @@ export type PageRoutes = {
   OfferDetail: { offerId: string };
   ReceiptDetail: { receiptId: string };
 
-  BasketExit: undefined;
-
   OtherCard: { cardId: string };
   OtherCardForm: { cardId?: string } | undefined;
   Deals: undefined;

@@ -30,6 +30,7 @@ export const SCREENS: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> 
   Kitty: lazyScreen(() => import('../screens/KittyScreen').then(m => m.KittyScreen), { title: 'kitty.title' }),
 
   // Self-scan
+  Scan: lazyScreen(() => import('../screens/ScanScreen').then(m => m.ScanScreen), { title: 'common.tabs.scan' }),
 
   // Wallet, deals and stores
   Wallet: lazyScreen(() => import('../screens/WalletScreen').then(m => m.WalletScreen), { title: 'common.tabs.wallet' }),

@@ -1,8 +1,7 @@
-import { countUnits } from '@loyalty/core/basket/lines';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { statusOf, useBasket } from '../../hooks/useBasket';
+import { itemCount, statusOf, useBasket } from '../../hooks/useBasket';
 import { useOpenTab } from '../../hooks/useOpenTab';
 
 /** Offers to go back to a basket that was interrupted. It draws nothing when there is none. */
@@ -11,7 +10,7 @@ export function BasketResumeBanner(): ReactElement | null {
   const openTab = useOpenTab();
   const status = useBasket(({ trip }) => trip && statusOf(trip));
   const storeName = useBasket(({ trip }) => trip?.store.name);
-  const count = useBasket(({ trip, lines }) => countUnits(lines) + (trip?.unpriced.length ?? 0));
+  const count = useBasket(itemCount);
   if (count === 0 || (status !== 'open' && status !== 'awaiting_payment')) return null;
 
   const open = status === 'open';

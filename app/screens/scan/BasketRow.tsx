@@ -1,0 +1,102 @@
+import type { OfferOutcome, TotalsLine } from '@loyalty/core/api/totals';
+import { LIMITS } from '@loyalty/core/limits';
+import { formatGrams } from '@loyalty/core/money';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { IconButton } from '../../components/IconButton';
+import { LineOffers } from '../../components/totals/LineOffers';
+import { Touchable } from '../../components/Touchable';
+import { themedStyles } from '../../contexts/themeContext';
+import { useFormat } from '../../contexts/wordingContext';
+import { useSelfScan } from '../../hooks/useBasket';
+import { useOfferActions } from '../../hooks/useOffers';
+import { size, space } from '../../utils/theme';
+
+interface Props {
+  line: TotalsLine;
+  /** Those of the offers on this line's product. */
+  outcomes: OfferOutcome[];
+  /** A weighed or priced label is one thing, with no quantity to change. */
+  isLabel: boolean;
+  minAge?: number;
+  onEdit(lineId: string): void;
+}
+
+function Row({ line, outcomes, isLabel, minAge, onEdit }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { money, language } = useFormat();
+  const styles = useStyles();
+  const { step } = useSelfScan();
+  const { activate } = useOfferActions();
+  const { id, label, qty, grams } = line;
+
+  let detail = t('scan.basket.each', { price: money(line.unitCents) });
+  if (isLabel) detail = grams ? formatGrams(grams, language) : t('scan.basket.priceLabel');
+
+  return (
+    <View style={styles.row} testID="basket-row">
+      <View style={styles.line}>
+        <AppText style={styles.name}>{label}</AppText>
+        <AppText variant="strong" style={styles.amount}>
+          {money(line.totalCents)}
+        </AppText>
+      </View>
+      <View style={styles.controls}>
+        <AppText variant="small" tone="muted">
+          {detail}
+        </AppText>
+        {minAge ? (
+          <View>
+            <Badge label={t('scan.basket.age', { age: minAge })} />
+          </View>
+        ) : null}
+        <View style={styles.stepper}>
+          <IconButton
+            variant="soft"
+            icon={qty > 1 ? 'remove' : 'delete-outline'}
+            label={t(qty > 1 ? 'scan.basket.fewer' : 'scan.basket.remove', { label })}
+            onPress={() => step(id, -1)}
+          />
+          {(!isLabel || qty > 1) && (
+            <>
+              <Touchable aria-label={t('scan.basket.quantityOf', { label, qty })} onPress={() => onEdit(id)} style={styles.qty}>
+                <AppText variant="subheading">{qty}</AppText>
+              </Touchable>
+              <IconButton
+                variant="soft"
+                icon="add"
+                label={t('scan.basket.more', { label })}
+                disabled={qty >= LIMITS.lineQty}
+                onPress={() => step(id, 1)}
+              />
+            </>
+          )}
+        </View>
+      </View>
+      {outcomes.length > 0 && <LineOffers line={line} outcomes={outcomes} onActivate={activate} />}
+    </View>
+  );
+}
+
+/** Pricing makes every line anew, so rows are compared by what they show. */
+export const BasketRow = memo(Row, (a, b) => a.onEdit === b.onEdit && JSON.stringify(a) === JSON.stringify(b));
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    gap: 2,
+    backgroundColor: colors.surface,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  name: { flex: 1, minWidth: 0 },
+  amount: { fontVariant: ['tabular-nums'] },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  stepper: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center' },
+  qty: { minWidth: size.target, minHeight: size.target, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { itemCount, useBasket, useSelfScan } from '../../hooks/useBasket';
+
+export function ClosedBasket(): ReactElement {
+  const { t } = useTranslation();
+  const { carryOn, leave } = useSelfScan();
+  const count = useBasket(itemCount);
+  return (
+    <Screen
+      footer={
+        <>
+          <Button label={t('scan.closed.fresh')} onPress={leave} />
+          {count > 0 && <Button variant="outline" label={t('scan.closed.carryOn', { count })} onPress={carryOn} />}
+        </>
+      }
+    >
+      <EmptyState icon="remove-shopping-cart" title={t('scan.closed.title')} hint={t('scan.closed.hint')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { QrCode } from '../../components/symbols/QrCode';
+import { themedStyles } from '../../contexts/themeContext';
+import { useFormat } from '../../contexts/wordingContext';
+import { useBrightScreen } from '../../hooks/useBrightScreen';
+import { radius, space } from '../../utils/theme';
+
+export function ExitCodeCard({ code, expiresAt }: { code: string; expiresAt?: number }): ReactElement {
+  const { t } = useTranslation();
+  const { time } = useFormat();
+  const styles = useStyles();
+  useBrightScreen();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.facts}>
+        <Badge tone="saving" label={t('scan.exit.notPaid')} />
+        {expiresAt !== undefined && (
+          <AppText variant="small" tone="muted">
+            {t('scan.exit.validUntil', { time: time(new Date(expiresAt).toISOString()) })}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.paper}>
+        <QrCode value={code} label={t('scan.exit.code')} maxSize={208} />
+      </View>
+      <AppText variant="caption" tone="muted" centered selectable testID="exit-code">
+        {code.replace(/(.{4})(?=..)/g, '$1 ')}
+      </AppText>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: { gap: space.sm },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  paper: { width: 208, maxWidth: '100%', alignSelf: 'center', borderRadius: radius.md, overflow: 'hidden', backgroundColor: colors.paper },
+}));

@@ -1,0 +1,43 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { Screen } from '../../components/Screen';
+import { useFinish } from '../../hooks/useBasketExit';
+import { useBasketTotals } from '../../hooks/useBasketTotals';
+import { useCameraPermission } from '../../hooks/useCameraPermission';
+import { BasketFooter } from './BasketFooter';
+import { BasketList } from './BasketList';
+import { DiscardAction } from './DiscardAction';
+import { FinishBlocker } from './FinishBlocker';
+import { QuantityDialog } from './QuantityDialog';
+import { ScanArea } from './ScanArea';
+import { StatusStrip } from './StatusStrip';
+import { TripNotices } from './TripNotices';
+
+/** Camera above, basket below, and the total and Finish under the thumb. */
+export function Shopping(): ReactElement {
+  const totals = useBasketTotals();
+  const camera = useCameraPermission();
+  const finish = useFinish();
+  const [typing, setTyping] = useState(false);
+  const [editedId, setEditedId] = useState<string>();
+  const toggleTyping = useCallback(() => setTyping(on => !on), []);
+  const edited = totals.lines.find(line => line.id === editedId);
+
+  return (
+    <Screen scroll={false}>
+      <DiscardAction />
+      <StatusStrip />
+      <ScanArea camera={camera} typing={typing} paused={finish.isPending || edited !== undefined} />
+      <BasketList totals={totals} onEdit={setEditedId} />
+      <TripNotices>{finish.error && <FinishBlocker error={finish.error} onDismiss={finish.reset} />}</TripNotices>
+      <BasketFooter
+        totalCents={totals.totalCents}
+        discountCents={totals.discountCents}
+        typing={camera.permission === 'denied' ? undefined : typing}
+        finishing={finish.isPending}
+        onToggleTyping={toggleTyping}
+        onFinish={() => finish.mutate(totals)}
+      />
+      {edited && <QuantityDialog line={edited} onClose={() => setEditedId(undefined)} />}
+    </Screen>
+  );
+}

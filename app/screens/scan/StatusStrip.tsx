@@ -1,0 +1,59 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { themedStyles } from '../../contexts/themeContext';
+import { itemCount, unsentCount, useBasket } from '../../hooks/useBasket';
+import { useOnline } from '../../hooks/useOnline';
+import { useStore } from '../../hooks/useStores';
+import { space } from '../../utils/theme';
+
+const StoreName = memo(function StoreName({ id, name }: { id: string; name?: string }): ReactElement {
+  const styles = useStyles();
+  const store = useStore(id).data;
+  return (
+    <AppText variant="label" numberOfLines={1} style={styles.store}>
+      {store?.name ?? name}
+    </AppText>
+  );
+});
+
+function Unsent(): ReactElement {
+  const { t } = useTranslation();
+  const count = useBasket(({ trip }) => (trip ? unsentCount(trip) : 0));
+  return <Badge label={count > 0 ? t('scan.strip.unsent', { count }) : t('scan.strip.offline')} />;
+}
+
+export const StatusStrip = memo(function StatusStrip(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const store = useBasket(state => state.trip?.store);
+  const count = useBasket(itemCount);
+  const online = useOnline();
+  return (
+    <View style={styles.strip}>
+      {store && <StoreName {...store} />}
+      {!online && <Unsent />}
+      <AppText variant="small" tone="muted">
+        {t('scan.items', { count })}
+      </AppText>
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ colors }) => ({
+  strip: {
+    minHeight: 40,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    backgroundColor: colors.surface,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
+  store: { flex: 1, minWidth: 60 },
+}));

@@ -1,0 +1,87 @@
+import type { Store } from '@loyalty/core/api/stores';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { Spinner } from '../../components/Spinner';
+import { StoreHoursLine } from '../../components/stores/StoreHoursLine';
+import { useSelfScan } from '../../hooks/useBasket';
+import { useSuggestedStore } from '../../hooks/useSuggestedStore';
+import { space } from '../../utils/theme';
+import { StorePicker } from '../stores/StorePicker';
+
+export function StoreChoice({ wantedId }: { wantedId?: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { begin } = useSelfScan();
+  const [picking, setPicking] = useState(false);
+  const [picked, setPicked] = useState<Store>();
+  const { store, why, loading } = useSuggestedStore(picked?.id ?? wantedId);
+
+  if (picking || (!store && !loading)) {
+    const heading = (
+      <AppText role="heading" variant="heading">
+        {t('scan.start.pick')}
+      </AppText>
+    );
+    const pick = (choice: Store): void => {
+      setPicked(choice);
+      setPicking(false);
+    };
+    return (
+      <Screen scroll={false} footer={store && <Button variant="plain" label={t('common.cancel')} onPress={() => setPicking(false)} />}>
+        <StorePicker header={heading} selectedId={store?.id} onPick={pick} />
+      </Screen>
+    );
+  }
+
+  const another = <Button variant="plain" label={t('scan.start.another')} onPress={() => setPicking(true)} />;
+  if (store && !store.selfScan) {
+    const finder = <Button label={t('scan.start.finder')} onPress={() => navigation.navigate('StoreFinder', { service: 'self-scan' })} />;
+    return (
+      <Screen
+        footer={
+          <>
+            {finder}
+            {another}
+          </>
+        }
+      >
+        <EmptyState icon="storefront" title={t('scan.start.without', { store: store.name })} hint={t('scan.start.withoutHint')} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          <Button icon="qr-code-scanner" label={t('scan.start.begin')} disabled={!store} onPress={() => store && begin(store)} />
+          {another}
+        </>
+      }
+    >
+      <Card>
+        {store ? (
+          <View style={styles.store}>
+            <Badge tone="primary" label={t(`scan.start.${why}`)} />
+            <AppText variant="heading">{store.name}</AppText>
+            {store.address ? <AppText tone="muted">{store.address}</AppText> : null}
+            <StoreHoursLine store={store} />
+          </View>
+        ) : (
+          <Spinner />
+        )}
+      </Card>
+      <EmptyState icon="shopping-basket" title={t('scan.start.title')} hint={t('scan.start.hint')} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ store: { gap: space.xs } });
