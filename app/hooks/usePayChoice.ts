@@ -1,9 +1,8 @@
 import type { Choice } from '@loyalty/core/api/payments';
 import { useMemo, useState } from 'react';
-import { useStore } from 'zustand';
-import { useServices } from '../contexts/servicesContext';
 import { FIRST_CHOICE, settleChoice, type PayMeans } from '../utils/payChoice';
 import { useApiPages, useApiQuery } from './useApi';
+import { usePhonePaymentOffered } from './useGroupSettings';
 
 export interface KnownPayMeans extends PayMeans {
   /** False until the bank cards are known. The rest may follow later. */
@@ -11,10 +10,8 @@ export interface KnownPayMeans extends PayMeans {
   phonePayment: boolean;
 }
 
-export const usePhonePayment = (): boolean => useStore(useServices().clock.store, state => state.settings?.phonePayment ?? true);
-
 const usePayMeans = (): KnownPayMeans => {
-  const phonePayment = usePhonePayment();
+  const phonePayment = usePhonePaymentOffered();
   const cards = useApiQuery('GET /payment-methods').data?.items;
   const kitty = useApiQuery('GET /kitty').data;
   const vouchers = useApiPages('GET /vouchers', { query: { status: 'available' } }).items;

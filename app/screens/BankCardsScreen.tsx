@@ -12,7 +12,7 @@ import { Screen } from '../components/Screen';
 import { useErrorText } from '../contexts/wordingContext';
 import { useApiQuery } from '../hooks/useApi';
 import { useChangeBankCard } from '../hooks/useBankCards';
-import { usePhonePayment } from '../hooks/usePayChoice';
+import { usePhonePaymentOffered } from '../hooks/useGroupSettings';
 import type { ScreenProps } from '../navigation/routes';
 import { isRefusal } from '../utils/apiError';
 import { cardName } from '../utils/payChoice';
@@ -23,7 +23,7 @@ export function BankCardsScreen({ navigation }: ScreenProps<'BankCards'>): React
   const errorText = useErrorText();
   const cards = useApiQuery('GET /payment-methods');
   const change = useChangeBankCard();
-  const phonePayment = usePhonePayment();
+  const phonePayment = usePhonePaymentOffered();
   const [deleting, setDeleting] = useState<BankCard>();
   const toPlans = { label: t('pay.plans.title'), onPress: () => navigation.navigate('Plans') };
 

@@ -34,6 +34,8 @@ export interface Lane {
   refresh(): void;
   voidSale(): void;
   nextCustomer(): void;
+  /** The same goods under a new reference, after a void. */
+  ringAgain(): void;
 }
 
 export const isRingingUp = ({ sale }: LaneState): boolean => (sale?.status ?? 'open') === 'open';
@@ -68,7 +70,8 @@ export const createLane = (name: string, till: TillClient, products: readonly St
   const ring = async (rows: TicketRow[]): Promise<void> =>
     state.sale ? quote({ lines: asTillLines(rows) }) : update({ rows, refusal: undefined });
 
-  const startAfresh = (): void => update({ ...freshState(), sale: undefined, refusal: undefined, presented: undefined });
+  const startAfresh = (rows: TicketRow[] = []): void =>
+    update({ ...freshState(), rows, sale: undefined, refusal: undefined, presented: undefined });
 
   const present = async ({ code, kind }: ShopperCode): Promise<void> => {
     if (kind === 'exit' && state.rows.length > 0 && !state.sale?.basketId) {
@@ -137,6 +140,7 @@ export const createLane = (name: string, till: TillClient, products: readonly St
       if (waiting === 0) inTurn(refresh);
     },
     voidSale: () => inTurn(async () => (state.sale ? show(await till.voidSale(state.ref)) : startAfresh())),
-    nextCustomer: () => inTurn(startAfresh),
+    nextCustomer: () => inTurn(() => startAfresh()),
+    ringAgain: () => inTurn(() => startAfresh(state.rows)),
   };
 };

@@ -65,7 +65,7 @@ export const payFr: typeof payEn = {
     kittyEarned: 'Ajouté à votre cagnotte',
     debits: 'Prélèvements, sans frais',
     receipt: 'Voir le ticket',
-    receiptLater: 'Votre ticket sera dans votre portefeuille.',
+    receiptLater: 'Votre ticket sera dans votre Pochette.',
   },
   declined: {
     title: 'Paiement refusé',

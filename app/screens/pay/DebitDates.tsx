@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { AmountLine } from '../../components/totals/AmountLine';
 import { useFormat } from '../../contexts/wordingContext';
-import { FactRow } from './FactRow';
 
 export function DebitDates({ debits }: { debits: readonly Debit[] }): ReactElement {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export function DebitDates({ debits }: { debits: readonly Debit[] }): ReactEleme
     <Card testID="debit-dates">
       <AppText variant="label">{t('pay.paid.debits')}</AppText>
       {debits.map(({ dueDate, amountCents }) => (
-        <FactRow key={dueDate} label={format.day(dueDate)} value={format.money(amountCents)} />
+        <AmountLine key={dueDate} label={format.day(dueDate)} amount={format.money(amountCents)} />
       ))}
     </Card>
   );

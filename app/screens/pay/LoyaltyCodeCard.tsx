@@ -1,14 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
-import { LinearBarcode } from '../../components/symbols/LinearBarcode';
-import { themedStyles } from '../../contexts/themeContext';
+import { LoyaltyBarcode } from '../../components/symbols/LoyaltyBarcode';
 import { useErrorText } from '../../contexts/wordingContext';
 import type { ShownCode } from '../../hooks/useTillPayment';
-import { space } from '../../utils/theme';
 
 interface Props {
   number: string;
@@ -19,7 +16,6 @@ interface Props {
 /** The loyalty barcode, and why it is not a payment code. */
 export function LoyaltyCodeCard({ number, code, onShowAgain }: Props): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const errorText = useErrorText();
   const action = (label: string): ComponentProps<typeof Banner>['actions'] => [
     { label, variant: 'filled', tone: 'primary', onPress: onShowAgain },
@@ -44,19 +40,10 @@ export function LoyaltyCodeCard({ number, code, onShowAgain }: Props): ReactElem
 
   return (
     <Card flush testID="till-code">
-      <View style={styles.paper}>
-        <LinearBarcode format="ean13" value={number} label={t('pay.code.loyalty')} height={132} />
-        <AppText variant="subheading" centered style={styles.digits}>
-          {number.replace(/^(.)(.{6})/, '$1 $2 ')}
-        </AppText>
-      </View>
+      <LoyaltyBarcode number={number} label={t('pay.code.loyalty')} height={132} />
       <Banner {...reason()} style={styles.reason} />
     </Card>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  paper: { paddingTop: space.md, paddingBottom: space.sm, gap: space.xs, backgroundColor: colors.paper },
-  digits: { color: colors.ink, letterSpacing: 2 },
-  reason: { borderRadius: 0 },
-}));
+const styles = StyleSheet.create({ reason: { borderRadius: 0 } });

@@ -7,10 +7,10 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { Spinner } from '../../components/Spinner';
+import { AmountLine } from '../../components/totals/AmountLine';
 import { useFormat } from '../../contexts/wordingContext';
 import { useApiQuery } from '../../hooks/useApi';
 import { DebitDates } from './DebitDates';
-import { FactRow } from './FactRow';
 import { OutcomeHeading } from './OutcomeHeading';
 
 function Benefits({ receipt }: { receipt: Receipt }): ReactElement {
@@ -19,9 +19,9 @@ function Benefits({ receipt }: { receipt: Receipt }): ReactElement {
   const savedCents = receipt.discountCents + receipt.voucherCents;
   return (
     <Card>
-      {savedCents > 0 && <FactRow label={t('pay.paid.saved')} value={money(savedCents)} tone="saving" />}
-      {receipt.kittySpentCents > 0 && <FactRow label={t('pay.paid.kittySpent')} value={money(receipt.kittySpentCents)} />}
-      <FactRow label={t('pay.paid.kittyEarned')} value={`+${money(receipt.kittyEarnedCents)}`} tone="success" />
+      {savedCents > 0 && <AmountLine label={t('pay.paid.saved')} amount={money(savedCents)} emphasis="saving" />}
+      {receipt.kittySpentCents > 0 && <AmountLine label={t('pay.paid.kittySpent')} amount={money(receipt.kittySpentCents)} />}
+      <AmountLine label={t('pay.paid.kittyEarned')} amount={`+${money(receipt.kittyEarnedCents)}`} emphasis="earning" />
     </Card>
   );
 }

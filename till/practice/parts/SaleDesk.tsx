@@ -35,6 +35,11 @@ export const SaleDesk = ({ lane, products, readPhone, onReturn }: Props): ReactE
             <button className="button filled wide" onClick={lane.nextCustomer}>
               Next customer
             </button>
+            {sale.status === 'voided' && !sale.basketId && state.rows.length > 0 && (
+              <button className="button" onClick={lane.ringAgain}>
+                Ring it up again
+              </button>
+            )}
             {sale.status === 'paid' && (
               <>
                 <button className="button" onClick={() => onReturn(sale.receiptNumber)}>

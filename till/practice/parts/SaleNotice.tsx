@@ -11,8 +11,10 @@ interface Props {
 const describe = ({ sale }: LaneState): [tone: string, text: string] => {
   if (!sale) return ['neutral', 'Read the shopper’s code to apply their offers. It can come before or after the goods.'];
   switch (sale.status) {
-    case 'paid':
-      return ['success', `Paid. Receipt ${sale.receiptNumber} is on the phone, with ${euros(sale.kittyEarnedCents)} earned for the kitty.`];
+    case 'paid': {
+      const checker = sale.cleared?.[0] ? ` Checked by ${sale.cleared[0].staffId}.` : '';
+      return ['success', `Paid. Receipt ${sale.receiptNumber}, with ${euros(sale.kittyEarnedCents)} earned for the kitty.${checker}`];
+    }
     case 'voided':
       return ['neutral', 'This sale is void. Anything that it took is given back.'];
     case 'pending':
