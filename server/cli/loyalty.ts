@@ -3,11 +3,13 @@ import { Command } from 'commander';
 import { OperatorError } from '../utils/refusal';
 import { addAdminCommands } from './adminCommands';
 import { addServerCommands } from './serverCommands';
+import { addShardCommand } from './shardCommand';
 import { fail } from './terminal';
 
 const program = new Command('loyalty').description('The loyalty server and its back office. Settings come from the environment.');
 addServerCommands(program);
 addAdminCommands(program);
+addShardCommand(program);
 
 program.parseAsync().catch((error: NodeJS.ErrnoException) => {
   if (error.code === 'EADDRINUSE') fail(`${error.message}. Stop what is using the port, or set PORT to another.`);

@@ -31,6 +31,11 @@ export class Database extends LentQueries {
     return this.pooledKysely;
   }
 
+  /** Queries that are waiting for a connection. */
+  get queued(): number {
+    return this.engine.pool.waitingCount + this.sharedReads.backlog;
+  }
+
   /** A read by key that shares its round trip with other requests' reads. Its values must be valid: they all fail together. */
   read<Row>(call: Call<Row>): Promise<Row[]> {
     return this.sharedReads.add(call);

@@ -9,7 +9,7 @@ const RELISTEN_MS = 500;
 /** A process that hangs inside a transaction would otherwise keep its shopper locked for every other process. */
 const IDLE_TRANSACTION_MS = 60 * SECOND_MS;
 
-export const connectToServer = (connectionString: string, connections: number, log: Log): Engine => {
+export const connectToServer = (connectionString: string, connections: number, log: Pick<Log, 'warn'>): Engine => {
   const config = { ...CLIENT_CONFIG, connectionString, keepAlive: true, connectionTimeoutMillis: CONNECTION_WAIT_MS };
   const listeners = new Set<pg.Client>();
   let closed = false;

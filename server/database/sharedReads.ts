@@ -18,6 +18,10 @@ export class SharedReads {
 
   constructor(private readonly db: Queries) {}
 
+  get backlog(): number {
+    return this.waiting.length;
+  }
+
   add<Row>(call: Call<Row>): Promise<Row[]> {
     return new Promise((resolve, reject) => {
       if (this.waiting.push({ call, resolve, reject } as Read) === 1) setImmediate(() => void this.send());

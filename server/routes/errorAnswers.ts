@@ -2,8 +2,8 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { badRequest, Refusal, tooLarge, unavailable } from '../utils/refusal';
 
-/** SQLSTATE classes 08, 53 and 57P, a deadlock, the system's network errors, and `pg`'s own messages, which have no code. */
-const PASSING_CODE = /^(08|53|57P|40P01|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
+/** SQLSTATE classes 08, 53 and 57P, a closed database, a deadlock, the system's network errors, and `pg`'s own messages, which have no code. */
+const PASSING_CODE = /^(08|53|57P|55000|40P01|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
 const PASSING_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
 export const malformed = (part: string, { issues: [issue] }: z.ZodError): Refusal => {

@@ -25,7 +25,7 @@ export class Installation {
 
   /** Requests that are waiting for a database connection. */
   get queued(): number {
-    return this.platform.db.engine.pool.waitingCount;
+    return this.platform.db.queued;
   }
 
   groupSettings(): GroupSettings {

@@ -7,6 +7,8 @@ import { Database } from '../database/database';
 import { openEmbedded } from '../database/embedded/embeddedEngine';
 import { migrate } from '../database/migrate';
 import { MIGRATIONS } from '../database/migrations';
+import { connectToServer } from '../database/serverEngine';
+import { shard } from '../database/shard';
 import { sha256 } from '../utils/secrets';
 
 export interface TestDatabase {
@@ -46,12 +48,22 @@ export const querying = async (connectionString: string | undefined, text: strin
   return (await client.query(text).finally(() => client.end())).rows;
 };
 
-/** An empty database on the server of `TEST_DATABASE_URL`. */
+const shardIfCitus = async (url: string) => {
+  if ((await querying(url, "select from pg_settings where name = 'citus.shard_count'")).length === 0) return;
+  await querying(url, 'create extension citus');
+  const db = new Database(connectToServer(url, 1, { warn: () => {} }));
+  await migrate(db)
+    .then(() => shard(db))
+    .finally(() => db.engine.close());
+};
+
+/** A new database on the server of `TEST_DATABASE_URL`, sharded if that server has loaded Citus. */
 export const newServerDatabase = async (): Promise<TestDatabase> => {
   const name = `loyalty_test_${randomUUID().replaceAll('-', '')}`;
   const url = new URL(process.env.TEST_DATABASE_URL as string);
   url.pathname = name;
   await querying(process.env.TEST_DATABASE_URL, `create database ${name}`);
+  await shardIfCitus(url.href);
   const folder = temporaryFolder();
   const drop = async () => {
     removeFolder(folder);

@@ -1,5 +1,6 @@
 import type { Happening, ShopperEvent } from '@loyalty/core/api/events';
 import type { Database } from '../../database/database';
+import { SharedReads } from '../../database/sharedReads';
 import type { ShopperTransaction } from '../../database/transaction';
 import { deleteEventsUpTo, type EventRow, eventsAfter, insertEvent, latestEvents } from '../../repositories/eventRepository';
 import { type Clock, SECOND_MS } from '../../utils/clock';
@@ -22,6 +23,8 @@ const pageOf = (rows: EventRow[], after: number): EventPage => ({
 
 export class EventService {
   readonly wakeups: Wakeups;
+  /** Apart from the database's own, so that every poll waking at once is not taken for an overload. */
+  private readonly reads: SharedReads;
   private closing = false;
 
   constructor(
@@ -29,6 +32,7 @@ export class EventService {
     private readonly clock: Clock,
     log: Log
   ) {
+    this.reads = new SharedReads(db);
     this.wakeups = new Wakeups(db, log);
   }
 
@@ -62,7 +66,7 @@ export class EventService {
       for (;;) {
         // Armed before the read, so that an event committed during it is not slept through.
         const woken = new Promise<void>(resolve => (wake = resolve));
-        const rows = await this.db.read(eventsAfter(userId, after));
+        const rows = await this.reads.add(eventsAfter(userId, after));
         if (rows.length === 0 && !timeIsUp && !this.closing) await woken;
         if (rows.length > 0 || timeIsUp || this.closing) return pageOf(rows, after);
       }

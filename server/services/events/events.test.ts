@@ -1,0 +1,70 @@
+import type { Notice } from './notices';
+import { type TestShopper, useTestServer } from '../../testing/testServer';
+import { until } from '../../testing/until';
+
+const server = useTestServer();
+
+const events = () => server.services.platform.events;
+const tell = (shopper: TestShopper, notice: Notice) => server.db.forShopper(shopper.userId, tx => events().notice(tx, notice));
+const poll = (shopper: TestShopper, after?: number, waitSeconds?: number) => shopper.call('GET /events', { query: { after, waitSeconds } });
+const waiting = (count: number) => until(() => events().wakeups.waitingShoppers === count);
+
+test("a waiting poll wakes for its shopper's event and for no one else's", async () => {
+  const [anna, ben] = [await server.newShopper(), await server.newShopper()];
+  const annas = poll(anna, 0);
+  await waiting(1);
+  await tell(ben, { topic: 'refund', amountCents: 100 });
+  await tell(anna, { topic: 'payment', amountCents: 1250 });
+  expect(await annas).toMatchObject({ items: [{ seq: 1, kind: 'notice', text: 'Payment of €12.50 made.' }], next: '1' });
+  expect(await poll(anna, 1, 1)).toEqual({ items: [], next: '1' });
+});
+
+test('an event of a transaction that fails is never seen', async () => {
+  const shopper = await server.newShopper();
+  const attempt = server.db.forShopper(shopper.userId, tx => {
+    events().notice(tx, { topic: 'credit_blocked' });
+    throw new Error('changed my mind');
+  });
+  await expect(attempt).rejects.toThrow();
+  expect(await poll(shopper)).toEqual({ items: [], next: '0' });
+});
+
+test('notices are in French for those who chose it, and are pushed only to those who opted in', async () => {
+  const [french, quiet] = [await server.newShopper({ language: 'fr' }), await server.newShopper({ pushOptIn: false })];
+  for (const shopper of [french, quiet]) await tell(shopper, { topic: 'payment_failed', amountCents: 2500, retryOn: '2030-04-14' });
+  const outbox = async (to: string) => (await server.admin.call('GET /demo/outbox', { query: { to } })).items;
+  expect(await outbox(french.email)).toMatchObject([{ kind: 'push', text: expect.stringMatching(/25,00\s€ a échoué.*14\savril/) }]);
+  expect(await outbox(quiet.email)).toEqual([]);
+  expect((await poll(quiet)).items).toHaveLength(1);
+});
+
+test('only the latest events are kept, and they come in order', async () => {
+  const shopper = await server.newShopper();
+  await server.db.forShopper(shopper.userId, tx => {
+    for (let count = 0; count < 250; count++) events().notice(tx, { topic: 'new_offers', count });
+  });
+  const { items, next } = await poll(shopper, 0);
+  expect(items.map(item => item.seq)).toEqual(Array.from({ length: 100 }, (_, index) => 101 + index));
+  expect((await poll(shopper, Number(next))).next).toBe('250');
+  expect((await poll(shopper)).next).toBe('250');
+});
+
+test('a phone that hangs up stops being waited for', async () => {
+  const shopper = await server.newShopper();
+  const hangUp = new AbortController();
+  const request = shopper.fetch('/api/events?after=0', { signal: hangUp.signal });
+  await waiting(1);
+  hangUp.abort();
+  await expect(request).rejects.toThrow();
+  await waiting(0);
+});
+
+test('a stop answers waiting polls, and the demo clock survives it', async () => {
+  const shopper = await server.newShopper();
+  const { now } = await server.advance(30 * 86_400);
+  const waitingPoll = poll(shopper, 0);
+  await waiting(1);
+  await server.restart();
+  expect(await waitingPoll).toEqual({ items: [], next: '0' });
+  expect((await server.guest.call('GET /settings')).now >= now).toBe(true);
+});

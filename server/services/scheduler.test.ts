@@ -1,0 +1,37 @@
+import { Scheduler } from './scheduler';
+
+const log = { info: jest.fn(), warn: jest.fn(), error: jest.fn() };
+
+afterEach(() => jest.useRealTimers());
+
+test('runAll goes on until work that one job gives another is done too', async () => {
+  const due = { first: 0, second: 3 };
+  const first = { name: 'first', runDue: async () => (due.first > 0 ? (due.first--, 1) : 0) };
+  const second = { name: 'second', runDue: async () => (due.second > 0 ? (due.second--, due.first++, 1) : 0) };
+  await new Scheduler([first, second], log).runAll();
+  expect(due).toEqual({ first: 0, second: 0 });
+});
+
+test('a job that hangs or fails delays no other, and a failed one is tried again', async () => {
+  jest.useFakeTimers();
+  const hanging = { name: 'hanging', runDue: jest.fn(() => new Promise<number>(() => {})) };
+  const failing = { name: 'failing', everySeconds: 10, runDue: jest.fn(() => Promise.reject(new Error('down'))) };
+  new Scheduler([hanging, failing], log).start();
+  await jest.advanceTimersByTimeAsync(25_000);
+  expect(hanging.runDue).toHaveBeenCalledTimes(1);
+  expect(failing.runDue).toHaveBeenCalledTimes(3);
+  expect(log.error).toHaveBeenCalledTimes(3);
+});
+
+test('a stop waits for the batch under way and starts no other', async () => {
+  jest.useFakeTimers();
+  let finished = 0;
+  const runDue = jest.fn(() => new Promise<number>(resolve => setTimeout(() => resolve(++finished), 60_000)));
+  const scheduler = new Scheduler([{ name: 'endless', runDue }], log);
+  scheduler.start();
+  await jest.advanceTimersByTimeAsync(2000);
+  const finishedAtStop = scheduler.stop().then(() => finished);
+  await jest.advanceTimersByTimeAsync(600_000);
+  expect(await finishedAtStop).toBe(1);
+  expect(runDue).toHaveBeenCalledTimes(1);
+});
