@@ -34,8 +34,8 @@ export interface TillPayment extends PayChoice {
 
 const IDLE_MS = 5 * 60_000;
 const PATIENCE_MS = 4_000;
-/** Events bring the news. Asking as well covers a long poll that died without saying so. */
-const POLL_MS = 4_000;
+/** How far the phone's idea of the server's time may be out. */
+const CLOCK_SLACK_MS = 5_000;
 
 export const useTillPayment = (start: Partial<Choice>): TillPayment => {
   const { clock, onFault } = useServices();
@@ -54,8 +54,9 @@ export const useTillPayment = (start: Partial<Choice>): TillPayment => {
   if (online && !reached) setReached(true);
 
   const idle = useHeldFor(inView && `${round} ${loyaltyOnly} ${JSON.stringify(choice)}`, IDLE_MS);
-  const { sale, dismiss } = useLatestSale({ pollMs: inView && atTill?.choice && !idle ? POLL_MS : undefined });
-  if (!paid && sale?.status === 'paid' && (atTill?.choice || Date.parse(sale.at ?? '') > openedAt)) setPaid(sale);
+  const { sale, happenedHere, dismiss } = useLatestSale({ watch: inView && !idle });
+  // Paid is only ever said of a sale that ended in front of the shopper. An earlier one would pass for this one.
+  if (!paid && sale?.status === 'paid' && happenedHere) setPaid(sale);
   const outcome = paid ?? (sale?.status === 'pending' || sale?.status === 'declined' ? sale : undefined);
 
   const wantsToken = !loyaltyOnly && !blocked && (!means.ready || spendsSomething(choice));
@@ -65,7 +66,7 @@ export const useTillPayment = (start: Partial<Choice>): TillPayment => {
   useBrightScreen(!idle && !outcome);
 
   useShopperEvents(event => {
-    if (event.kind !== 'sale' || event.basketId) return;
+    if (event.kind !== 'sale' || event.basketId || Date.parse(event.createdAt) < openedAt - CLOCK_SLACK_MS) return;
     if (event.status === 'paid') setPaid({ status: 'paid', receiptId: event.receiptId });
     if (event.status === 'voided' && paid) {
       setPaid(undefined);

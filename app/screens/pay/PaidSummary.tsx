@@ -19,6 +19,7 @@ function Benefits({ receipt }: { receipt: Receipt }): ReactElement {
   const savedCents = receipt.discountCents + receipt.voucherCents;
   return (
     <Card>
+      {receipt.cardLast4 && <AmountLine label={t(`pay.choice.${receipt.mode}`)} amount={`••••\u00a0${receipt.cardLast4}`} />}
       {savedCents > 0 && <AmountLine label={t('pay.paid.saved')} amount={money(savedCents)} emphasis="saving" />}
       {receipt.kittySpentCents > 0 && <AmountLine label={t('pay.paid.kittySpent')} amount={money(receipt.kittySpentCents)} />}
       <AmountLine label={t('pay.paid.kittyEarned')} amount={`+${money(receipt.kittyEarnedCents)}`} emphasis="earning" />
@@ -50,9 +51,7 @@ export function PaidSummary({ receiptId, onDone }: { receiptId: string; onDone()
         )}
         {receipt || error ? (
           <AppText tone="muted" centered>
-            {receipt
-              ? [receipt.storeName, receipt.cardLast4 && `••••\u00a0${receipt.cardLast4}`].filter(Boolean).join(' · ')
-              : t('pay.paid.receiptLater')}
+            {receipt ? `${receipt.storeName}\n${format.instant(receipt.datetime)}` : t('pay.paid.receiptLater')}
           </AppText>
         ) : (
           <Spinner />
