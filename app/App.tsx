@@ -25,9 +25,13 @@ export function App({ services, started, onShown }: Props): ReactElement | null 
     onShown();
     setTimeout(prefetchScreens, PREFETCH_AFTER_MS);
   };
+  const onCrash = (error: unknown): void => {
+    services.crashes.recordError(error);
+    onShown();
+  };
   return (
     <AppProviders services={services}>
-      <CrashBoundary onCrash={services.crashes.recordError}>
+      <CrashBoundary onCrash={onCrash}>
         <AppNavigation onReady={onReady} />
       </CrashBoundary>
       <ToastHost />

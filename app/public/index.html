@@ -18,14 +18,13 @@
         display: flex;
         overflow: hidden;
       }
-      /* A scroll bar would take its width from a barcode on a narrow screen. */
       * {
         scrollbar-width: thin;
       }
     </style>
   </head>
   <body>
-    <noscript>%WEB_TITLE% needs JavaScript.</noscript>
+    <noscript>This app needs JavaScript.</noscript>
     <div id="root"></div>
   </body>
 </html>

@@ -1,5 +1,8 @@
+import { loadSharedChunkLater } from '../offline/sharedChunk';
 import type { HostNeeds } from './host';
 
+/** A barcode is drawn a frame after its screen, once its room has been measured. */
+const LOAD_MORE_AFTER_MS = 60;
 /** After the first screen and the screens that it prefetches, which the browser then has in its cache. */
 const STORE_BUILD_AFTER_MS = 1_000;
 
@@ -18,5 +21,11 @@ export function prepareHost({ i18n }: HostNeeds): () => void {
   const declareLanguage = (): void => void (document.documentElement.lang = i18n.language);
   declareLanguage();
   i18n.on('languageChanged', declareLanguage);
-  return keepBuildForOffline;
+
+  let onDrawn: () => void;
+  loadSharedChunkLater(new Promise(resolve => (onDrawn = resolve)));
+  return () => {
+    requestAnimationFrame(() => setTimeout(onDrawn, LOAD_MORE_AFTER_MS));
+    keepBuildForOffline();
+  };
 }
