@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { ProviderBehaviour } from '@loyalty/core/api/demo';
+import { enrolPayer, inParallel, stockShop } from '../../bench/http/shop';
+import { DEFAULT_PRODUCTS } from '../../bench/http/workload';
+import { seededRandom } from '../../bench/support/seededRandom';
+import { apiCaller, demoClient, type ApiCaller } from '../support/apiCaller';
+import { startPostgres, withPostgresClient, type PostgresCluster } from '../support/postgresCluster';
+import { Fleet } from './fleet';
+import { trip, type Customer, type SaleRecord } from './trip';
+import { findProblems } from './verdict';
+
+export interface StormPlan {
+  database: 'postgres' | 'embedded';
+  seed: number;
+  /** The storm goes on until it has had at least this many of each. */
+  kills: number;
+  sales: number;
+  postgresSettings?: string[];
+}
+
+export interface StormOutcome {
+  kills: number;
+  databaseCrashes: number;
+  sales: number;
+  paid: number;
+  pendingAnswers: number;
+  resent: number;
+  problems: string[];
+}
+
+const TILLS = 16;
+const SALES_PER_CUSTOMER = 100;
+const MAX_VISITS = 2;
+const DOUBLED_SHARE = 0.05;
+const KILLS_PER_DATABASE_CRASH = 4;
+const LONGEST_MS = 40 * 60_000;
+const SPELLS: ProviderBehaviour[] = ['lose_reply', 'lose_reply', 'decline', 'down'];
+const DAY_SECONDS = 86_400;
+
+/** One round: a spell of provider trouble, a jump that brings instalments due, and a kill that falls somewhere in them. */
+const strike = async (fleet: Fleet, admin: ApiCaller, adminKey: string, random: () => number): Promise<void> => {
+  await sleep(200 + random() * 800);
+  await admin('PUT /demo/provider', { body: { behaviour: SPELLS[Math.floor(random() * SPELLS.length)] as ProviderBehaviour } });
+  await sleep(random() * 150);
+  await admin('PUT /demo/provider', { body: { behaviour: 'approve', latencyMs: Math.floor(random() * 20) } });
+  // Sent once: the kill may cut it short, and the scheduler has to catch up.
+  const jump = apiCaller(fleet.anyUrl(), adminKey)('POST /demo/clock', { body: { advanceSeconds: DAY_SECONDS } });
+  void jump.catch(() => undefined);
+  await sleep(100 + random() * 500);
+  await fleet.killOne();
+};
+
+export const runStorm = async (plan: StormPlan): Promise<StormOutcome> => {
+  const random = seededRandom(plan.seed);
+  const ADMIN_KEY = randomUUID();
+  const DATA_DIR = mkdtempSync(join(tmpdir(), 'loyalty-faults-'));
+  const postgres: PostgresCluster | undefined = plan.database === 'postgres' ? await startPostgres(plan.postgresSettings) : undefined;
+  const fleet = await Fleet.start(postgres ? 2 : 1, { ADMIN_KEY, DATA_DIR, DATABASE_URL: postgres?.url }, random);
+  try {
+    const demo = demoClient(fleet.anyUrl(), ADMIN_KEY);
+    const admin = fleet.caller(ADMIN_KEY);
+    const storeId = await stockShop(demo, DEFAULT_PRODUCTS, MAX_VISITS);
+    const customers = await inParallel(
+      Math.max(2 * TILLS, Math.ceil(plan.sales / SALES_PER_CUSTOMER)),
+      4,
+      async (index): Promise<Customer> => {
+        const { token, providerToken } = await enrolPayer(demo);
+        return { phone: fleet.caller(token, DOUBLED_SHARE), providerToken, returnsGoods: index % 2 === 1, isScanning: false };
+      }
+    );
+    const tills = await inParallel(TILLS, 4, async () => fleet.caller((await demo.newTill(storeId)).key, DOUBLED_SHARE));
+    if (postgres) await withPostgresClient(postgres.url, client => client.query('checkpoint'));
+
+    const records: SaleRecord[] = [];
+    const countOf = (status: string): number => records.filter(record => record.acknowledged?.status === status).length;
+    const deadline = Date.now() + LONGEST_MS;
+    let databaseCrashes = 0;
+    let isOver = false;
+
+    const keepSelling = async (till: ApiCaller): Promise<void> => {
+      while (!isOver) await trip(till, customers[Math.floor(random() * customers.length)] as Customer, storeId, records, random);
+    };
+    const keepStriking = async (): Promise<void> => {
+      while (!isOver && (fleet.kills < plan.kills || countOf('paid') < plan.sales)) {
+        if (Date.now() > deadline) throw new Error('The storm ran out of time');
+        await strike(fleet, admin, ADMIN_KEY, random);
+        if (postgres && fleet.kills % KILLS_PER_DATABASE_CRASH === 0) {
+          postgres.crashAndRestart();
+          databaseCrashes += 1;
+        }
+      }
+    };
+    const ends = await Promise.allSettled([keepStriking(), ...tills.map(keepSelling)].map(work => work.finally(() => (isOver = true))));
+
+    await admin('PUT /demo/provider', { body: { behaviour: 'approve', latencyMs: 0 } });
+    await admin('POST /demo/clock', { body: { advanceSeconds: 120 } });
+    const surprises = ends.flatMap(end => (end.status === 'rejected' ? String(end.reason) : []));
+    const problems = [...surprises, ...(await findProblems(records, customers, admin, MAX_VISITS))];
+    const { kills, resent } = fleet;
+    return { kills, databaseCrashes, sales: records.length, paid: countOf('paid'), pendingAnswers: countOf('pending'), resent, problems };
+  } finally {
+    await fleet.stop();
+    postgres?.stop();
+    rmSync(DATA_DIR, { recursive: true });
+  }
+};

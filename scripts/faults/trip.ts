@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import type { Choice } from '@loyalty/core/api/payments';
+import type { TillRefundRequest, TillSale } from '@loyalty/core/api/till';
+import { basketProducts, DEFAULT_PRODUCTS, eanOf } from '../../bench/http/workload';
+import { UnexpectedAnswer, type ApiCaller } from '../support/apiCaller';
+
+export interface Customer {
+  phone: ApiCaller;
+  providerToken: string;
+  /** Only some customers bring goods back, so that the others' kitties can be worked out exactly. */
+  returnsGoods: boolean;
+  isScanning: boolean;
+}
+
+/** What one till was told about one sale. */
+export interface SaleRecord {
+  ref: string;
+  till: ApiCaller;
+  customer: Customer;
+  tender: 'phone' | 'external';
+  acknowledged?: TillSale;
+  refund?: TillRefundRequest;
+}
+
+const COMMIT_TRIES = 4;
+
+/** A refusal by a rule is part of a day at the tills: it comes back as a value. */
+const orRefusal = <Answer>(call: Promise<Answer>): Promise<Answer | UnexpectedAnswer> =>
+  call.catch((error: unknown) => {
+    if (error instanceof UnexpectedAnswer && (error.status === 402 || error.status === 409)) return error;
+    throw error;
+  });
+
+const choiceOf = (random: () => number): Choice => {
+  const draw = random();
+  const useKitty = random() < 0.4;
+  if (draw < 0.05) return { mode: 'instalments4', useKitty };
+  if (draw < 0.1) return { mode: 'deferred', deferDays: 1 + Math.floor(random() * 31), useKitty };
+  return { mode: 'immediate', useKitty };
+};
+
+const settle = async (record: SaleRecord, dueCents: number): Promise<void> => {
+  const { till, ref } = record;
+  const params = { ref };
+  for (let tries = 0; tries < COMMIT_TRIES; tries += 1) {
+    const answer = await orRefusal(till('POST /till/sales/:ref/commit', { params, body: { dueCents, tender: record.tender } }));
+    if (!(answer instanceof UnexpectedAnswer)) {
+      record.acknowledged = answer;
+      return;
+    }
+    if (answer.status !== 402 && answer.body.code !== 'quote_changed') return;
+    const now = await till('GET /till/sales/:ref', { params });
+    if (now.status !== 'open') return;
+    if (answer.status === 402) record.tender = 'external';
+    dueCents = now.dueCents;
+  }
+};
+
+const afterwards = async (record: SaleRecord, random: () => number): Promise<void> => {
+  const { till, ref, acknowledged, customer } = record;
+  const [line] = acknowledged?.lines ?? [];
+  if (random() < (acknowledged?.status === 'paid' ? 0.02 : 0.5)) {
+    const answer = await orRefusal(till('POST /till/sales/:ref/void', { params: { ref } }));
+    if (!(answer instanceof UnexpectedAnswer)) record.acknowledged = answer;
+  } else if (acknowledged?.receiptId && line && customer.returnsGoods && random() < 0.1) {
+    record.refund = { receiptId: acknowledged.receiptId, lines: [{ id: line.id, qty: 1 }] };
+    await orRefusal(till('PUT /till/refunds/:ref', { params: { ref: `back-${ref}` }, body: record.refund }));
+  }
+};
+
+/** Scans, finishes and confirms a basket. Gives its exit code, or nothing if a rule stood in the way. */
+const selfScan = async ({ phone }: Customer, storeId: string, eans: string[], choice: Choice): Promise<string | undefined> => {
+  const opened = await phone('POST /baskets', { body: { storeId } });
+  const params = { id: opened.id };
+  if (opened.status !== 'open' && (await orRefusal(phone('POST /baskets/:id/reopen', { params }))) instanceof UnexpectedAnswer)
+    return undefined;
+  const edits = eans.map(code => ({ op: 'add' as const, opId: randomUUID(), code }));
+  const before = await phone('GET /baskets/:id', { params });
+  if (before.status !== 'open') return undefined;
+  const after = await phone('POST /baskets/:id/edits', { params, body: { edits } });
+  const units = ({ lines }: typeof before): number => lines.reduce((sum, line) => sum + line.qty, 0);
+  if (units(after) !== units(before) + eans.length) throw new Error(`Basket ${opened.id} lost or doubled a scan`);
+  const { exitCode, totalCents } = await phone('POST /baskets/:id/finish', { params });
+  await orRefusal(phone('POST /baskets/:id/confirm', { params, body: { ...choice, totalCents } }));
+  return exitCode;
+};
+
+/** One customer's visit to one till. A sale is recorded once it is quoted, whatever follows. */
+export const trip = async (
+  till: ApiCaller,
+  customer: Customer,
+  storeId: string,
+  records: SaleRecord[],
+  random: () => number
+): Promise<void> => {
+  const eans = basketProducts(Math.floor(random() * 1000), 1 + Math.floor(random() * 8), DEFAULT_PRODUCTS).map(eanOf);
+  const choice = choiceOf(random);
+  const sell = async (code: string, lines?: { code: string; qty: number }[]): Promise<void> => {
+    const record: SaleRecord = { ref: randomUUID(), till, customer, tender: 'phone' };
+    const quote = await orRefusal(till('PUT /till/sales/:ref', { params: { ref: record.ref }, body: { code, lines } }));
+    if (quote instanceof UnexpectedAnswer) return;
+    records.push(record);
+    await settle(record, quote.dueCents);
+    await afterwards(record, random);
+  };
+
+  if (random() < 0.1 && !customer.isScanning) {
+    customer.isScanning = true;
+    const exitCode = await selfScan(customer, storeId, eans, choice);
+    if (exitCode) await sell(exitCode);
+    customer.isScanning = false;
+    return;
+  }
+  const issued = await orRefusal(customer.phone('POST /payments/token', { body: choice }));
+  if (!(issued instanceof UnexpectedAnswer))
+    await sell(
+      issued.token,
+      eans.map(code => ({ code, qty: 1 + Math.floor(random() * 2) }))
+    );
+};

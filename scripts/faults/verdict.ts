@@ -1,0 +1,90 @@
+import type { Receipt } from '@loyalty/core/api/receipts';
+import type { TillSale } from '@loyalty/core/api/till';
+import { sumOf } from '@loyalty/core/money';
+import { inParallel } from '../../bench/http/shop';
+import { UnexpectedAnswer, type ApiCaller } from '../support/apiCaller';
+import type { Customer, SaleRecord } from './trip';
+
+type Report = (problem: string) => void;
+type Checked = SaleRecord & { final?: TillSale };
+
+const allPages = async <Item>(page: (cursor?: string) => Promise<{ items: Item[]; next?: string }>): Promise<Item[]> => {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const answer = await page(cursor);
+    items.push(...answer.items);
+    cursor = answer.next;
+  } while (cursor);
+  return items;
+};
+
+const checkSale = async (record: SaleRecord, report: Report): Promise<Checked> => {
+  const { ref, till, acknowledged } = record;
+  const final = await till('GET /till/sales/:ref', { params: { ref } }).catch((error: unknown) => {
+    if (error instanceof UnexpectedAnswer && error.status === 404) return undefined;
+    throw error;
+  });
+  if (final?.status === 'pending') report(`left pending: sale ${ref}`);
+  if (acknowledged && acknowledged.status !== 'pending') {
+    const isKept = final?.status === acknowledged.status && final.dueCents === acknowledged.dueCents;
+    if (!isKept) report(`acknowledged sale lost: ${ref} was ${acknowledged.status} and is ${final?.status ?? 'unknown'}`);
+  }
+  return { ...record, final };
+};
+
+const checkOffers = (receipts: Receipt[], maxVisits: number, report: Report): void => {
+  const uses = new Map<string, number>();
+  for (const offer of receipts.flatMap(receipt => receipt.offers)) {
+    if (offer.discountCents > 0) uses.set(offer.code, (uses.get(offer.code) ?? 0) + 1);
+  }
+  for (const [code, count] of uses) if (count > maxVisits) report(`offer spent twice: ${code} gave on ${count} receipts`);
+};
+
+const checkCustomer = async (customer: Customer, sales: Checked[], admin: ApiCaller, maxVisits: number, report: Report): Promise<void> => {
+  const { phone, providerToken } = customer;
+  const receipts = (await allPages(cursor => phone('GET /receipts', { query: { cursor } }))).filter(receipt => receipt.status === 'paid');
+  const paid = sales.filter(sale => sale.final?.status === 'paid');
+  const tenders = new Map(paid.map(sale => [sale.final?.receiptId, sale.tender]));
+  if (receipts.length !== paid.length || receipts.some(receipt => !tenders.has(receipt.id))) {
+    report(`receipts and paid sales differ: ${receipts.length} against ${paid.length}`);
+  }
+
+  const byCard = receipts.filter(receipt => tenders.get(receipt.id) === 'phone');
+  const owed = sumOf(byCard, ({ dueCents, refunds }) => dueCents - sumOf(refunds, refund => refund.cardCents + refund.debtReducedCents));
+  const book = (await admin('GET /demo/provider', { query: { providerToken } })).items;
+  const taken = sumOf(book, entry => (entry.kind === 'capture' ? entry.amountCents : -entry.amountCents));
+  const { outstandingCents } = await phone('GET /payments/credit');
+  if (taken + outstandingCents !== owed) report(`wrong charge: ${taken} taken and ${outstandingCents} outstanding for ${owed} on receipts`);
+
+  for (const { refunds } of receipts) if (refunds.length > 1) report('refunded twice');
+  checkOffers(receipts, maxVisits, report);
+
+  const { balanceCents } = await phone('GET /kitty');
+  const expected = sumOf(receipts, receipt => receipt.kittyEarnedCents - receipt.kittySpentCents);
+  if (balanceCents < 0 || (!customer.returnsGoods && balanceCents !== expected)) {
+    report(`kitty spent twice or lost: ${balanceCents} against ${expected} on receipts`);
+  }
+};
+
+/** Holds what the tills were told against the server's final state and the provider's book. */
+export const findProblems = async (
+  records: SaleRecord[],
+  customers: Customer[],
+  admin: ApiCaller,
+  maxVisits: number
+): Promise<string[]> => {
+  const problems: string[] = [];
+  const report: Report = problem => void problems.push(problem);
+  const sales = await inParallel(records.length, 8, index => checkSale(records[index] as SaleRecord, report));
+  for (const customer of customers) {
+    await checkCustomer(
+      customer,
+      sales.filter(sale => sale.customer === customer),
+      admin,
+      maxVisits,
+      report
+    );
+  }
+  return [...problems, ...(await admin('GET /admin/audit')).problems.map(problem => `audit: ${problem}`)];
+};
