@@ -1,0 +1,33 @@
+import { Readable } from 'node:stream';
+import { createGunzip } from 'node:zlib';
+import type { BasketService } from '../services/baskets/basketService';
+import type { PriceLists } from '../services/baskets/priceLists';
+import type { Api } from './api';
+
+export const mountBasketRoutes = (api: Api, baskets: BasketService, priceLists: PriceLists): void => {
+  api.handle('GET /stores/:id/price-list', async ({ params, request, reply }) => {
+    const { gzipped, etag } = await priceLists.of(params.id);
+    reply.headers({ etag, 'cache-control': 'private, no-cache', vary: 'accept-encoding' });
+    if (request.headers['if-none-match']?.includes(etag)) {
+      reply.code(304);
+      return Buffer.alloc(0);
+    }
+    reply.type('text/plain; charset=utf-8');
+    if (!request.headers['accept-encoding']?.includes('gzip')) return Readable.from(gzipped).compose(createGunzip());
+    reply.header('content-encoding', 'gzip');
+    return gzipped;
+  });
+
+  api.handle('POST /baskets', ({ userId, body }) => baskets.open(userId, body.storeId));
+  api.handle('GET /baskets/current', ({ userId }) => baskets.get(userId));
+  api.handle('GET /baskets/:id', ({ userId, params }) => baskets.get(userId, params.id));
+  api.handle('DELETE /baskets/:id', ({ userId, params }) => baskets.discard(userId, params.id));
+  api.handle('POST /baskets/:id/edits', ({ userId, params, body }) => baskets.editMany(userId, params.id, body.edits));
+  api.handle('POST /baskets/:id/lines', ({ userId, params, body }) => baskets.editOne(userId, params.id, { op: 'add', ...body }));
+  api.handle('PATCH /baskets/:id/lines/:lineId', ({ userId, params: { id, lineId }, body }) =>
+    baskets.editOne(userId, id, { op: 'set', lineId, ...body })
+  );
+  api.handle('DELETE /baskets/:id/lines/:lineId', ({ userId, params: { id, lineId }, body }) =>
+    baskets.editOne(userId, id, { op: 'remove', lineId, ...body })
+  );
+};
