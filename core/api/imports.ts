@@ -1,3 +1,54 @@
+import { z } from 'zod';
+import { textSchema } from './common';
 import type { RouteTable } from './route';
 
-export const importRoutes = {} as const satisfies RouteTable;
+export const importKindSchema = z.enum([
+  'stores',
+  'products',
+  'prices',
+  'offers',
+  'cards',
+  'vouchers',
+  'merchants',
+  'cashback',
+  'catalogues',
+]);
+
+export const importOptionsSchema = z.object({
+  dryRun: z.stringbool().optional().describe('Checks and counts, and changes nothing'),
+  skipInvalid: z.stringbool().optional().describe('Loads the good rows and lists the rest'),
+  encoding: textSchema(40).optional().describe('Such as `windows-1252` or `utf-16le`; UTF-8 by default'),
+});
+
+export const importErrorSchema = z.object({
+  line: z.int().describe("Counts the file's lines from 1"),
+  column: z.string().describe('Empty when the whole line or file is at fault'),
+  message: z.string(),
+});
+
+export const importSummarySchema = z.object({
+  rows: z.int().describe('Added, changed and unchanged together'),
+  added: z.int(),
+  changed: z.int(),
+  unchanged: z.int(),
+  skipped: z.int(),
+  errors: z.array(importErrorSchema).describe('Why rows were skipped; only the first 10,000 causes are listed'),
+  ignoredColumns: z.array(z.string()),
+  dryRun: z.boolean(),
+});
+
+export type ImportKind = z.infer<typeof importKindSchema>;
+export type ImportOptions = z.infer<typeof importOptionsSchema>;
+export type ImportError = z.infer<typeof importErrorSchema>;
+export type ImportSummary = z.infer<typeof importSummarySchema>;
+
+export const importRoutes = {
+  'POST /admin/imports/:kind': {
+    role: 'admin',
+    summary: 'Adds or updates from a CSV file, all or nothing; 400 `invalid_file` lists `errors`',
+    params: z.object({ kind: importKindSchema }),
+    query: importOptionsSchema,
+    consumes: 'text/csv',
+    response: importSummarySchema,
+  },
+} as const satisfies RouteTable;

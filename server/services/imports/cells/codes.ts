@@ -1,0 +1,61 @@
+import { canonicalEan, expandUpcE, hasCheckDigit } from '@loyalty/core/barcodes/gtin';
+import { CellFault, quoted } from '../faults';
+import type { Cell } from './cell';
+import { words } from './words';
+
+const SCIENTIFIC = /^\d(?:[.,]\d+e\+?|e\+)\d+$/i;
+/** Shorter numbers are article or PLU numbers, of which one in ten would pass the check by chance. */
+const FEWEST_DIGITS = 6;
+
+/** Takes off what spreadsheets put round a code to keep it as text, `'0123` and `="0123"`, and refuses one that they destroyed. */
+const unwrapped = (text: string): string => {
+  if (SCIENTIFIC.test(text)) {
+    throw new CellFault(
+      `${quoted(text)} is a code that a spreadsheet turned into scientific notation, losing digits. Export it again with the column as text`
+    );
+  }
+  return text.replace(/^'(?=\d)|^="(.*)"$/, '$1');
+};
+
+const digitsOf = (text: string, most: number, what: string): string => {
+  const digits = /^\d+$/.test(text) ? text : unwrapped(text).replace(/[.,]00?$|[\s-]/g, '');
+  if (!/^\d+$/.test(digits) || digits.length < FEWEST_DIGITS || digits.length > most || Number(digits) === 0) {
+    throw new CellFault(`${quoted(text)} is not ${what}`);
+  }
+  return digits;
+};
+
+const badCheckDigit = (text: string): CellFault => new CellFault(`${quoted(text)} has a wrong check digit: a digit is mistyped or missing`);
+
+/** Leading zeros count for nothing in a GTIN or its check digit, so lost ones are put back. */
+export const productCode: Cell<string> = {
+  type: 'text',
+  read: text => {
+    const digits = digitsOf(text, 14, 'a product code of 8, 12, 13 or 14 digits');
+    const ean = canonicalEan(digits.length === 13 ? digits : digits.padStart(14, '0')) ?? expandUpcE(digits);
+    if (!ean) throw badCheckDigit(text);
+    return ean;
+  },
+};
+
+export const cardNumber: Cell<string> = {
+  type: 'text',
+  read: text => {
+    const number = digitsOf(text, 13, 'a card number of 13 digits').padStart(13, '0');
+    if (!hasCheckDigit(number)) throw badCheckDigit(text);
+    return number;
+  },
+};
+
+const shortText = words(80);
+
+/** The back office's own key for a store, offer, voucher, merchant, order or catalogue. */
+export const ownCode: Cell<string> = { type: 'text', read: text => shortText.read(unwrapped(text)) };
+
+export const identifier: Cell<string> = {
+  type: 'uuid',
+  read: text => {
+    if (!/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i.test(text)) throw new CellFault(`${quoted(text)} is not an id that we gave out`);
+    return text.toLowerCase();
+  },
+};

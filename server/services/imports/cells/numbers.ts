@@ -1,0 +1,68 @@
+import { LIMITS } from '@loyalty/core/limits';
+import { CellFault, quoted } from '../faults';
+import type { Cell } from './cell';
+
+const PLAIN_AMOUNT = /^\d{1,7}(?:[.,]\d\d?)?$/;
+const DECIMAL = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)$/;
+const SPACED_THOUSANDS = /(?<=^[+-]?\d{1,3}(?:[\s'’]\d{3})*)[\s'’](?=\d{3}(?!\d))/g;
+const MARKED_THOUSANDS = /^[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
+/** A thousand and more to some readers, a fraction to others. */
+const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const LONGEST_NUMBER = 40;
+
+const decimalOf = (text: string): number => (DECIMAL.test(text) ? Number(text.replace(',', '.')) : NaN);
+
+/** A number that may be large enough for thousands separators. */
+const groupedOf = (text: string): number => {
+  if (text.length > LONGEST_NUMBER) return NaN;
+  if (AMBIGUOUS.test(text)) {
+    throw new CellFault(`${quoted(text)} could be thousands or decimals. Write it without a thousands separator, with two decimals at most`);
+  }
+  const mark = MARKED_THOUSANDS.exec(text)?.[1];
+  return decimalOf(mark ? text.replaceAll(mark, '') : text.replace(SPACED_THOUSANDS, ''));
+};
+
+const within = (value: number, text: string, what: string, min: number, max: number): number => {
+  if (value >= min && value <= max) return value;
+  throw new CellFault(`${quoted(text)} is not ${what} from ${min} to ${max}`);
+};
+
+const withoutPercent = (text: string): string => (text.endsWith('%') ? text.slice(0, -1).trimEnd() : text);
+
+/** Euros, read as cents. */
+export const amount: Cell<number> = {
+  type: 'integer',
+  decimal: true,
+  read: text => {
+    const euros = PLAIN_AMOUNT.test(text) ? Number(text.replace(',', '.')) : groupedOf(text.replace(/^(€|eur)|(€|eur(os?)?)$/i, '').trim());
+    const cents = within(euros, text, 'an amount in euros', 0, LIMITS.amountCents / 100) * 100;
+    // The margin lets through a spreadsheet's 2.4900000000000002, and no real fraction of a cent.
+    if (Math.abs(cents - Math.round(cents)) > 1e-6) throw new CellFault(`${quoted(text)} has a fraction of a cent; round it`);
+    return Math.round(cents);
+  },
+};
+
+export const percent: Cell<number> = {
+  type: 'float8',
+  decimal: true,
+  read: text => Math.round(within(decimalOf(withoutPercent(text)), text, 'a percentage', 0, 100) * 1e6) / 1e6,
+};
+
+export const wholeNumber = (min: number, max: number): Cell<number> => ({
+  type: 'integer',
+  read: text => {
+    const value = groupedOf(text);
+    return within(Number.isInteger(value) ? value : NaN, text, 'a whole number', min, max);
+  },
+});
+
+export const wholePercent = (min: number): Cell<number> => {
+  const whole = wholeNumber(min, 100);
+  return { ...whole, read: text => whole.read(withoutPercent(text)) };
+};
+
+export const degrees = (limit: number): Cell<number> => ({
+  type: 'float8',
+  decimal: true,
+  read: text => within(decimalOf(text.replace('\u2212', '-')), text, 'a number of degrees', -limit, limit),
+});
