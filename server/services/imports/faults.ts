@@ -1,6 +1,7 @@
 import type { ImportError } from '@loyalty/core/api/imports';
+import { LISTED_FAULTS } from '../../repositories/imports/stage';
 
-export const LISTED_FAULTS = 10_000;
+
 
 /** Why a cell is refused. Not an `Error`: a damaged file throws millions, and a stack trace would cost more than the row. */
 export class CellFault {

@@ -1,0 +1,65 @@
+export const referenceMigration = `
+create table stores (
+  id uuid primary key default gen_random_uuid(),
+  code text collate "C" not null unique,
+  name text not null,
+  banner text not null,
+  lat float8 not null,
+  lng float8 not null,
+  address text,
+  hours jsonb not null,
+  time_zone text not null,
+  services text[] not null,
+  self_scan boolean not null,
+  rescan_pct float8 not null
+);
+
+create table products (
+  ean text collate "C" primary key,
+  label text not null,
+  category text not null,
+  unit text not null,
+  vat_pct float8 not null,
+  min_age integer not null,
+  max_benefit_pct integer not null,
+  recalled boolean not null
+);
+
+-- Millions of rows: no foreign key and a numeric code keep an import close to the cost of copying them.
+-- An empty store_code is every store without a price of its own.
+create table prices (
+  ean bigint not null,
+  price_cents integer not null,
+  store_code text collate "C" not null,
+  primary key (store_code, ean)
+);
+
+create table offers (
+  id uuid primary key default gen_random_uuid(),
+  code text collate "C" not null unique,
+  title text not null,
+  product_eans text[] not null,
+  discount_type text not null,
+  value integer not null,
+  category text not null,
+  valid_from date not null,
+  valid_to date not null,
+  week_id text not null,
+  rank integer not null,
+  max_units integer not null,
+  max_visits integer not null,
+  image_url text
+);
+
+-- A new stamp tells every process which part of its cache an import has changed.
+create table reference_stamps (
+  part text primary key,
+  stamp uuid not null
+);
+
+-- Outlives a deleted account, so it holds a hash of the number and nothing about the holder.
+create table imported_cards (
+  number_hash bytea primary key,
+  credited boolean not null
+);
+`;

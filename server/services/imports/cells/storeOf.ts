@@ -1,0 +1,24 @@
+import type { StoreRecord } from '../../../database/tables/reference';
+import type { StoreBook } from '../../reference/storeBook';
+import { CellFault, quoted } from '../faults';
+import { remembered, type Cell } from './cell';
+import { ownCode } from './codes';
+
+const loosely = (code: string): string => code.replace(/^0+(?=\d+$)/, '').toLowerCase();
+
+/** A loaded store's code. One that lost its leading zeros or its case is taken if only one store fits. */
+export const storeOf = (stores: StoreBook, field: 'id' | 'code'): Cell<string> => {
+  const alike = new Map<string, StoreRecord | 'several'>();
+  for (const store of stores.all) alike.set(loosely(store.code), alike.has(loosely(store.code)) ? 'several' : store);
+
+  return remembered({
+    type: field === 'id' ? 'uuid' : 'text',
+    read: text => {
+      const code = ownCode.read(text);
+      const store = stores.byCode(code) ?? alike.get(loosely(code));
+      if (store === 'several') throw new CellFault(`${quoted(code)} could be several stores. Write the code exactly`);
+      if (!store) throw new CellFault(`No store has the code ${quoted(code)}. Load the stores first`);
+      return store[field];
+    },
+  });
+};

@@ -1,0 +1,125 @@
+import { offerSchema } from '@loyalty/core/api/offers';
+import { storeProductSchema } from '@loyalty/core/api/products';
+import { bannerSchema } from '@loyalty/core/api/stores';
+import { isoWeekOf } from '@loyalty/core/calendar';
+import { LIMITS } from '@loyalty/core/limits';
+import { mergeInto, type Changes, type Stage } from '../../../repositories/imports/stage';
+import { EVERY_STORE, pricesPart, renewStamps, stagedStoreCodes } from '../../../repositories/reference';
+import { optional, type Cell } from '../cells/cell';
+import { ownCode, productCode } from '../cells/codes';
+import { calendarDay, checkPeriod } from '../cells/dates';
+import { amount, degrees, percent, wholeNumber, wholePercent } from '../cells/numbers';
+import { storeOf } from '../cells/storeOf';
+import { weekHours } from '../cells/weekHours';
+import { listOf, oneOf, pictureLink, service, timeZone, words, yesOrNo } from '../cells/words';
+import { CellFault, quoted } from '../faults';
+import { importPlan, type PlanMaker } from '../importPlan';
+
+const STANDARD_VAT_PCT = 20;
+/** An offer with no rank comes after those that have one. */
+const LAST_RANK = 1_000_000;
+const offerPercent = wholePercent(1);
+
+const mergeAndStamp = async (stage: Stage, table: string, parts = async (): Promise<string[]> => [table]): Promise<Changes> => {
+  const changes = await mergeInto(stage, table);
+  if (changes.added + changes.changed > 0) await renewStamps(stage.queries, await parts());
+  return changes;
+};
+
+export const storesPlan: PlanMaker = async ({ settings }) =>
+  importPlan({
+    columns: {
+      code: ownCode,
+      name: words(120),
+      banner: oneOf(bannerSchema.options),
+      lat: degrees(90),
+      lng: degrees(180),
+      address: optional(words(300), null),
+      hours: optional(await weekHours(), {}),
+      services: optional(listOf(service, 50), []),
+      selfScan: optional(yesOrNo, null),
+      rescanPct: optional(percent, 5),
+      timeZone: optional(timeZone(), settings.timeZone),
+    },
+    key: ['code'],
+    codesIn: 'stores',
+    finish: row => ({
+      ...row,
+      selfScan: row.selfScan ?? row.services.includes('self-scan'),
+      services: row.services.filter(name => name !== 'self-scan'),
+    }),
+    apply: stage => mergeAndStamp(stage, 'stores'),
+  });
+
+export const productsPlan: PlanMaker = () =>
+  importPlan({
+    columns: {
+      ean: productCode,
+      label: words(200),
+      category: words(80),
+      unit: optional(oneOf(storeProductSchema.shape.unit.options), 'each'),
+      vatPct: optional(percent, STANDARD_VAT_PCT),
+      minAge: optional(wholeNumber(0, 99), 0),
+      maxBenefitPct: optional(wholePercent(0), 100),
+      recalled: optional(yesOrNo, false),
+    },
+    key: ['ean'],
+    apply: stage => mergeAndStamp(stage, 'products'),
+  });
+
+export const pricesPlan: PlanMaker = async ({ reference }) => {
+  const products = await reference.products();
+  const knownProduct: Cell<string> = {
+    type: 'bigint',
+    read: text => {
+      if (products.has(text)) return text;
+      const ean = productCode.read(text);
+      if (!products.has(ean)) throw new CellFault(`No product has the code ${quoted(text)}. Load the products first`);
+      return ean;
+    },
+  };
+  return importPlan({
+    columns: { store: optional(storeOf(await reference.stores(), 'code'), EVERY_STORE), ean: knownProduct, price: amount },
+    key: ['store', 'ean'],
+    storedAs: { store: 'store_code', price: 'price_cents' },
+    apply: stage => mergeAndStamp(stage, 'prices', async () => (await stagedStoreCodes(stage.queries)).map(pricesPart)),
+  });
+};
+
+const offerValue = (discountType: string, text: string): number => {
+  try {
+    const value = (discountType === 'percent' ? offerPercent : amount).read(text);
+    if (value === 0) throw new CellFault('An offer needs a value above zero');
+    return value;
+  } catch (fault) {
+    throw fault instanceof CellFault ? new CellFault(fault.message, 'value') : fault;
+  }
+};
+
+export const offersPlan: PlanMaker = () =>
+  importPlan({
+    columns: {
+      code: ownCode,
+      title: words(200),
+      eans: listOf(productCode, 5000),
+      discountType: oneOf(offerSchema.shape.discountType.options),
+      value: { ...words(40), type: 'integer' },
+      category: words(80),
+      validFrom: calendarDay(),
+      validTo: calendarDay(),
+      weekId: optional(words(40), null),
+      rank: optional(wholeNumber(0, LAST_RANK), LAST_RANK),
+      maxUnits: optional(wholeNumber(1, LIMITS.tillLineQty), 1),
+      maxVisits: optional(wholeNumber(1, 1_000_000_000), 1),
+      imageUrl: optional(pictureLink, null),
+    },
+    key: ['code'],
+    codesIn: 'offers',
+    storedAs: { eans: 'product_eans' },
+    derived: ['weekId'],
+    finish: row => {
+      checkPeriod(row);
+      return { ...row, value: offerValue(row.discountType, row.value), weekId: row.weekId ?? isoWeekOf(row.validFrom) };
+    },
+    apply: stage => mergeAndStamp(stage, 'offers'),
+  });

@@ -1,0 +1,14 @@
+import type { StoreRecord } from '../../database/tables/reference';
+
+export interface StoreBook {
+  /** By code. */
+  all: readonly StoreRecord[];
+  byId(id: string): StoreRecord | undefined;
+  byCode(code: string): StoreRecord | undefined;
+}
+
+export const storeBook = (all: StoreRecord[]): StoreBook => {
+  const byId = new Map(all.map(store => [store.id, store]));
+  const byCode = new Map(all.map(store => [store.code, store]));
+  return { all, byId: id => byId.get(id), byCode: code => byCode.get(code) };
+};
