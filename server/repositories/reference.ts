@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Offer } from '@loyalty/core/api/offers';
-import type { Queries } from '../database/database';
+import type { Queries } from '../database/queries';
 import type { ProductFacts, StoreRecord } from '../database/tables/reference';
 
 /** The `store_code` of a price that holds in every store without one of its own. */

@@ -57,9 +57,8 @@ create table reference_stamps (
   stamp uuid not null
 );
 
--- Outlives a deleted account, so it holds a hash of the number and nothing about the holder.
-create table imported_cards (
-  number_hash bytea primary key,
-  credited boolean not null
+-- Cards whose opening balance has been credited. It outlives a deleted account, so it holds only a hash of the number.
+create table credited_cards (
+  number_hash bytea primary key
 );
 `;

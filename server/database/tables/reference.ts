@@ -11,5 +11,5 @@ export interface ReferenceTables {
   prices: { storeCode: string; ean: number; priceCents: number };
   offers: Offer;
   referenceStamps: { part: string; stamp: string };
-  importedCards: { numberHash: Buffer; credited: boolean };
+  creditedCards: { numberHash: Buffer };
 }

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { ImportError } from '@loyalty/core/api/imports';
-import type { Queries } from '../../database/database';
+import type { Queries } from '../../database/queries';
 
 export type StagedType = 'text' | 'integer' | 'bigint' | 'float8' | 'boolean' | 'date' | 'uuid' | 'jsonb' | 'text[]';
 

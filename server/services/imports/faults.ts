@@ -1,5 +1,5 @@
 import type { ImportError } from '@loyalty/core/api/imports';
-import { LISTED_FAULTS } from '../../repositories/imports/stage';
+import { LISTED_FAULTS, type Rejection } from '../../repositories/imports/stage';
 
 
 
@@ -33,7 +33,7 @@ export class FaultList {
   rows = 0;
   private readonly kept: ImportError[] = [];
 
-  add(errors: ImportError[], rows: number): void {
+  add({ errors, rows }: Rejection): void {
     this.rows += rows;
     this.kept.push(...errors.slice(0, LISTED_FAULTS - this.kept.length));
   }

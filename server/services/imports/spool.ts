@@ -29,7 +29,7 @@ export class Spool {
 
   private constructor(
     private readonly file: FileHandle,
-    private readonly fields: StagedField[]
+    readonly fields: StagedField[]
   ) {
     this.columns = fields.map(() => []);
   }

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
-import type { Database, Queries } from '../../database/database';
+import type { Database } from '../../database/database';
+import type { Queries } from '../../database/queries';
 import type { ProductFacts, StoreRecord } from '../../database/tables/reference';
 import { VersionLease } from '../../database/versionLease';
 import {

@@ -1,4 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { LIMITS } from '@loyalty/core/limits';
+import { tooLarge } from '../../../utils/refusal';
 import { FileFault } from '../faults';
 
 /** Small enough that a till's request never waits more than a millisecond or two behind a slice. */
@@ -9,10 +11,16 @@ const WORKBOOK = /^(504b0304|d0cf11e0)/;
 
 export type Bytes = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
+export const checkFileSize = (bytes: number): void => {
+  if (bytes > LIMITS.importBytes) throw tooLarge('file_too_large', `A file may weigh ${LIMITS.importBytes / 2 ** 20} MB. Split it`);
+};
+
 /** The file's text in slices, with a turn of the event loop after each. Bytes that the encoding lacks become U+FFFD. */
 export async function* textOf(bytes: Bytes, decoder: InstanceType<typeof TextDecoder>): AsyncGenerator<string> {
   let signature = '';
+  let size = 0;
   for await (const chunk of bytes) {
+    checkFileSize((size += chunk.length));
     if (signature.length < 8) {
       signature += Buffer.from(chunk.subarray(0, 4)).toString('hex');
       if (WORKBOOK.test(signature)) {

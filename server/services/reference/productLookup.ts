@@ -1,0 +1,17 @@
+import type { StoreProduct } from '@loyalty/core/api/products';
+import { parseProductCode } from '@loyalty/core/barcodes/productCode';
+import { notFound } from '../../utils/refusal';
+import type { ReferenceData } from './referenceData';
+
+export const findStoreProduct = async (
+  reference: ReferenceData,
+  storeId: string,
+  code: string
+): Promise<StoreProduct & { storeId: string }> => {
+  const shelf = await reference.shelf(storeId);
+  if (!shelf) throw notFound('store_not_found', 'There is no such store');
+  const parsed = parseProductCode(code);
+  const product = parsed && shelf.product(parsed.ean);
+  if (!product) throw notFound('item_not_found', 'This store sells no product with that code');
+  return { ...product, storeId };
+};
