@@ -61,4 +61,9 @@ create table reference_stamps (
 create table credited_cards (
   number_hash bytea primary key
 );
+
+-- Likewise, so that a voucher that went with its account is not issued again.
+create table issued_vouchers (
+  code text collate "C" primary key
+);
 `;

@@ -12,4 +12,5 @@ export interface ReferenceTables {
   offers: Offer;
   referenceStamps: { part: string; stamp: string };
   creditedCards: { numberHash: Buffer };
+  issuedVouchers: { code: string };
 }

@@ -8,6 +8,7 @@ import { openCsv } from './file/records';
 import { textOf, type Bytes } from './file/textOf';
 import type { ImportContext, ImportPlan, PlanMaker } from './importPlan';
 import { offersPlan, pricesPlan, productsPlan, storesPlan } from './kinds/referenceKinds';
+import { cardsPlan, vouchersPlan } from './kinds/shopperKinds';
 import { isBlank, rowReader } from './rowReader';
 import { Spool } from './spool';
 
@@ -16,6 +17,8 @@ const PLANS = {
   products: productsPlan,
   prices: pricesPlan,
   offers: offersPlan,
+  cards: cardsPlan,
+  vouchers: vouchersPlan,
 } as Record<ImportKind, PlanMaker>;
 
 /** Thrown to roll a dry run back once it has been counted. */

@@ -11,7 +11,7 @@ export const findStoreProduct = async (
   const shelf = await reference.shelf(storeId);
   if (!shelf) throw notFound('store_not_found', 'There is no such store');
   const parsed = parseProductCode(code);
-  const product = parsed && shelf.product(parsed.ean);
+  const product = parsed && (shelf.product(parsed.ean) ?? shelf.product(parsed.otherEan ?? ''));
   if (!product) throw notFound('item_not_found', 'This store sells no product with that code');
   return { ...product, storeId };
 };

@@ -42,6 +42,15 @@ export const amount: Cell<number> = {
   },
 };
 
+export const amountAboveZero: Cell<number> = {
+  ...amount,
+  read: text => {
+    const cents = amount.read(text);
+    if (cents === 0) throw new CellFault('The amount must be above zero');
+    return cents;
+  },
+};
+
 export const percent: Cell<number> = {
   type: 'float8',
   decimal: true,

@@ -8,7 +8,7 @@ import { EVERY_STORE, pricesPart, renewStamps, stagedStoreCodes } from '../../..
 import { optional, type Cell } from '../cells/cell';
 import { ownCode, productCode } from '../cells/codes';
 import { calendarDay, checkPeriod } from '../cells/dates';
-import { amount, degrees, percent, wholeNumber, wholePercent } from '../cells/numbers';
+import { amount, amountAboveZero, degrees, percent, wholeNumber, wholePercent } from '../cells/numbers';
 import { storeOf } from '../cells/storeOf';
 import { weekHours } from '../cells/weekHours';
 import { listOf, oneOf, pictureLink, service, timeZone, words, yesOrNo } from '../cells/words';
@@ -88,9 +88,7 @@ export const pricesPlan: PlanMaker = async ({ reference }) => {
 
 const offerValue = (discountType: string, text: string): number => {
   try {
-    const value = (discountType === 'percent' ? offerPercent : amount).read(text);
-    if (value === 0) throw new CellFault('An offer needs a value above zero');
-    return value;
+    return (discountType === 'percent' ? offerPercent : amountAboveZero).read(text);
   } catch (fault) {
     throw fault instanceof CellFault ? new CellFault(fault.message, 'value') : fault;
   }

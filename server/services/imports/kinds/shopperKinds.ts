@@ -1,0 +1,32 @@
+import { loyaltyCardSchema } from '@loyalty/core/api/accounts';
+import { mergeCards } from '../../../repositories/imports/cards';
+import { mergeVouchers, rejectStrayVouchers } from '../../../repositories/imports/vouchers';
+import { optional } from '../cells/cell';
+import { cardNumber, ownCode } from '../cells/codes';
+import { calendarDay } from '../cells/dates';
+import { amount, amountAboveZero } from '../cells/numbers';
+import { emailAddress, oneOf, words } from '../cells/words';
+import { importPlan, type PlanMaker } from '../importPlan';
+
+export const cardsPlan: PlanMaker = ({ clock }) =>
+  importPlan({
+    columns: {
+      number: cardNumber,
+      email: optional(emailAddress, null),
+      balance: optional(amount, 0),
+      status: optional(oneOf(loyaltyCardSchema.shape.status.options), 'active'),
+    },
+    key: ['number'],
+    storedAs: { number: 'card_number', email: 'card_email', status: 'card_status' },
+    apply: stage => mergeCards(stage, clock.now()),
+  });
+
+export const vouchersPlan: PlanMaker = ({ clock }) =>
+  importPlan({
+    columns: { code: ownCode, card: cardNumber, label: words(200), value: amountAboveZero, expiresAt: calendarDay() },
+    key: ['code'],
+    codesIn: 'issued_vouchers',
+    storedAs: { card: 'card_number', value: 'value_cents' },
+    checks: [rejectStrayVouchers],
+    apply: stage => mergeVouchers(stage, clock.now()),
+  });
