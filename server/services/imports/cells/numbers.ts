@@ -27,6 +27,13 @@ const within = (value: number, text: string, what: string, min: number, max: num
   throw new CellFault(`${quoted(text)} is not ${what} from ${min} to ${max}`);
 };
 
+/** The margin lets through a spreadsheet's 2.4900000000000002, and no real third decimal. */
+const hundredthsOf = (value: number, text: string): number => {
+  const hundredths = Math.round(value * 100);
+  if (Math.abs(value * 100 - hundredths) > 1e-6) throw new CellFault(`${quoted(text)} has more than two decimals; round it`);
+  return hundredths;
+};
+
 const withoutPercent = (text: string): string => (text.endsWith('%') ? text.slice(0, -1).trimEnd() : text);
 
 /** Euros, read as cents. */
@@ -35,10 +42,7 @@ export const amount: Cell<number> = {
   decimal: true,
   read: text => {
     const euros = PLAIN_AMOUNT.test(text) ? Number(text.replace(',', '.')) : groupedOf(text.replace(/^(€|eur)|(€|eur(os?)?)$/i, '').trim());
-    const cents = within(euros, text, 'an amount in euros', 0, LIMITS.amountCents / 100) * 100;
-    // The margin lets through a spreadsheet's 2.4900000000000002, and no real fraction of a cent.
-    if (Math.abs(cents - Math.round(cents)) > 1e-6) throw new CellFault(`${quoted(text)} has a fraction of a cent; round it`);
-    return Math.round(cents);
+    return hundredthsOf(within(euros, text, 'an amount in euros', 0, LIMITS.amountCents / 100), text);
   },
 };
 
@@ -54,7 +58,7 @@ export const amountAboveZero: Cell<number> = {
 export const percent: Cell<number> = {
   type: 'float8',
   decimal: true,
-  read: text => Math.round(within(decimalOf(withoutPercent(text)), text, 'a percentage', 0, 100) * 1e6) / 1e6,
+  read: text => hundredthsOf(within(decimalOf(withoutPercent(text)), text, 'a percentage', 0, 100), text) / 100,
 };
 
 export const wholeNumber = (min: number, max: number): Cell<number> => ({
