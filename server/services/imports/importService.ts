@@ -7,19 +7,23 @@ import type { Header } from './file/header';
 import { openCsv } from './file/records';
 import { textOf, type Bytes } from './file/textOf';
 import type { ImportContext, ImportPlan, PlanMaker } from './importPlan';
+import { cashbackPlan, cataloguesPlan, merchantsPlan } from './kinds/dealKinds';
 import { offersPlan, pricesPlan, productsPlan, storesPlan } from './kinds/referenceKinds';
 import { cardsPlan, vouchersPlan } from './kinds/shopperKinds';
 import { isBlank, rowReader } from './rowReader';
 import { Spool } from './spool';
 
-const PLANS = {
+const PLANS: Record<ImportKind, PlanMaker> = {
   stores: storesPlan,
   products: productsPlan,
   prices: pricesPlan,
   offers: offersPlan,
   cards: cardsPlan,
   vouchers: vouchersPlan,
-} as Record<ImportKind, PlanMaker>;
+  merchants: merchantsPlan,
+  cashback: cashbackPlan,
+  catalogues: cataloguesPlan,
+};
 
 /** Thrown to roll a dry run back once it has been counted. */
 class DryRunEnd extends Error {
