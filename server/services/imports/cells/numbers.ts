@@ -34,6 +34,13 @@ const hundredthsOf = (value: number, text: string): number => {
   return hundredths;
 };
 
+/** French shelf tickets put the sign where the comma goes: 2€49. */
+const withoutEuro = (text: string): string =>
+  text
+    .replace(/^(\d+) ?€ ?(\d\d)$/, '$1,$2')
+    .replace(/^(€|eur)|(€|eur(os?)?)$/i, '')
+    .trim();
+
 const withoutPercent = (text: string): string => (text.endsWith('%') ? text.slice(0, -1).trimEnd() : text);
 
 /** Euros, read as cents. */
@@ -41,7 +48,7 @@ export const amount: Cell<number> = {
   type: 'integer',
   decimal: true,
   read: text => {
-    const euros = PLAIN_AMOUNT.test(text) ? Number(text.replace(',', '.')) : groupedOf(text.replace(/^(€|eur)|(€|eur(os?)?)$/i, '').trim());
+    const euros = PLAIN_AMOUNT.test(text) ? Number(text.replace(',', '.')) : groupedOf(withoutEuro(text));
     return hundredthsOf(within(euros, text, 'an amount in euros', 0, LIMITS.amountCents / 100), text);
   },
 };
