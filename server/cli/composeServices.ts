@@ -2,10 +2,12 @@ import { AccountService } from '../services/accounts/accountService';
 import { SessionService } from '../services/accounts/sessionService';
 import type { ShopperHooks } from '../services/accounts/shopperHooks';
 import { SignInService } from '../services/accounts/signInService';
+import { ImportService } from '../services/imports/importService';
 import type { Mailer } from '../services/mail/mailer';
 import { MediaService } from '../services/media/mediaService';
 import type { Platform } from '../services/platform';
 import { RateWindows } from '../services/rateWindows';
+import { ReferenceData } from '../services/reference/referenceData';
 import { TillKeyService } from '../services/tills/tillKeyService';
 import { OtherCardService } from '../services/wallet/otherCardService';
 import type { Job } from '../utils/job';
@@ -13,6 +15,9 @@ import type { Job } from '../utils/job';
 const compose = async (platform: Platform, mailer: Mailer) => {
   const hooks: ShopperHooks[] = [];
   const jobs: Job[] = [];
+
+  const reference = new ReferenceData(platform.db);
+  const imports = new ImportService({ ...platform, reference });
 
   const rateWindows = new RateWindows(platform);
   const tills = new TillKeyService(platform, rateWindows);
@@ -24,6 +29,8 @@ const compose = async (platform: Platform, mailer: Mailer) => {
   return {
     platform,
     jobs,
+    reference,
+    imports,
     rateWindows,
     otherCards: new OtherCardService(platform),
     media: new MediaService(platform),

@@ -46,7 +46,11 @@ const send = async (kind: ImportKind, path: string, query: ImportOptions): Promi
   const stats = await file.stat();
 
   const { method, url } = routeTarget('POST /admin/imports/:kind', { params: { kind }, query });
-  const headers = { authorization: `Bearer ${adminKey}`, 'content-type': 'text/csv', ...(stats.isFile() && { 'content-length': stats.size }) };
+  const headers = {
+    authorization: `Bearer ${adminKey}`,
+    'content-type': 'text/csv',
+    ...(stats.isFile() && { 'content-length': stats.size }),
+  };
   const request = (origin.startsWith('https') ? httpsRequest : httpRequest)(origin + url, { method, headers, agent: false });
   const bar = new SingleBar({ format: '{bar} {percentage}% {step}', barCompleteChar: '█', barIncompleteChar: '░', clearOnComplete: true });
   bar.start(stats.size, 0, { step: 'checking' });

@@ -2,12 +2,14 @@
 import { Command } from 'commander';
 import { OperatorError } from '../utils/refusal';
 import { addAdminCommands } from './adminCommands';
+import { addImportCommand } from './importCommand';
 import { addServerCommands } from './serverCommands';
 import { addShardCommand } from './shardCommand';
 import { fail } from './terminal';
 
 const program = new Command('loyalty').description('The loyalty server and its back office. Settings come from the environment.');
 addServerCommands(program);
+addImportCommand(program);
 addAdminCommands(program);
 addShardCommand(program);
 

@@ -1,6 +1,8 @@
 import { mountAccountRoutes } from '../routes/accountRoutes';
 import type { Api } from '../routes/api';
 import { mountEventRoutes } from '../routes/eventRoutes';
+import { mountImportRoutes } from '../routes/importRoutes';
+import { mountProductRoutes } from '../routes/productRoutes';
 import { mountTillKeyRoutes } from '../routes/tillKeyRoutes';
 import { mountWalletRoutes } from '../routes/walletRoutes';
 import type { Services } from './composeServices';
@@ -9,5 +11,7 @@ export const mountRoutes = (api: Api, services: Services): void => {
   mountAccountRoutes(api, services);
   mountWalletRoutes(api, services);
   mountEventRoutes(api, services.platform.events);
+  mountImportRoutes(api, services.imports);
+  mountProductRoutes(api, services.reference);
   mountTillKeyRoutes(api, services.tills);
 };

@@ -1,4 +1,5 @@
 import { accountsMigration } from './migrations/001_accounts';
+import { referenceMigration } from './migrations/002_reference';
 import { offersMigration } from './migrations/003_offers';
 import { moneyMigration } from './migrations/004_money';
 import { basketsMigration } from './migrations/005_baskets';
@@ -8,6 +9,7 @@ import { dealsMigration } from './migrations/007_deals';
 /** Plain SQL, run in the order of the names. */
 export const MIGRATIONS: Readonly<Record<string, string>> = {
   '001_accounts': accountsMigration,
+  '002_reference': referenceMigration,
   '003_offers': offersMigration,
   '004_money': moneyMigration,
   '005_baskets': basketsMigration,

@@ -5,6 +5,7 @@ import type { MoneyTables } from './tables/money';
 import type { DealTables } from './tables/deals';
 import type { OfferTables } from './tables/offers';
 import type { WalletTables } from './tables/wallet';
+import type { ReferenceTables } from './tables/reference';
 
 type Domains = [
   // One line for each domain.
@@ -14,6 +15,7 @@ type Domains = [
   DealTables,
   BasketTables,
   OfferTables,
+  ReferenceTables,
 ];
 
 type AllOf<List> = List extends [infer First, ...infer Rest] ? First & AllOf<Rest> : unknown;
@@ -24,6 +26,13 @@ export type Tables = AllOf<Domains>;
 export const PLACEMENTS: Readonly<Record<keyof Tables, Placement>> = {
   installation: REFERENCE,
   cacheVersions: REFERENCE,
+  stores: REFERENCE,
+  products: REFERENCE,
+  prices: REFERENCE,
+  offers: REFERENCE,
+  referenceStamps: REFERENCE,
+  creditedCards: lookup('number_hash'),
+  issuedVouchers: lookup('code'),
   users: PER_SHOPPER,
   emailLookup: lookup('email'),
   cardLookup: lookup('card_number'),

@@ -22,7 +22,8 @@ export const renewStamps = async ({ kysely }: Queries, parts: string[]): Promise
 export const stagedStoreCodes = async ({ kysely }: Queries): Promise<string[]> =>
   (await sql<{ code: string }>`select distinct store_code as code from staged`.execute(kysely)).rows.map(row => row.code);
 
-export const readStores = ({ kysely }: Queries): Promise<StoreRecord[]> => kysely.selectFrom('stores').selectAll().orderBy('code').execute();
+export const readStores = ({ kysely }: Queries): Promise<StoreRecord[]> =>
+  kysely.selectFrom('stores').selectAll().orderBy('code').execute();
 
 export const readOffers = ({ kysely }: Queries): Promise<Offer[]> =>
   kysely.selectFrom('offers').selectAll().orderBy('rank').orderBy('code').execute();

@@ -1,8 +1,6 @@
 import type { ImportError } from '@loyalty/core/api/imports';
 import { LISTED_FAULTS, type Rejection } from '../../repositories/imports/stage';
 
-
-
 /** Why a cell is refused. Not an `Error`: a damaged file throws millions, and a stack trace would cost more than the row. */
 export class CellFault {
   constructor(

@@ -27,7 +27,10 @@ beforeAll(() => server.importCsv('stores', 'code,name,banner,lat,lng\n0042,Gare,
 
 describe('files as back offices save them', () => {
   it.each([
-    ['a French spreadsheet', '\uFEFFListe des articles;;;\r\n;;;\r\nLABEL;Vat Pct;Category;EAN;Note\r\n"Thé ""vert""; 20 g";5,5 %;Épicerie;$;x\r\n;;;;\r\n'],
+    [
+      'a French spreadsheet',
+      '\uFEFFListe des articles;;;\r\n;;;\r\nLABEL;Vat Pct;Category;EAN;Note\r\n"Thé ""vert""; 20 g";5,5 %;Épicerie;$;x\r\n;;;;\r\n',
+    ],
     ['tabs and bare returns', 'ean\tlabel\tcategory\tvat_pct\r\r $ \tThé "vert"; 20 g\tÉpicerie\t5.5'],
     ['a separator hint and mixed line ends', 'sep=,\r\nean,label,category,vatPct,,\n$,"Thé ""vert"";\n20 g",Épicerie,"5,5"\r\n'],
   ])('reads %s', async (_, file) => {
@@ -89,7 +92,9 @@ describe('files as back offices save them', () => {
 
 describe('all or nothing', () => {
   const mixedFile = ([a, b]: string[]) =>
-    ['Articles', 'ean,label,category', `${a},"Two`, 'lines",X', '', '3.01E+12,Lost,X', `${b},,X`, `${a},Other,X`, `${a},Two lines,X`].join('\r\n');
+    ['Articles', 'ean,label,category', `${a},"Two`, 'lines",X', '', '3.01E+12,Lost,X', `${b},,X`, `${a},Other,X`, `${a},Two lines,X`].join(
+      '\r\n'
+    );
 
   it('lists every fault by line and column, and loads nothing', async () => {
     const eans = [newEan(), newEan()];
@@ -163,7 +168,13 @@ describe('reference data', () => {
       const { status, body } = await shopper.send('GET /stores/:id/products/:ean', { params: { id: (await store(code)).id, ean } });
       return body.priceCents ?? status;
     };
-    const answers = [await ask('B', own), await ask('0042', own), await ask('B', `0${shared}`), await ask('B', unpriced), await ask('B', 'x')];
+    const answers = [
+      await ask('B', own),
+      await ask('0042', own),
+      await ask('B', `0${shared}`),
+      await ask('B', unpriced),
+      await ask('B', 'x'),
+    ];
     expect(answers).toEqual([180, 200, 300, 404, 404]);
   });
 
@@ -188,7 +199,9 @@ describe('reference data', () => {
     const [first] = (await server.services.reference.offers()).onProduct('0036000291452');
     expect(first).toMatchObject({ value: 50, productEans: ['0036000291452', '30000007'], weekId: '2030-W01', maxUnits: 1, maxVisits: 1 });
     await load('offers', `${header}O1;Tea;30000007;percent;20%;Tea;2030-01-07;2030-01-13`);
-    expect((await server.services.reference.offers()).currentOn('2030-01-13')).toMatchObject([{ id: first?.id, value: 20, weekId: '2030-W02' }]);
+    expect((await server.services.reference.offers()).currentOn('2030-01-13')).toMatchObject([
+      { id: first?.id, value: 20, weekId: '2030-W02' },
+    ]);
 
     const rows = ['percent;2,5;T;2030-01-07;2030-01-13', 'amount;20%;T;2030-01-07;2030-01-13', 'amount;1;T;2030-01-07;2030-01-06'];
     const refused = await load('offers', header + rows.map((row, index) => `X${index};T;30000007;${row}`).join('\n'));
@@ -203,7 +216,9 @@ it('loyalty import prints faults and a summary, and its status says which', asyn
   const command = ['--import', 'tsx', join(__dirname, '../../cli/loyalty.ts'), 'import', 'products', path];
   const env = { LOYALTY_URL: server.url, ADMIN_KEY: TEST_ADMIN_KEY };
   const run = (...options: string[]) =>
-    new Promise(resolve => execFile(process.execPath, [...command, ...options], { env }, (error, out, err) => resolve([error?.code ?? 0, out + err])));
+    new Promise(resolve =>
+      execFile(process.execPath, [...command, ...options], { env }, (error, out, err) => resolve([error?.code ?? 0, out + err]))
+    );
 
   expect(await run()).toEqual([1, expect.stringMatching(/^Line 3, ean: .*scientific.*\nNothing was loaded/)]);
   expect(await run('--skip-invalid')).toEqual([0, expect.stringContaining('1 row: 1 added, 0 changed, 0 unchanged. 1 row skipped.')]);

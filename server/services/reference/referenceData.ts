@@ -45,7 +45,7 @@ const stamped = <Part>(name: string, load: () => Promise<Part>): ((stamps: Stamp
 
 const loadProducts = async (queries: Queries): Promise<ProductBook> => {
   const products = new Map<string, ProductFacts>();
-  for (let after: string | undefined = ''; after !== undefined; ) {
+  for (let after: string | undefined = ''; after !== undefined;) {
     const page = await readProductsAfter(queries, after, PRODUCTS_PER_READ);
     for (const facts of page) products.set(facts.ean, facts);
     after = page[PRODUCTS_PER_READ - 1]?.ean;

@@ -73,7 +73,9 @@ it('reads percentages, degrees and whole numbers', () => {
 });
 
 describe('codes', () => {
-  const gtins = fc.constantFrom(7, 11, 12, 13).chain(length => fc.stringMatching(new RegExp(`^\\d{${length - 6}}[1-9]\\d{5}$`)).map(withCheckDigit));
+  const gtins = fc
+    .constantFrom(7, 11, 12, 13)
+    .chain(length => fc.stringMatching(new RegExp(`^\\d{${length - 6}}[1-9]\\d{5}$`)).map(withCheckDigit));
 
   it('finds the same product with or without leading zeros', () => {
     fc.assert(
@@ -106,8 +108,9 @@ describe('codes', () => {
 });
 
 describe('dates', () => {
-  it.each(['2027-01-06', '06/01/2027', '6.1.2027', '06-01-2027', '2027/01/06', '2027-01-06 00:00:00', '06/01/2027 00:00'])('reads %s', text =>
-    expect(calendarDay().read(text)).toBe('2027-01-06')
+  it.each(['2027-01-06', '06/01/2027', '6.1.2027', '06-01-2027', '2027/01/06', '2027-01-06 00:00:00', '06/01/2027 00:00'])(
+    'reads %s',
+    text => expect(calendarDay().read(text)).toBe('2027-01-06')
   );
 
   it.each([
@@ -120,7 +123,16 @@ describe('dates', () => {
 });
 
 it('reads yes and no in both languages, and nothing else', () => {
-  expect(['Oui', 'YES', 'VRAI', 'true', 'non', 'No', 'FAUX', '0'].map(yesOrNo.read)).toEqual([true, true, true, true, false, false, false, false]);
+  expect(['Oui', 'YES', 'VRAI', 'true', 'non', 'No', 'FAUX', '0'].map(yesOrNo.read)).toEqual([
+    true,
+    true,
+    true,
+    true,
+    false,
+    false,
+    false,
+    false,
+  ]);
   expect(faultOf(yesOrNo, 'maybe')).toMatch(/not yes or no/);
 });
 
@@ -129,9 +141,12 @@ it('keeps control characters out of text and of messages', () => {
   expect(faultOf(words(20), 'a\u001b[2Jb')).toMatch(/^"a\uFFFD\[2Jb" holds a control character/);
 });
 
-it.each(['http://shop.example', 'javascript:alert(1)', '//shop.example/a.png', '/\\shop.example', 'https:shop.example'])('refuses the link %s', text => {
-  for (const cell of [httpsLink, pictureLink]) expect(faultOf(cell, text)).toMatch(/not an https address/);
-});
+it.each(['http://shop.example', 'javascript:alert(1)', '//shop.example/a.png', '/\\shop.example', 'https:shop.example'])(
+  'refuses the link %s',
+  text => {
+    for (const cell of [httpsLink, pictureLink]) expect(faultOf(cell, text)).toMatch(/not an https address/);
+  }
+);
 
 describe('opening hours', () => {
   it('keeps lunch breaks and closed days', async () => {

@@ -16,7 +16,9 @@ const decimalOf = (text: string): number => (DECIMAL.test(text) ? Number(text.re
 const groupedOf = (text: string): number => {
   if (text.length > LONGEST_NUMBER) return NaN;
   if (AMBIGUOUS.test(text)) {
-    throw new CellFault(`${quoted(text)} could be thousands or decimals. Write it without a thousands separator, with two decimals at most`);
+    throw new CellFault(
+      `${quoted(text)} could be thousands or decimals. Write it without a thousands separator, with two decimals at most`
+    );
   }
   const mark = MARKED_THOUSANDS.exec(text)?.[1];
   return decimalOf(mark ? text.replaceAll(mark, '') : text.replace(SPACED_THOUSANDS, ''));

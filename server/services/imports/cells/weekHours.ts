@@ -33,7 +33,7 @@ const weekOf = (rule: OpeningHours, month: number, monday: number): WeekHours =>
   for (const [opens, closes, unsure] of spans) {
     if (unsure) throw new CellFault('It leaves in doubt when the store is open. Give plain days and times, with no comment or open end');
     const to = minutesOf(closes);
-    for (let from = minutesOf(opens); from < to; ) {
+    for (let from = minutesOf(opens); from < to;) {
       const day = Math.floor(from / DAY_MINUTES);
       const midnight = day * DAY_MINUTES;
       const until = to - from < DAY_MINUTES ? to : midnight + DAY_MINUTES;
