@@ -17,7 +17,7 @@ export const rejectStrayOrders = async (stage: Stage): Promise<Rejection> => {
   await affected(stage, 'analyze orders');
   return rejectRows(
     stage,
-    sql`select line, 'clickId', case when claims.line is null then 'No click has this id, or its account was deleted'
+    sql`select line, 'clickId', case when claims.line is null then 'No click has this id, or its account was deleted. Remove the row, or use --skip-invalid'
         else 'This merchant''s order was already reported for another shopper' end
       from staged left join (
         select line, orders.user_id,

@@ -71,11 +71,11 @@ export const rejectRows = async (stage: Stage, faults: RawBuilder<unknown>): Pro
 /** Leaves the first row of each key. A later one is dropped if it says the same, and rejected if it does not. */
 export const dropRepeats = async (stage: Stage): Promise<Rejection> => {
   const { key, fields } = stage;
-  const repeated = await affected(
+  await affected(
     stage,
     `create temporary table firsts on commit drop as select ${list(key)}, min(line) as line from staged group by ${list(key)} having count(*) > 1`
   );
-  if (repeated === 0) return { rows: 0, errors: [] };
+  if ((await sql`select line from firsts limit 1`.execute(stage.queries.kysely)).rows.length === 0) return { rows: 0, errors: [] };
   await affected(stage, 'analyze firsts');
 
   const keyColumns = fields.filter(field => key.includes(field.name)).map(field => field.column);

@@ -63,8 +63,8 @@ describe('files as back offices save them', () => {
     ['an empty file', '', /empty/],
     ['a missing column', 'Title\nean;label\n', /Line 2, category: The column is missing/],
     ['a column named twice', 'ean,label,category,LABEL\n', /Two columns/],
-    ['an unclosed quotation mark', 'ean,label,category\n\n30000007,"Pizza,x\n30000014,Tea,x\n', /Line 3: A quotation mark/],
-    ['one that the next row closes', 'ean,label,category\n30000007,"Pizza,x\n30000014,"Tea",x\n', /Line 2: A quotation mark/],
+    ['an unclosed quotation mark', 'ean,label,category\n\n30000001,"Pizza,x\n30000014,Tea,x\n', /Line 3: A quotation mark/],
+    ['one that the next row closes', 'ean,label,category\n30000001,"Pizza,x\n30000014,"Tea",x\n', /Line 2: A quotation mark/],
   ])('refuses %s, even when asked to skip rows', async (_, file, cause) => {
     const { status, body } = await load('products', file, { skipInvalid: true });
     expect([status, body.message]).toEqual([400, expect.stringMatching(cause)]);
@@ -76,7 +76,7 @@ describe('files as back offices save them', () => {
   });
 
   it('refuses a whole file in which one date is month first', async () => {
-    const rows = ['US1,T,30000007,percent,5,C,03/04/2030,03/05/2030', 'US2,T,30000007,percent,5,C,03/04/2030,03/18/2030'];
+    const rows = ['US1,T,30000001,percent,5,C,03/04/2030,03/05/2030', 'US2,T,30000001,percent,5,C,03/04/2030,03/18/2030'];
     const file = `code,title,eans,discountType,value,category,validFrom,validTo\n${rows.join('\n')}`;
     expect(placesOf(await load('offers', file, { skipInvalid: true }))).toEqual(['3 validTo']);
     expect((await server.services.reference.offers()).all.filter(offer => offer.code === 'US1')).toEqual([]);
@@ -195,16 +195,16 @@ describe('reference data', () => {
 
   it('reads an offer by its type, fills its defaults and keeps its id', async () => {
     const header = 'code;title;eans;discountType;value;category;validFrom;validTo\n';
-    await load('offers', `${header}O1;Tea;36000291452 | 30000007;Kitty;0,50 €;Tea;31/12/2029;06/01/2030`);
+    await load('offers', `${header}O1;Tea;36000291452 | 30000001;Kitty;0,50 €;Tea;31/12/2029;06/01/2030`);
     const [first] = (await server.services.reference.offers()).onProduct('0036000291452');
-    expect(first).toMatchObject({ value: 50, productEans: ['0036000291452', '30000007'], weekId: '2030-W01', maxUnits: 1, maxVisits: 1 });
-    await load('offers', `${header}O1;Tea;30000007;percent;20%;Tea;2030-01-07;2030-01-13`);
+    expect(first).toMatchObject({ value: 50, productEans: ['0036000291452', '30000001'], weekId: '2030-W01', maxUnits: 1, maxVisits: 1 });
+    await load('offers', `${header}O1;Tea;30000001;percent;20%;Tea;2030-01-07;2030-01-13`);
     expect((await server.services.reference.offers()).currentOn('2030-01-13')).toMatchObject([
       { id: first?.id, value: 20, weekId: '2030-W02' },
     ]);
 
     const rows = ['percent;2,5;T;2030-01-07;2030-01-13', 'amount;20%;T;2030-01-07;2030-01-13', 'amount;1;T;2030-01-07;2030-01-06'];
-    const refused = await load('offers', header + rows.map((row, index) => `X${index};T;30000007;${row}`).join('\n'));
+    const refused = await load('offers', header + rows.map((row, index) => `X${index};T;30000001;${row}`).join('\n'));
     expect(placesOf(refused)).toEqual(['2 value', '3 value', '4 validTo']);
   });
 });
