@@ -2,6 +2,8 @@ import { AccountService } from '../services/accounts/accountService';
 import { SessionService } from '../services/accounts/sessionService';
 import type { ShopperHooks } from '../services/accounts/shopperHooks';
 import { SignInService } from '../services/accounts/signInService';
+import { createBasketService } from '../services/baskets/basketService';
+import { createPriceLists } from '../services/baskets/priceLists';
 import { ImportService } from '../services/imports/importService';
 import type { Mailer } from '../services/mail/mailer';
 import { MediaService } from '../services/media/mediaService';
@@ -31,6 +33,8 @@ const compose = async (platform: Platform, mailer: Mailer) => {
     jobs,
     reference,
     imports,
+    baskets: createBasketService(platform, reference),
+    priceLists: createPriceLists(reference, platform.settings.scaleTemplates),
     rateWindows,
     otherCards: new OtherCardService(platform),
     media: new MediaService(platform),

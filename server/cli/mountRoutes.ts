@@ -1,5 +1,6 @@
 import { mountAccountRoutes } from '../routes/accountRoutes';
 import type { Api } from '../routes/api';
+import { mountBasketRoutes } from '../routes/basketRoutes';
 import { mountEventRoutes } from '../routes/eventRoutes';
 import { mountImportRoutes } from '../routes/importRoutes';
 import { mountProductRoutes } from '../routes/productRoutes';
@@ -10,6 +11,7 @@ import type { Services } from './composeServices';
 export const mountRoutes = (api: Api, services: Services): void => {
   mountAccountRoutes(api, services);
   mountWalletRoutes(api, services);
+  mountBasketRoutes(api, services.baskets, services.priceLists);
   mountEventRoutes(api, services.platform.events);
   mountImportRoutes(api, services.imports);
   mountProductRoutes(api, services.reference);

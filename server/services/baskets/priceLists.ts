@@ -6,7 +6,8 @@ import type { ScaleTemplates } from '@loyalty/core/barcodes/scaleLabel';
 import { priceListHeader, priceListRow } from '@loyalty/core/basket/priceList';
 import { LRUCache } from 'lru-cache';
 import { notFound } from '../../utils/refusal';
-import type { ReferenceData, Shelf } from '../reference/referenceData';
+import type { ReferenceData } from '../reference/referenceData';
+import type { Shelf } from '../reference/shelf';
 
 const CACHE_BYTES = 128 * 1024 * 1024;
 const CHUNK_LENGTH = 64 * 1024;
