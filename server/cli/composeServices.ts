@@ -4,12 +4,15 @@ import type { ShopperHooks } from '../services/accounts/shopperHooks';
 import { SignInService } from '../services/accounts/signInService';
 import { createBasketService } from '../services/baskets/basketService';
 import { createPriceLists } from '../services/baskets/priceLists';
+import { CatalogueService } from '../services/catalogues/catalogueService';
+import { DealService } from '../services/deals/dealService';
 import { ImportService } from '../services/imports/importService';
 import type { Mailer } from '../services/mail/mailer';
 import { MediaService } from '../services/media/mediaService';
 import type { Platform } from '../services/platform';
 import { RateWindows } from '../services/rateWindows';
 import { ReferenceData } from '../services/reference/referenceData';
+import { StoreFinder } from '../services/stores/storeFinder';
 import { TillKeyService } from '../services/tills/tillKeyService';
 import { OtherCardService } from '../services/wallet/otherCardService';
 import type { Job } from '../utils/job';
@@ -36,6 +39,9 @@ const compose = async (platform: Platform, mailer: Mailer) => {
     baskets: createBasketService(platform, reference),
     priceLists: createPriceLists(reference, platform.settings.scaleTemplates),
     rateWindows,
+    storeFinder: new StoreFinder(reference),
+    catalogues: new CatalogueService(platform),
+    deals: new DealService(platform, reference.lease),
     otherCards: new OtherCardService(platform),
     media: new MediaService(platform),
     tills,
