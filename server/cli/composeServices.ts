@@ -9,6 +9,10 @@ import { DealService } from '../services/deals/dealService';
 import { ImportService } from '../services/imports/importService';
 import type { Mailer } from '../services/mail/mailer';
 import { MediaService } from '../services/media/mediaService';
+import { ActivationService } from '../services/offers/activationService';
+import { newWeekJob } from '../services/offers/newWeekJob';
+import { OfferListService } from '../services/offers/offerListService';
+import { OfferReportService } from '../services/offers/offerReportService';
 import type { Platform } from '../services/platform';
 import { RateWindows } from '../services/rateWindows';
 import { ReferenceData } from '../services/reference/referenceData';
@@ -31,6 +35,10 @@ const compose = async (platform: Platform, mailer: Mailer) => {
   const accounts = new AccountService(platform, rateWindows, hooks);
   jobs.push(sessions.tidyJob);
 
+  const offerReports = new OfferReportService(platform, reference);
+  jobs.push(offerReports.retireJob, newWeekJob(platform, reference));
+  hooks.push(offerReports.hooks);
+
   return {
     platform,
     jobs,
@@ -38,6 +46,9 @@ const compose = async (platform: Platform, mailer: Mailer) => {
     imports,
     baskets: createBasketService(platform, reference),
     priceLists: createPriceLists(reference, platform.settings.scaleTemplates),
+    offerList: new OfferListService(platform, reference),
+    activations: new ActivationService(platform, reference),
+    offerReports,
     rateWindows,
     storeFinder: new StoreFinder(reference),
     catalogues: new CatalogueService(platform),

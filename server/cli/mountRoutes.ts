@@ -4,6 +4,7 @@ import { mountBasketRoutes } from '../routes/basketRoutes';
 import { mountDealRoutes } from '../routes/dealRoutes';
 import { mountEventRoutes } from '../routes/eventRoutes';
 import { mountImportRoutes } from '../routes/importRoutes';
+import { mountOfferRoutes } from '../routes/offerRoutes';
 import { mountProductRoutes } from '../routes/productRoutes';
 import { mountStoreRoutes } from '../routes/storeRoutes';
 import { mountTillKeyRoutes } from '../routes/tillKeyRoutes';
@@ -18,6 +19,7 @@ export const mountRoutes = (api: Api, services: Services): void => {
   mountBasketRoutes(api, services.baskets, services.priceLists);
   mountEventRoutes(api, services.platform.events);
   mountImportRoutes(api, services.imports);
+  mountOfferRoutes(api, services);
   mountProductRoutes(api, services.reference);
   mountTillKeyRoutes(api, services.tills);
 };

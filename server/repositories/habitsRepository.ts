@@ -24,3 +24,7 @@ export const tasteOf = statement<[userId: string], TasteRow>(`
 export const habitsSample = statement<[size: number], HabitsRow>(
   'select habits from shopping_habits join users using (user_id) where use_receipts order by user_id limit $1'
 );
+
+export const favouriteStoreOf = statement<[userId: string], { favouriteStoreId: string | null }>(
+  'select favourite_store_id from users where user_id = $1'
+);

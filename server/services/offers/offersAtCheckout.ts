@@ -1,7 +1,7 @@
 import type { Offer } from '@loyalty/core/api/offers';
 import type { OfferOutcome } from '@loyalty/core/api/totals';
-import { weekNumberOf, type Day } from '@loyalty/core/calendar';
-import { ticketOffersOf, wasApplied } from '@loyalty/core/pricing/offerState';
+import { addDays, weekNumberOf, type Day } from '@loyalty/core/calendar';
+import { ENDED_OFFER_DAYS, ticketOffersOf, wasApplied } from '@loyalty/core/pricing/offerState';
 import type { TicketOffer } from '@loyalty/core/pricing/ticket';
 import { foldVisit } from '@loyalty/core/ranking/habits';
 import type { ShopperTransaction } from '../../database/transaction';
@@ -20,7 +20,13 @@ export function offersForTicket(
   day: Day
 ): TicketOffer[] {
   const onTicket = new Set<Offer>();
-  for (const { ean } of items) for (const offer of book.onProduct(ean)) onTicket.add(offer);
+  const oldest = addDays(day, -ENDED_OFFER_DAYS);
+  for (const { ean } of items) {
+    for (const offer of book.onProduct(ean)) {
+      if (offer.validTo < oldest) break;
+      onTicket.add(offer);
+    }
+  }
   return ticketOffersOf(onTicket, rows[0]?.uses ?? {}, day);
 }
 

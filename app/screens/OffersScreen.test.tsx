@@ -1,0 +1,81 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { publishCampaign } from '../testing/offerCampaign';
+import { openPhone, renderApp, server } from '../testing/renderApp';
+import { OfferSummary } from './offers/OfferSummary';
+
+// Each card draws one summary whenever it renders, so the calls count the cards' renders.
+jest.mock('./offers/OfferSummary', () => ({ OfferSummary: jest.fn(jest.requireActual('./offers/OfferSummary').OfferSummary) }));
+
+let campaign;
+beforeAll(async () => (campaign = await publishCampaign(server)));
+
+const button = name => screen.findByRole('button', { name });
+const statesOnServer = async ({ shopper }, { idOf }) => {
+  const { items } = await shopper.call('GET /offers');
+  return ['milk', 'bread'].map(name => items.find(({ id }) => id === idOf(name)).state);
+};
+async function openOffers(phone, search) {
+  await renderApp(phone, '/offers');
+  fireEvent.changeText(await screen.findByLabelText('Search the offers'), search);
+}
+
+test('activating one offer answers at once and re-renders one card', async () => {
+  const phone = await openPhone({ shopper: 'new' });
+  await openOffers(phone, campaign.word);
+  const activate = await button(`Activate: ${campaign.titles.milk}`);
+  expect(await button(`Expired: ${campaign.titles.ended}`)).toBeDisabled();
+  jest.mocked(OfferSummary).mockClear();
+
+  fireEvent.press(activate);
+  expect(screen.getByRole('button', { name: `Activated: ${campaign.titles.milk}` })).toBeOnTheScreen();
+  await waitFor(() => expect(phone.services.queue.waitingCount()).toBe(0));
+  expect(await statesOnServer(phone, campaign)).toEqual(['activated', 'available']);
+  const redrawn = jest.mocked(OfferSummary).mock.calls.map(([{ offer }]) => offer.title);
+  expect([...new Set(redrawn)]).toEqual([campaign.titles.milk]);
+});
+
+test('search ignores accents, and all that it shows is activated in one request', async () => {
+  const phone = await openPhone({ shopper: 'new' });
+  await openOffers(phone, `CREME ${campaign.word}`);
+  expect(await screen.findByText('1 offer · 0 activated')).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByLabelText('Search the offers'), campaign.word);
+  fireEvent.press(await button('Activate these'));
+  await waitFor(async () => expect(await statesOnServer(phone, campaign)).toEqual(['activated', 'activated']));
+  expect(phone.requests.filter(request => request.startsWith('POST /api/offers'))).toEqual(['POST /api/offers/activations']);
+});
+
+test('an activation that waited through a restart, and is then refused, is told and undone', async () => {
+  const brief = await publishCampaign(server);
+  const phone = await openPhone({ shopper: 'new' });
+  await openOffers(phone, brief.word);
+  const activate = await button(`Activate: ${brief.titles.milk}`);
+  phone.setOnline(false);
+  fireEvent.press(activate);
+  await waitFor(() => expect([...phone.stored.keys()].join()).toMatch(/queue\/activation/));
+  await waitFor(() => expect([...phone.stored.keys()].join()).toMatch(/GET \/offers/));
+
+  await phone.restart();
+  await openOffers(phone, brief.word);
+  expect(await screen.findByText('Waiting for a connection')).toBeOnTheScreen();
+
+  await brief.endMilkOffer();
+  phone.setOnline(true);
+  expect(await button(`Expired: ${brief.titles.milk}`)).toBeDisabled();
+  await waitFor(() =>
+    expect(phone.toasts).toContainEqual({ tone: 'danger', text: `“${brief.titles.milk}”: This offer ended before it could be activated.` })
+  );
+});
+
+test("the detail gives the favourite store's price and the reason, and deactivates", async () => {
+  const phone = await openPhone({ shopper: { favouriteStoreId: campaign.store.id } });
+  await phone.shopper.call('PATCH /account', { body: { preferredCategories: ['Campaign'] } });
+  await phone.shopper.call('POST /offers/:id/activate', { params: { id: campaign.idOf('bread') } });
+  await renderApp(phone, `/offers/${campaign.idOf('bread')}`);
+
+  expect(await screen.findByText('€1.05')).toBeOnTheScreen();
+  expect(screen.getByText('instead of €1.50')).toBeOnTheScreen();
+  expect(screen.getByText('Campaign is one of the categories that you chose.')).toBeOnTheScreen();
+  fireEvent.press(await button('Deactivate'));
+  await waitFor(async () => expect(await statesOnServer(phone, campaign)).toEqual(['available', 'available']));
+});

@@ -1,0 +1,68 @@
+import type { Page } from '@playwright/test';
+import { publishCampaign } from '../app/testing/offerCampaign';
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import { openAs, readyForOffline } from './support/signIn';
+
+const search = (page: Page, word: string) => page.getByRole('searchbox', { name: 'Search the offers' }).fill(word);
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+test('check 2: Offer activation', async ({ page, server }) => {
+  const { word, titles } = await publishCampaign(server);
+  await openAs(page, await server.newShopper());
+  await expect(button(page, /^0\s*active offers/)).toBeVisible();
+
+  await openTab(page, 'Offers');
+  await search(page, word);
+  await button(page, `Activate: ${titles.milk}`).click();
+  await search(page, '');
+  await button(page, 'Activated').click();
+  await expect(page.getByTestId(/^offer-/).filter({ visible: true })).toHaveText([new RegExp(titles.milk)]);
+  await expectAccessible(page);
+
+  await openTab(page, 'Home');
+  await expect(button(page, /^1\s*active offer/)).toBeVisible();
+});
+
+test('check 3: Expired offer', async ({ page, server }) => {
+  const { word, titles } = await publishCampaign(server);
+  await openAs(page, await server.newShopper(), '/offers');
+  await search(page, word);
+  await expect(button(page, `Expired: ${titles.ended}`)).toBeDisabled();
+  await expect(button(page, `Expired: ${titles.ended}`)).toHaveText('Expired');
+  await expectAccessible(page);
+});
+
+test('an offer activated offline survives a reload, is sent on reconnect and comes off at the till', async ({ page, context, server }) => {
+  const campaign = await publishCampaign(server);
+  const shopper = await server.newShopper();
+  await openAs(page, shopper, '/offers');
+  await search(page, campaign.word);
+  await readyForOffline(page);
+
+  await context.setOffline(true);
+  await button(page, `Activate: ${campaign.titles.milk}`).click();
+  await page.reload();
+  await search(page, campaign.word);
+  await expect(page.getByText('Waiting for a connection')).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(page.getByText('Waiting for a connection')).toBeHidden();
+  await expect.poll(async () => (await shopper.call('GET /offers')).items.filter(({ state }) => state === 'activated').length).toBe(1);
+  expect(await campaign.shop(shopper)).toMatchObject({ subtotalCents: 750, discountCents: 50 });
+  await expect(page.getByText('Saved you €0.50')).toBeVisible();
+});
+
+test('a receipt opens from the wallet and prints with its labels as text', async ({ page, server }) => {
+  const campaign = await publishCampaign(server);
+  const shopper = await server.newShopper();
+  const { receiptNumber } = await campaign.shop(shopper);
+  await openAs(page, shopper, '/wallet');
+  await button(page, /€7\.50/).click();
+  await expect(page.getByText(`Receipt no. ${receiptNumber}`)).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Share as PDF').click();
+  await expect(page.frameLocator('iframe').locator('body')).toContainText('Milk <b>1L</b>€6.00');
+});

@@ -1,0 +1,26 @@
+import type { Offer, ShopperOffer } from '@loyalty/core/api/offers';
+import type { Day } from '@loyalty/core/calendar';
+import { offerStateOf } from '@loyalty/core/pricing/offerState';
+import type { ActivationRow } from '../../repositories/activationRepository';
+import { notFound } from '../../utils/refusal';
+import type { OfferBook } from '../reference/offerBook';
+
+export function knownOffer(book: OfferBook, offerId: string): Offer {
+  const offer = book.byId(offerId);
+  if (!offer) throw notFound('offer_not_found', 'There is no such offer');
+  return offer;
+}
+
+export const byOfferId = (rows: readonly ActivationRow[]): Map<string, ActivationRow> => new Map(rows.map(row => [row.offerId, row]));
+
+export const shopperOffer = (offer: Offer, activation: ActivationRow | undefined, today: Day): ShopperOffer => ({
+  ...offer,
+  state: offerStateOf(offer, activation?.uses, today),
+  savedCents: activation?.savedCents ?? 0,
+  uses: activation?.uses ?? 0,
+  activatedAt: activation?.activatedAt.toISOString() ?? null,
+  usedAt: activation?.usedAt?.toISOString() ?? null,
+});
+
+/** Where a walk through the shoppers, in the order of their ids, begins. */
+export const BEFORE_EVERY_SHOPPER = '00000000-0000-0000-0000-000000000000';
