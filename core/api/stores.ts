@@ -28,6 +28,10 @@ export type Weekday = z.infer<typeof weekdaySchema>;
 export type WeekHours = z.infer<typeof weekHoursSchema>;
 export type Store = z.infer<typeof storeSchema>;
 
+/** A blank would otherwise be read as 0, a real place. */
+const degreesSchema = (limit: number) =>
+  z.preprocess((value: number | string) => (value === '' ? NaN : Number(value)), z.number().min(-limit).max(limit));
+
 export const storeRoutes = {
   'GET /stores': {
     role: 'guest',
@@ -36,8 +40,8 @@ export const storeRoutes = {
       q: textSchema(80, 0).optional(),
       banner: bannerSchema.optional(),
       service: textSchema(40).optional(),
-      lat: z.coerce.number<number>().min(-90).max(90).optional(),
-      lng: z.coerce.number<number>().min(-180).max(180).optional(),
+      lat: degreesSchema(90).optional(),
+      lng: degreesSchema(180).optional(),
     }),
     response: listOf(storeSchema).extend({ services: z.array(z.string()).describe('What `service` can be, commonest first') }),
   },

@@ -20,7 +20,7 @@ export const storesFr: typeof storesEn = {
   kilometres: '{{distance}} km',
   banners: { hyper: 'Hypermarché', supermarket: 'Supermarché', proximity: 'Proximité', other: 'Autre' },
   serviceNames: {
-    'self-scan': 'Scan libre-service',
+    'self-scan': 'Scan en magasin',
     drive: 'Drive',
     delivery: 'Livraison à domicile',
     fuel: 'Station-service',

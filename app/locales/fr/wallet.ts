@@ -1,7 +1,7 @@
 import type { walletEn } from '../en/wallet';
 
 export const walletFr: typeof walletEn = {
-  segmentsLabel: 'Rubriques du portefeuille',
+  segmentsLabel: 'Rubriques de la pochette',
   segments: { receipts: 'Tickets', vouchers: 'Bons', cards: 'Autres cartes' },
   cardTitle: 'Carte',
   emptyTitle: 'Aucune autre carte',
@@ -13,11 +13,11 @@ export const walletFr: typeof walletEn = {
   waiting: 'À envoyer',
   barcode: 'Carte {{retailer}}, code {{format}} {{number}}',
   formats: { ean13: 'EAN-13', code128: 'Code 128', qr: 'QR code' },
-  goneTitle: 'Cette carte n’est plus dans votre portefeuille',
+  goneTitle: 'Cette carte n’est plus dans votre pochette',
   backToCards: 'Voir mes cartes',
   delete: 'Supprimer la carte',
   deleteTitle: 'Supprimer la carte {{retailer}} ?',
-  deleteText: 'Son numéro et sa photo seront retirés de votre portefeuille.',
+  deleteText: 'Son numéro et sa photo seront retirés de votre pochette.',
   refused: 'La carte {{retailer}} n’a pas pu être enregistrée. {{reason}}',
   form: {
     scan: 'Scanner le code-barres',
@@ -55,7 +55,7 @@ export const walletFr: typeof walletEn = {
     lost: 'La carte est enregistrée sans sa photo. Modifiez la carte pour la choisir à nouveau.',
   },
   refusals: {
-    too_many_other_cards: 'Votre portefeuille contient {{limit}} cartes au maximum. Supprimez-en une d’abord.',
+    too_many_other_cards: 'Votre pochette contient {{limit}} cartes au maximum. Supprimez-en une d’abord.',
     other_card_not_found: 'Cette carte a été supprimée.',
     unsupported_media: 'Ce fichier n’est pas une image que nous pouvons conserver.',
   },
