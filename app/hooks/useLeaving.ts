@@ -1,10 +1,17 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useServices } from '../contexts/servicesContext';
+import { unsentCount, useBasket } from './useBasket';
 
-export function useSignOut(): { signOut(): void; unsentCount(): number } {
-  const { signOut, queue, onFault } = useServices();
-  return { signOut: useCallback(() => void signOut.now().catch(onFault), [signOut, onFault]), unsentCount: queue.waitingCount };
+export function useSignOut(): () => void {
+  const { signOut, onFault } = useServices();
+  return useCallback(() => void signOut.now().catch(onFault), [signOut, onFault]);
+}
+
+/** How many changes and scans signing out would lose, as of this render. */
+export function useUnsentCount(): number {
+  const scans = useBasket(({ trip }) => (trip ? unsentCount(trip) : 0));
+  return useServices().queue.waitingCount() + scans;
 }
 
 export function useSignOutOthers(): UseMutationResult<unknown, Error, void> {

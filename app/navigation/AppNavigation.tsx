@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../contexts/themeContext';
 import { useSessionStage } from '../hooks/useSessionStage';
+import { KeptFresh } from './KeptFresh';
 import { LINKING } from './linking';
 import { PushToasts } from './PushToasts';
 import { StackNavigator } from './StackNavigator';
@@ -38,6 +39,7 @@ export function AppNavigation({ initialState, onReady }: Props): ReactElement {
     >
       <StackNavigator stage={stage} />
       <PushToasts />
+      {stage === 'shopper' && <KeptFresh />}
     </NavigationContainer>
   );
 }

@@ -15,7 +15,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const { t } = useTranslation();
   const { colors } = useTheme();
   const onboarding = useOnboarding();
-  const { signOut } = useSignOut();
+  const signOut = useSignOut();
   const [step, setStep] = useState(1);
   const [store, setStore] = useState<Store>();
   const [pushOptIn, setPushOptIn] = useState(false);

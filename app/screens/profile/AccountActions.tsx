@@ -7,17 +7,17 @@ import { Dialog } from '../../components/Dialog';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { useSignOut, useSignOutOthers } from '../../hooks/useLeaving';
+import { useSignOut, useSignOutOthers, useUnsentCount } from '../../hooks/useLeaving';
 import { useToasts } from '../../hooks/useToasts';
 
 export function AccountActions({ hasPassword }: { hasPassword: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toasts = useToasts();
-  const { signOut, unsentCount } = useSignOut();
+  const signOut = useSignOut();
   const others = useSignOutOthers();
   const [asking, setAsking] = useState<'others' | 'thisPhone'>();
-  const unsent = unsentCount();
+  const unsent = useUnsentCount();
 
   function close(): void {
     setAsking(undefined);

@@ -1,0 +1,73 @@
+const firebaseFiles = require('./firebase.config');
+const permissionTexts = require('./locales/permissionTexts.json');
+const { version } = require('./package.json');
+
+const BLUE = '#1565C0';
+const NIGHT_BLUE = '#123A66';
+const appId = process.env.APP_ID ?? 'com.example.cabas';
+const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
+const crashlyticsPlatforms = Object.keys(firebaseFiles).filter(platform => firebaseFiles[platform]);
+
+const {
+  NSCameraUsageDescription: cameraPermission,
+  NSFaceIDUsageDescription: faceIDPermission,
+  NSLocationWhenInUseUsageDescription: locationWhenInUsePermission,
+  NSPhotoLibraryUsageDescription: photosPermission,
+} = permissionTexts.en;
+
+const firebasePlugins = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  // Firebase comes through Swift Package Manager, which needs dynamic frameworks.
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Cabas',
+  slug: 'cabas',
+  scheme: 'cabas',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { en: { ios: permissionTexts.en }, fr: { ios: permissionTexts.fr } },
+  ios: {
+    bundleIdentifier: appId,
+    googleServicesFile: firebaseFiles.ios,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
+  android: {
+    package: appId,
+    googleServicesFile: firebaseFiles.android,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', monochromeImage: './assets/adaptive-icon.png', backgroundColor: BLUE },
+    // Receipts and cards stay out of Google's backups.
+    allowBackup: false,
+    // The template and the libraries ask for these, and the app uses none of them.
+    blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'WRITE_SETTINGS', 'READ_EXTERNAL_STORAGE', 'ACCESS_WIFI_STATE'].map(
+      name => `android.permission.${name}`
+    ),
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: BLUE },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: BLUE, dark: { backgroundColor: NIGHT_BLUE } }],
+    ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-local-authentication', { faceIDPermission }],
+    ['expo-secure-store', { faceIDPermission }],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
+    ...(crashlyticsPlatforms.length > 0 ? firebasePlugins : []),
+  ],
+  extra: { crashlyticsPlatforms, hasAndroidMapsKey: Boolean(mapsKey) },
+};

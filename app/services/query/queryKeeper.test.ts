@@ -1,0 +1,52 @@
+import { createPhoneStorage } from '../../repositories/phoneStorage';
+import { createQueryClient } from '../../state/queryClient';
+import { memoryDisk } from '../../testing/standInDevices';
+import { KEPT_QUERIES } from './keptQueries';
+import { KEPT_ROUTE_CHARACTERS, keepQueries } from './queryKeeper';
+import { apiKey, pagesKey } from './queryKeys';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+/** Caches the answers, and gives the cache of the next launch. */
+async function relaunchAfter(answers: [readonly unknown[], unknown][]) {
+  const stored = new Map<string, string>();
+  const launch = async () => {
+    const queryClient = createQueryClient(jest.fn());
+    await keepQueries({ queryClient, storage: createPhoneStorage(memoryDisk(stored)), onFault: jest.fn() })();
+    return queryClient;
+  };
+  const first = await launch();
+  for (const [key, answer] of answers) {
+    first.setQueryData(key, answer);
+    await jest.advanceTimersByTimeAsync(1);
+  }
+  return { stored, next: await launch() };
+}
+
+test('only listed routes are kept, with their first page, and come back stale', async () => {
+  const pages = [{ items: ['new'], next: 'cursor' }, { items: ['old'] }];
+  const { next, stored } = await relaunchAfter([
+    [pagesKey('GET /receipts'), { pages, pageParams: [undefined, 'cursor'] }],
+    [apiKey('GET /baskets/current'), { exitCode: 'secret' }],
+  ]);
+  expect(next.getQueryData(pagesKey('GET /receipts'))).toEqual({ pages: [pages[0]], pageParams: [undefined] });
+  expect(next.getQueryCache().getAll()[0].isStaleByTime(30_000)).toBe(true);
+  expect([...stored.values()].join()).not.toContain('secret');
+});
+
+test('a route keeps only its latest inputs', async () => {
+  const storeKey = (id: number) => apiKey('GET /stores/:id', { params: { id: String(id) } });
+  const { next } = await relaunchAfter(Array.from({ length: 30 }, (_, id) => [storeKey(id), { id }]));
+  expect(next.getQueryCache().getAll()).toHaveLength(KEPT_QUERIES['GET /stores/:id']!);
+  expect(next.getQueryData(storeKey(29))).toEqual({ id: 29 });
+});
+
+test('a list too large for the phone keeps as many of its newest rows as fit', async () => {
+  const items = Array.from({ length: 50 }, (_, index) => ({ index, lines: 'x'.repeat(KEPT_ROUTE_CHARACTERS / 10.5) }));
+  const { next, stored } = await relaunchAfter([
+    [pagesKey('GET /receipts'), { pages: [{ items, next: 'cursor' }], pageParams: [undefined] }],
+  ]);
+  expect(stored.get('query/GET /receipts')!.length).toBeLessThan(KEPT_ROUTE_CHARACTERS);
+  expect(next.getQueryData(pagesKey('GET /receipts'))).toEqual({ pages: [{ items: items.slice(0, 10) }], pageParams: [undefined] });
+});
