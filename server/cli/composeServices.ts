@@ -6,6 +6,8 @@ import { createBasketService } from '../services/baskets/basketService';
 import { createPriceLists } from '../services/baskets/priceLists';
 import { CatalogueService } from '../services/catalogues/catalogueService';
 import { DealService } from '../services/deals/dealService';
+import { staleBasketJob } from '../services/basketExit/staleBaskets';
+import { moneyHooks } from '../services/books/moneyHooks';
 import { ImportService } from '../services/imports/importService';
 import type { Mailer } from '../services/mail/mailer';
 import { MediaService } from '../services/media/mediaService';
@@ -13,10 +15,13 @@ import { ActivationService } from '../services/offers/activationService';
 import { newWeekJob } from '../services/offers/newWeekJob';
 import { OfferListService } from '../services/offers/offerListService';
 import { OfferReportService } from '../services/offers/offerReportService';
+import { paymentJobs } from '../services/payments/dueWork';
+import { tillCodeCleanUp } from '../services/payments/tokens';
 import type { Platform } from '../services/platform';
 import { RateWindows } from '../services/rateWindows';
 import { ReferenceData } from '../services/reference/referenceData';
 import { StoreFinder } from '../services/stores/storeFinder';
+import { openMoney } from '../services/sales/money';
 import { TillKeyService } from '../services/tills/tillKeyService';
 import { OtherCardService } from '../services/wallet/otherCardService';
 import type { Job } from '../utils/job';
@@ -27,6 +32,10 @@ const compose = async (platform: Platform, mailer: Mailer) => {
 
   const reference = new ReferenceData(platform.db);
   const imports = new ImportService({ ...platform, reference });
+
+  const money = await openMoney(platform, reference);
+  hooks.push(moneyHooks(platform));
+  jobs.push(...paymentJobs(money), tillCodeCleanUp(platform), staleBasketJob(platform));
 
   const rateWindows = new RateWindows(platform);
   const tills = new TillKeyService(platform, rateWindows);
@@ -44,11 +53,12 @@ const compose = async (platform: Platform, mailer: Mailer) => {
     jobs,
     reference,
     imports,
-    baskets: createBasketService(platform, reference),
+    baskets: createBasketService(money),
     priceLists: createPriceLists(reference, platform.settings.scaleTemplates),
     offerList: new OfferListService(platform, reference),
     activations: new ActivationService(platform, reference),
     offerReports,
+    money,
     rateWindows,
     storeFinder: new StoreFinder(reference),
     catalogues: new CatalogueService(platform),

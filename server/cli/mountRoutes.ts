@@ -2,12 +2,16 @@ import { mountAccountRoutes } from '../routes/accountRoutes';
 import type { Api } from '../routes/api';
 import { mountBasketRoutes } from '../routes/basketRoutes';
 import { mountDealRoutes } from '../routes/dealRoutes';
+import { mountBookRoutes } from '../routes/bookRoutes';
 import { mountEventRoutes } from '../routes/eventRoutes';
 import { mountImportRoutes } from '../routes/importRoutes';
 import { mountOfferRoutes } from '../routes/offerRoutes';
+import { mountPaymentRoutes } from '../routes/paymentRoutes';
 import { mountProductRoutes } from '../routes/productRoutes';
 import { mountStoreRoutes } from '../routes/storeRoutes';
+import { mountReceiptRoutes } from '../routes/receiptRoutes';
 import { mountTillKeyRoutes } from '../routes/tillKeyRoutes';
+import { mountTillRoutes } from '../routes/tillRoutes';
 import { mountWalletRoutes } from '../routes/walletRoutes';
 import type { Services } from './composeServices';
 
@@ -15,6 +19,10 @@ export const mountRoutes = (api: Api, services: Services): void => {
   mountAccountRoutes(api, services);
   mountStoreRoutes(api, services);
   mountDealRoutes(api, services.deals);
+  mountTillRoutes(api, services.money);
+  mountPaymentRoutes(api, services.money);
+  mountReceiptRoutes(api, services.money);
+  mountBookRoutes(api, services.money);
   mountWalletRoutes(api, services);
   mountBasketRoutes(api, services.baskets, services.priceLists);
   mountEventRoutes(api, services.platform.events);

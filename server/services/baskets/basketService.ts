@@ -17,9 +17,9 @@ import {
   takeUnclearedSpotCheck,
 } from '../../repositories/basketRepository';
 import { conflict, notFound } from '../../utils/refusal';
+import { readExitBasket } from '../basketExit/basketOnPhone';
 import { offersForTicket, offerUsesOf } from '../offers/offersAtCheckout';
-import type { Platform } from '../platform';
-import type { ReferenceData } from '../reference/referenceData';
+import type { Money } from '../sales/money';
 import { basketAnswer } from './basketAnswer';
 import { editBasket, notOpenRefusal, type EditRefusal } from './editBasket';
 
@@ -53,7 +53,8 @@ const found = (row: BasketRow | undefined): BasketRow => {
 const toError = ({ code, message, ...details }: EditRefusal): Error =>
   (/not_found|invalid/.test(code) ? notFound : conflict)(code, message, details);
 
-export const createBasketService = ({ db, clock, settings, events }: Platform, reference: ReferenceData): BasketService => {
+export const createBasketService = (money: Money): BasketService => {
+  const { db, clock, settings, events, reference } = money;
   // Each shopper's open basket as this process last saw it. It is only ever a guess: the write checks its version.
   const lastSeen = new LRUCache<string, BasketRow>({
     maxSize: REMEMBERED_LINES,
@@ -64,6 +65,7 @@ export const createBasketService = ({ db, clock, settings, events }: Platform, r
   const answer = async ({ row, uses, cardStatus }: Reading): Promise<SelfScanBasket> => {
     if (row.status === 'open') lastSeen.set(row.userId, row);
     else lastSeen.delete(row.userId);
+    if (row.exit) return readExitBasket(money, row);
     const blocked = cardStatus === 'blocked';
     const offers = blocked ? [] : offersForTicket(await reference.offers(), row.lines, uses, dayOf(clock.now(), settings.timeZone));
     return basketAnswer(row, priceTicket({ items: ticketItemsOf(row.lines), offers, earnPct: blocked ? 0 : settings.earnPct }).totals);

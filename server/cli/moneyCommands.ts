@@ -1,0 +1,44 @@
+import { plainEuros } from '@loyalty/core/money';
+import type { Command } from 'commander';
+import { loadProvider } from '../services/provider/loadProvider';
+import { PROVIDER_CONTRACT } from '../services/provider/providerContract';
+import { callAdmin } from './adminClient';
+import { fail, print } from './terminal';
+
+const listDebts = async (): Promise<void> => {
+  print(['card', 'email', 'receipt', 'since', 'overdue', 'outstanding', 'failed tries', 'next try'].join('\t'));
+  let cursor: string | undefined;
+  do {
+    const { items, next } = await callAdmin('GET /admin/debts', { query: { cursor } });
+    for (const debt of items) {
+      const amounts = [debt.overdueCents, debt.outstandingCents].map(plainEuros);
+      print(
+        [debt.cardNumber, debt.email, debt.receiptNumber, debt.overdueSince, ...amounts, debt.failedTries, debt.nextTry ?? 'none'].join(
+          '\t'
+        )
+      );
+    }
+    cursor = next;
+  } while (cursor);
+};
+
+const checkProvider = async (modulePath: string, tokens: { cardToken: string; decliningToken: string }): Promise<void> => {
+  const provider = await loadProvider(modulePath);
+  for (const [name, check] of Object.entries(PROVIDER_CONTRACT)) {
+    await check({ provider, ...tokens }).then(
+      () => print(`ok      ${name}`),
+      (error: Error) => fail(`FAILED  ${name}\n${error.message}`)
+    );
+  }
+};
+
+export const addMoneyCommands = (program: Command): void => {
+  program.command('debts').description('list deferred payments and plans with something overdue').action(listDebts);
+  program
+    .command('check-provider')
+    .description("run the payment provider's contract on an adapter; it makes charges of €10, so point the adapter at a sandbox")
+    .argument('<module>', 'the path that PAYMENT_PROVIDER would hold')
+    .requiredOption('--card-token <token>', 'a sandbox card that is approved')
+    .requiredOption('--declining-token <token>', 'a sandbox card that is declined')
+    .action(checkProvider);
+};

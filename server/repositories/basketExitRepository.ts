@@ -1,0 +1,16 @@
+import { statement } from '../database/statement';
+import type { BasketRow } from '../database/tables/baskets';
+
+export const updateExitBasket = statement<
+  [userId: string, id: string, status: BasketRow['status'], editedAt: Date, lines: string, spotCheck: boolean, exit: string | null]
+>(`
+  update baskets set status = $3, edited_at = $4, lines = $5, spot_check = $6, exit = $7, version = version + 1
+  where user_id = $1 and id = $2`);
+
+/** Open baskets that have been idle too long, and finished ones whose exit has run out with no charge under way. */
+export const staleBaskets = statement<[idleSince: Date, nowMs: number], { userId: string; id: string }>(`
+  select user_id, id from baskets
+  where status in ('open', 'awaiting_payment') and case status
+    when 'open' then edited_at <= $1
+    else exit ->> 'till' is distinct from 'pending' and greatest((exit ->> 'endsAt')::bigint, (exit -> 'claim' ->> 'endsAt')::bigint) <= $2
+  end limit 200`);

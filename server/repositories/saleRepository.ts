@@ -1,0 +1,72 @@
+import { statement } from '../database/statement';
+import type { SaleState, SaleStatus } from '../database/tables/money';
+import { PAGE_ROWS } from '../utils/paging';
+
+export interface SaleHead {
+  userId: string;
+  id: string;
+  storeId: string;
+  status: SaleStatus;
+  state: SaleState;
+}
+
+export interface SaleRow extends SaleHead {
+  quote: string;
+}
+
+/** The columns that follow from a sale's state, and exist to be indexed. */
+type Written = [userId: string, id: string, status: SaleStatus, paidAt: Date | null, dueAt: Date | null, owedCents: number, state: string];
+type Before = [userId: string, beforeAt: string, beforeId: string];
+
+const HEAD = 'user_id, id, store_id, status, state';
+const UNSETTLED = '(outstanding_cents > 0 or due_at is not null)';
+const NEWEST = `and paid_at is not null and (paid_at, id) < ($2, $3) order by paid_at desc, id desc limit ${PAGE_ROWS}`;
+const UPDATE = 'update sales set status = $3, paid_at = $4, due_at = $5, outstanding_cents = $6, state = $7';
+
+export const saleOf = statement<[userId: string, id: string], SaleRow>(`select ${HEAD}, quote from sales where user_id = $1 and id = $2`);
+
+export const saleHeadOf = statement<[userId: string, id: string], SaleHead>(`select ${HEAD} from sales where user_id = $1 and id = $2`);
+
+export const insertSale = statement<[...Written, quote: string, storeId: string]>(`
+  insert into sales (user_id, id, status, paid_at, due_at, outstanding_cents, state, quote, store_id)
+  values ($1, $2, $3, $4, $5, $6, $7, $8, $9)`);
+
+export const updateSale = statement<Written>(`${UPDATE} where user_id = $1 and id = $2`);
+
+export const updateSaleAndQuote = statement<[...Written, quote: string]>(`${UPDATE}, quote = $8 where user_id = $1 and id = $2`);
+
+/** Sales with a debt or with a provider call under way. */
+export const unsettledSalesOf = statement<[userId: string], SaleHead>(`select ${HEAD} from sales where user_id = $1 and ${UNSETTLED}`);
+
+export const receiptPage = statement<Before, SaleRow>(`select ${HEAD}, quote from sales where user_id = $1 ${NEWEST}`);
+
+export const paymentPage = statement<Before, SaleRow>(
+  `select ${HEAD}, quote from sales where user_id = $1 and state -> 'payment' is not null ${NEWEST}`
+);
+
+export const debtPage = statement<Before, SaleRow>(
+  `select ${HEAD}, quote from sales where user_id = $1 and outstanding_cents > 0 ${NEWEST}`
+);
+
+/** Receipts, and sales that never got one although the provider took or held money. */
+export const salesOnTheBooksOf = statement<[userId: string], SaleRow>(
+  `select ${HEAD}, quote from sales where user_id = $1 and (paid_at is not null or state -> 'moves' is not null)`
+);
+
+export const saleIdsOf = statement<[userId: string], { id: string }>('select id from sales where user_id = $1');
+
+export const dueSales = statement<[now: Date, withCalls: boolean, limit: number], { userId: string; id: string }>(
+  `select user_id, id from sales where due_at <= $1 and (state -> 'calls' is not null) = $2 order by due_at limit $3`
+);
+
+export const overdueSalePage = statement<
+  [today: string, afterUserId: string, afterId: string],
+  SaleHead & { cardNumber: string | null; email: string | null }
+>(`
+  select ${HEAD}, card_number, email from sales join users using (user_id)
+  where outstanding_cents > 0 and status = 'paid' and (user_id, id) > ($2, $3) and exists (
+    select from json_array_elements(state -> 'payment' -> 'parts') as part
+    where part ->> 'status' = 'failed' or (part ->> 'status' = 'due' and part ->> 'dueDate' < $1))
+  order by user_id, id limit ${PAGE_ROWS}`);
+
+export const insertNobody = statement<[userId: string, createdAt: Date]>('insert into users (user_id, created_at) values ($1, $2)');

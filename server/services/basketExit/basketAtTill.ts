@@ -1,0 +1,101 @@
+import type { CommitRequest, TillLine } from '@loyalty/core/api/till';
+import { linesAtFinish, type ScannedLine } from '@loyalty/core/basket/lines';
+import type { BasketExit, BasketRow } from '../../database/tables/baskets';
+import type { ShopperTransaction } from '../../database/transaction';
+import { lockLiveBasket } from '../../repositories/basketRepository';
+import { conflict, notFound } from '../../utils/refusal';
+import type { Shelf } from '../reference/shelf';
+import { type Money, nowMs, todayOf } from '../sales/money';
+import { CLAIM_MS, codeExpired, codeUsed } from '../sales/presentedCode';
+import type { Sale } from '../sales/sale';
+import { resolveTillLines } from '../sales/saleItems';
+import { openChecksOf } from '../sales/saleView';
+import { EXIT_MS, hasLapsed, saveBasket, voidClaimingSale } from './exitBasket';
+
+export const freezeLines = ({ settings }: Money, { lines }: BasketRow, shelf: Shelf): ReturnType<typeof linesAtFinish> =>
+  linesAtFinish(lines, { find: ean => shelf.product(ean), templates: settings.scaleTemplates });
+
+export const newExit = (money: Money): BasketExit => ({ day: todayOf(money), endsAt: nowMs(money) + EXIT_MS });
+
+const holds = (money: Money, sale: Sale, { exit }: BasketRow): boolean =>
+  exit?.claim?.saleId === sale.id && exit.claim.endsAt > nowMs(money);
+
+/** Takes the basket from any other sale that may be displaced, and answers with this sale's claim on it. */
+async function claim(money: Money, tx: ShopperTransaction, sale: Sale, basket: BasketRow, takeOver: boolean): Promise<Partial<BasketExit>> {
+  if (basket.storeId !== sale.storeId) throw conflict('wrong_store', 'This basket was filled in another store');
+  const now = nowMs(money);
+  const earlier = basket.exit?.claim;
+  const isOwn = earlier?.saleId === sale.id;
+  if (earlier && !isOwn) {
+    if (earlier.endsAt > now && !takeOver) throw codeUsed();
+    await voidClaimingSale(money, tx, basket);
+  }
+  sale.state.basketId = basket.id;
+  // A decline stands until the shopper confirms again, whichever till has the basket.
+  const wasDeclined = basket.exit?.till === 'declined';
+  if (wasDeclined && !sale.state.grant) sale.state.declined ??= 'card_declined';
+  return {
+    claim: { saleId: sale.id, endsAt: now + CLAIM_MS },
+    till: wasDeclined ? 'declined' : 'scanned',
+    ageCleared: isOwn ? basket.exit?.ageCleared : undefined,
+  };
+}
+
+export async function claimExitCode(money: Money, tx: ShopperTransaction, sale: Sale, code: string, takeOver: boolean): Promise<BasketRow> {
+  const basket = await tx.one(lockLiveBasket(sale.userId));
+  if (!basket?.exit || basket.exit.code !== code || hasLapsed(money, basket)) throw codeExpired();
+  if (holds(money, sale, basket)) return basket;
+  saveBasket(money, tx, basket, { exit: { ...basket.exit, ...(await claim(money, tx, sale, basket, takeOver)) } });
+  return basket;
+}
+
+/** For a dead phone: the basket as last synced. It has no exit code and no choice, and staff must check it. */
+export async function takeLiveBasket(
+  money: Money,
+  tx: ShopperTransaction,
+  sale: Sale,
+  shelf: Shelf,
+  takeOver: boolean
+): Promise<BasketRow> {
+  const basket = await tx.one(lockLiveBasket(sale.userId));
+  if (!basket) throw notFound('basket_not_found', 'This shopper has no basket');
+  if (holds(money, sale, basket) && !basket.exit!.code) return basket;
+
+  const claimed = await claim(money, tx, sale, basket, takeOver);
+  const frozen = hasLapsed(money, basket) ? null : basket.exit;
+  const { day, endsAt } = frozen ?? newExit(money);
+  sale.state.declined = undefined;
+  saveBasket(money, tx, basket, {
+    status: 'awaiting_payment',
+    editedAt: money.clock.now(),
+    lines: frozen ? basket.lines : freezeLines(money, basket, shelf).lines,
+    spotCheck: true,
+    exit: { day, endsAt, ...claimed, till: 'scanned' },
+  });
+  return basket;
+}
+
+/** Replaces the basket's lines with what staff found in it. The shopper's confirmation stands unless the total is now higher. */
+export function correctBasket(money: Money, tx: ShopperTransaction, basket: BasketRow, tillLines: readonly TillLine[], shelf: Shelf): void {
+  const merged = new Map<string, ScannedLine>();
+  for (const line of resolveTillLines(tillLines, shelf, money.settings.scaleTemplates, basket.lines)) {
+    merged.set(line.id, { ...line, qty: line.qty + (merged.get(line.id)?.qty ?? 0) });
+  }
+  saveBasket(money, tx, basket, { lines: [...merged.values()] });
+}
+
+export function clearChecks(
+  money: Money,
+  tx: ShopperTransaction,
+  sale: Sale,
+  basket: BasketRow,
+  staff: NonNullable<CommitRequest['staff']>
+): void {
+  const checks = openChecksOf(basket).filter(check => staff.cleared.includes(check));
+  if (checks.length === 0) return;
+  sale.state.cleared = [...(sale.state.cleared ?? []), ...checks.map(check => ({ check, staffId: staff.id, at: nowMs(money) }))];
+  saveBasket(money, tx, basket, {
+    spotCheck: basket.spotCheck && !checks.includes('rescan'),
+    exit: checks.includes('age') ? { ...basket.exit!, ageCleared: true } : basket.exit,
+  });
+}

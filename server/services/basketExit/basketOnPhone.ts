@@ -1,0 +1,120 @@
+import { randomBytes } from 'node:crypto';
+import type { SelfScanBasket } from '@loyalty/core/api/baskets';
+import type { Choice } from '@loyalty/core/api/payments';
+import { makeExitCode } from '@loyalty/core/barcodes/shopperCodes';
+import type { BasketRow } from '../../database/tables/baskets';
+import type { ShopperTransaction } from '../../database/transaction';
+import { bankCardsOf } from '../../repositories/bankCardRepository';
+import { basketById, lockBasket } from '../../repositories/basketRepository';
+import { insertTillCode } from '../../repositories/tillCodeRepository';
+import { MINUTE_MS, shifted } from '../../utils/clock';
+import { conflict, notFound, type Refusal } from '../../utils/refusal';
+import { sha256 } from '../../utils/secrets';
+import { basketAnswer } from '../baskets/basketAnswer';
+import { offerUsesOf } from '../offers/offersAtCheckout';
+import { checkChoice } from '../payments/choice';
+import { type Money, nowMs } from '../sales/money';
+import { CLAIM_MS } from '../sales/presentedCode';
+import { priceBasket, priceBooksOf, type Pricer } from '../sales/priceSale';
+import { saveSale } from '../sales/sale';
+import { checkAmount, itemRecalled } from '../sales/saleItems';
+import { openChecksOf } from '../sales/saleView';
+import { freezeLines, newExit } from './basketAtTill';
+import { claimingSaleOf, EXIT_MS, exitEndsAt, hasLapsed, isConfirmedFor, openAgain, salePending, saveBasket } from './exitBasket';
+
+type Step = (tx: ShopperTransaction, basket: BasketRow, pricer: Pricer) => void | Promise<void>;
+
+/** Longer than any exit code can live: its 30 minutes, and a claim made in the last of them. */
+const EXIT_LOOKUP_MS = EXIT_MS + CLAIM_MS + MINUTE_MS;
+
+const basketClosed = (): Refusal => conflict('basket_closed', 'This basket has been paid or abandoned');
+
+async function answerFor(money: Money, tx: ShopperTransaction, basket: BasketRow, pricer: Pricer): Promise<SelfScanBasket> {
+  const { exit, status } = basket;
+  const sale = await claimingSaleOf(tx, basket);
+  // From the commit on, the sale holds the offers and the kitty, so pricing the basket again would leave them out.
+  const { totals } = sale && sale.status !== 'open' ? sale.quote : await priceBasket(money, pricer, basket, sale);
+  const answer = basketAnswer(basket, totals);
+  if (!exit) return answer;
+  return {
+    ...answer,
+    exitCode: exit.code,
+    exitExpiresInMs: exit.code ? Math.max(0, exitEndsAt(exit) - nowMs(money)) : undefined,
+    choice: exit.choice,
+    confirmed: exit.till !== 'declined' && isConfirmedFor(basket, totals),
+    till: exit.till,
+    declined: sale?.state.declined,
+    checks: exit.till || status === 'paid' ? openChecksOf(basket) : answer.checks,
+    receiptId: status === 'paid' ? sale?.id : undefined,
+  };
+}
+
+async function findBasket({ db }: Money, userId: string, id: string): Promise<BasketRow> {
+  const basket = await db.one(basketById(userId, id));
+  if (!basket) throw notFound('basket_not_found', 'There is no such basket');
+  return basket;
+}
+
+/** Does one step on a basket under the lock, and answers with the basket. An exit that has run out is undone first. */
+async function onBasket(money: Money, { userId, id, storeId }: BasketRow, step?: Step): Promise<SelfScanBasket> {
+  const books = await priceBooksOf(money, storeId);
+  return money.db.forShopper(userId, [lockBasket(userId, id), offerUsesOf(userId)], async (tx, [[row], uses]) => {
+    const basket = row!;
+    const pricer = { ...books, queries: tx, shopper: tx.shopper, uses };
+    if (hasLapsed(money, basket)) await openAgain(money, tx, basket);
+    await step?.(tx, basket, pricer);
+    return answerFor(money, tx, basket, pricer);
+  });
+}
+
+/** A basket that is no longer open, as the phone shows it. */
+export const readExitBasket = (money: Money, basket: BasketRow): Promise<SelfScanBasket> => onBasket(money, basket);
+
+/** Freezes the prices and gives the exit code. Finishing again answers with the same code. */
+export async function finishBasket(money: Money, userId: string, id: string): Promise<SelfScanBasket> {
+  const found = await findBasket(money, userId, id);
+  const code = makeExitCode(randomBytes);
+  await money.db.run(insertTillCode(sha256(code), userId, shifted(money.clock.now(), EXIT_LOOKUP_MS), null, null));
+
+  return onBasket(money, found, (tx, basket, { shelf }) => {
+    if (basket.status === 'awaiting_payment') return;
+    if (basket.status !== 'open') throw basketClosed();
+    if (basket.lines.length === 0) throw conflict('basket_empty', 'Scan something first');
+    const { lines, recalled } = freezeLines(money, basket, shelf);
+    if (recalled.length > 0) throw itemRecalled(recalled);
+    checkAmount(lines);
+    saveBasket(money, tx, basket, { status: 'awaiting_payment', editedAt: money.clock.now(), lines, exit: { ...newExit(money), code } });
+  });
+}
+
+export const reopenBasket = async (money: Money, userId: string, id: string): Promise<SelfScanBasket> =>
+  onBasket(money, await findBasket(money, userId, id), async (tx, basket) => {
+    if (basket.status === 'awaiting_payment') await openAgain(money, tx, basket, money.clock.now());
+    else if (basket.status !== 'open') throw basketClosed();
+  });
+
+/** Records what the shopper agrees to pay, and how. After a decline this is what lets the till try again. */
+export const confirmBasket = async (
+  money: Money,
+  userId: string,
+  id: string,
+  request: Choice & { totalCents: number; dueCents?: number }
+): Promise<SelfScanBasket> =>
+  onBasket(money, await findBasket(money, userId, id), async (tx, basket, pricer) => {
+    if (basket.status === 'open') throw conflict('basket_not_finished', 'Finish the basket first');
+    if (basket.status !== 'awaiting_payment') throw basketClosed();
+    if (basket.exit!.till === 'pending') throw salePending();
+
+    const choice = await checkChoice(money, tx, tx.shopper, await tx.run(bankCardsOf(userId)), request);
+    const exit = { ...basket.exit!, choice, confirmed: undefined };
+    const { totals } = await priceBasket(money, pricer, { ...basket, exit });
+    const { totalCents, dueCents } = totals;
+    if (request.totalCents !== totalCents || (request.dueCents ?? dueCents) !== dueCents) {
+      const asked = await answerFor(money, tx, { ...basket, exit }, pricer);
+      throw conflict('quote_changed', `The total is now ${totalCents} cents, with ${dueCents} due`, { basket: asked });
+    }
+
+    const sale = await claimingSaleOf(tx, basket);
+    if (sale) saveSale(money, tx, { ...sale, state: { ...sale.state, grant: undefined, declined: undefined } });
+    saveBasket(money, tx, basket, { exit: { ...exit, confirmed: { totalCents, dueCents }, till: sale && 'scanned' } });
+  });

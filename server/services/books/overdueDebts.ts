@@ -1,0 +1,35 @@
+import type { OverdueDebt } from '@loyalty/core/api/books';
+import { idSchema } from '@loyalty/core/api/common';
+import { isOverdue, nextTryOf, outstandingOf } from '@loyalty/core/instalments';
+import { sumOf } from '@loyalty/core/money';
+import { z } from 'zod';
+import { overdueSalePage } from '../../repositories/saleRepository';
+import { type Page, readCursor, toPage } from '../../utils/paging';
+import type { Platform } from '../platform';
+import { LOWEST_ID } from '../receipts/newestFirst';
+import { todayOf } from '../sales/money';
+import { receiptNumberOf } from '../sales/saleLookup';
+
+export async function listOverdueDebts(platform: Platform, cursor?: string): Promise<Page<OverdueDebt>> {
+  const today = todayOf(platform);
+  const [userId, id] = readCursor(cursor, z.tuple([idSchema, idSchema])) ?? [LOWEST_ID, LOWEST_ID];
+  return toPage(
+    await platform.db.run(overdueSalePage(today, userId, id)),
+    row => [row.userId, row.id],
+    ({ id: paymentId, cardNumber, email, state }) => {
+      const { parts } = state.payment!;
+      const overdue = parts.filter(part => isOverdue(part, today));
+      return {
+        paymentId,
+        receiptNumber: receiptNumberOf(paymentId),
+        cardNumber,
+        email,
+        overdueSince: overdue[0]!.dueDate,
+        overdueCents: outstandingOf(overdue),
+        outstandingCents: outstandingOf(parts),
+        failedTries: sumOf(overdue, part => part.failedTries),
+        nextTry: overdue.flatMap(part => nextTryOf(part) ?? []).sort()[0] ?? null,
+      };
+    }
+  );
+}

@@ -1,0 +1,30 @@
+import type { CreditStanding } from '@loyalty/core/api/payments';
+import { type DebtPart, isCreditBlocked, outstandingOf, overdueOf } from '@loyalty/core/instalments';
+import type { ShopperTransaction } from '../../database/transaction';
+import { type SaleHead, unsettledSalesOf } from '../../repositories/saleRepository';
+import { standingOf } from '../../repositories/tillCodeRepository';
+import type { Platform } from '../platform';
+import { todayOf } from '../sales/money';
+
+const partsOf = (sales: readonly SaleHead[]): DebtPart[] => sales.flatMap(({ state }) => state.payment?.parts ?? []);
+
+/** Sets or lifts the shopper's block. Call it after saving a sale whose debt has changed. */
+export async function reviewCredit({ events }: Platform, tx: ShopperTransaction): Promise<void> {
+  const parts = partsOf(await tx.run(unsettledSalesOf(tx.shopper.userId)));
+  const { checkout } = tx.shopper;
+  const wasBlocked = checkout.creditBlocked === true;
+  if (isCreditBlocked(parts, wasBlocked) === wasBlocked) return;
+  tx.setCheckout({ ...checkout, creditBlocked: wasBlocked ? undefined : true });
+  if (!wasBlocked) events.notice(tx, { topic: 'credit_blocked' });
+}
+
+export async function readCreditStanding(platform: Platform, userId: string): Promise<CreditStanding> {
+  const [[shopper], sales] = await platform.db.together(standingOf(userId), unsettledSalesOf(userId));
+  const parts = partsOf(sales);
+  return {
+    blocked: shopper?.checkout.creditBlocked === true,
+    outstandingCents: outstandingOf(parts),
+    overdueCents: overdueOf(parts, todayOf(platform)),
+    limitCents: platform.settings.creditCapCents,
+  };
+}

@@ -1,0 +1,62 @@
+import { randomBytes } from 'node:crypto';
+import type { Choice, LatestSale } from '@loyalty/core/api/payments';
+import { makePaymentToken } from '@loyalty/core/barcodes/shopperCodes';
+import type { ShopperTransaction } from '../../database/transaction';
+import { bankCardsOf } from '../../repositories/bankCardRepository';
+import { deleteExpiredTillCodes, insertTillCode, latestSaleEventOf, standingOf } from '../../repositories/tillCodeRepository';
+import { SECOND_MS, shifted } from '../../utils/clock';
+import type { Job } from '../../utils/job';
+import { unauthorised } from '../../utils/refusal';
+import { sha256 } from '../../utils/secrets';
+import type { Platform } from '../platform';
+import type { Money } from '../sales/money';
+import { checkChoice } from './choice';
+
+export const TOKEN_MS = 60 * SECOND_MS;
+
+/** Kills every token of the shopper's that no sale has claimed. Those issued from now on carry the choice with this digest. */
+export function killTokens(tx: ShopperTransaction, tokenChoice?: string): number {
+  const { checkout } = tx.shopper;
+  const tokenEpoch = (checkout.tokenEpoch ?? 0) + 1;
+  tx.setCheckout({ ...checkout, tokenEpoch, tokenChoice });
+  return tokenEpoch;
+}
+
+export async function issueToken(money: Money, userId: string, asked: Choice): Promise<{ token: string; expiresInMs: number }> {
+  const { db, clock } = money;
+  const [[shopper], cards] = await db.together(standingOf(userId), bankCardsOf(userId));
+  if (!shopper) throw unauthorised('signed_out', 'Sign in again');
+  const choice = await checkChoice(money, db, shopper, cards, asked);
+  const choiceText = JSON.stringify(choice);
+
+  // The choice that a shopper starts from, and returns to after each payment, has no digest: such a token needs no lock.
+  const onDefaultCard = cards.some(card => card.isDefault && card.id === choice.paymentMethodId);
+  const isPlain = choice.mode === 'immediate' && onDefaultCard && !choice.useKitty && !choice.voucherIds;
+  const digest = isPlain ? undefined : sha256(choiceText).toString('base64url', 0, 9);
+  const epoch =
+    digest === shopper.checkout.tokenChoice
+      ? (shopper.checkout.tokenEpoch ?? 0)
+      : await db.forShopper(userId, tx => {
+          const { checkout } = tx.shopper;
+          return digest === checkout.tokenChoice ? (checkout.tokenEpoch ?? 0) : killTokens(tx, digest);
+        });
+
+  for (;;) {
+    const token = makePaymentToken(randomBytes);
+    const isNew = await db.one(insertTillCode(sha256(token), userId, shifted(clock.now(), TOKEN_MS), epoch, choiceText));
+    if (isNew) return { token, expiresInMs: TOKEN_MS };
+  }
+}
+
+export async function readLatestSale({ db }: Platform, userId: string): Promise<LatestSale> {
+  const event = await db.one(latestSaleEventOf(userId));
+  if (!event) return { status: 'none' };
+  const { kind: _, ...news } = event.happening;
+  return { ...news, at: event.createdAt.toISOString() };
+}
+
+export const tillCodeCleanUp = ({ db, clock }: Platform): Job => ({
+  name: 'expired till codes',
+  everySeconds: 30,
+  runDue: () => db.run(deleteExpiredTillCodes(clock.now())).then(() => 0),
+});

@@ -1,0 +1,35 @@
+import type { Voucher } from '@loyalty/core/api/kitty';
+import type { RouteAnswer } from '@loyalty/core/api/routeTable';
+import { kittyPage } from '../../repositories/kittyRepository';
+import { standingOf } from '../../repositories/tillCodeRepository';
+import { voucherPage } from '../../repositories/voucherRepository';
+import type { Page } from '../../utils/paging';
+import type { Platform } from '../platform';
+import { todayOf } from '../sales/money';
+import { newestFirst, readNewestCursor } from './newestFirst';
+
+export async function readKitty({ db }: Platform, userId: string, cursor?: string): Promise<RouteAnswer<'GET /kitty'>> {
+  const [rows, [shopper]] = await db.together(kittyPage(userId, ...readNewestCursor(cursor)), standingOf(userId));
+  return {
+    balanceCents: shopper?.kittyBalanceCents ?? 0,
+    pendingCents: shopper?.kittyPendingCents ?? 0,
+    ...newestFirst(
+      rows,
+      row => row.createdAt,
+      row => ({ ...row, createdAt: row.createdAt.toISOString() })
+    ),
+  };
+}
+
+export async function listVouchers(
+  platform: Platform,
+  userId: string,
+  query: { cursor?: string; status?: Voucher['status'] }
+): Promise<Page<Voucher>> {
+  const rows = await platform.db.run(voucherPage(userId, todayOf(platform), query.status ?? null, ...readNewestCursor(query.cursor)));
+  return newestFirst(
+    rows,
+    row => row.createdAt,
+    ({ createdAt: _, ...voucher }) => voucher
+  );
+}

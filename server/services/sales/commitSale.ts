@@ -1,0 +1,161 @@
+import type { Choice, DeclineReason } from '@loyalty/core/api/payments';
+import type { CommitRequest, TillSale } from '@loyalty/core/api/till';
+import { debitsOf, openParts, outstandingOf } from '@loyalty/core/instalments';
+import { sumOf } from '@loyalty/core/money';
+import type { ProviderCall, SalePayment } from '../../database/tables/money';
+import type { ShopperTransaction } from '../../database/transaction';
+import { type BankCardRow, bankCardsOf } from '../../repositories/bankCardRepository';
+import type { BasketRow } from '../../database/tables/baskets';
+import { saleOf, unsettledSalesOf } from '../../repositories/saleRepository';
+import { conflict, declined, Refusal } from '../../utils/refusal';
+import { clearChecks } from '../basketExit/basketAtTill';
+import { basketOfSale, isConfirmedFor, salePending, saveBasket } from '../basketExit/exitBasket';
+import { offerUsesOf } from '../offers/offersAtCheckout';
+import { isExpired } from '../payments/choice';
+import { runCalls } from '../payments/runCalls';
+import { startCall } from '../payments/startCalls';
+import { type Money, nowMs, providerOf, todayOf } from './money';
+import { codeExpired } from './presentedCode';
+import { choiceOf, priceBooksOf, repriceSale } from './priceSale';
+import { owedOn, type Sale, saleFrom, saveSale } from './sale';
+import { checkRecalls } from './saleItems';
+import { refUsed, saleNotFound, type Till, tillTransactionId, withShopperOfSale } from './saleLookup';
+import { openChecksOf, tillSaleOf } from './saleView';
+import { declineSale, reserve, settleSale } from './settlement';
+
+const DECLINES: Readonly<Record<DeclineReason, string>> = {
+  card_declined: 'The card was declined',
+  no_card: "The shopper's card has been removed",
+  card_expired: "The shopper's card has expired",
+  credit_blocked: 'Deferred payment and instalments are blocked for this shopper',
+  credit_limit: "This would pass the shopper's credit limit",
+  no_answer: 'The provider never received the payment, and nothing was charged',
+};
+
+const declinedFor = (reason: DeclineReason): Refusal => declined('declined', DECLINES[reason], { reason });
+
+/** Why an open sale, freshly priced, cannot be committed as asked. */
+function obstacleTo(
+  money: Money,
+  sale: Sale,
+  basket: BasketRow | undefined,
+  choice: Choice | undefined,
+  request: CommitRequest
+): Refusal | undefined {
+  const { totals } = sale.quote;
+  const { grant, declined: declineReason } = sale.state;
+  const needsCard = request.tender === 'phone' && totals.dueCents > 0;
+  const spends = totals.kittySpentCents + totals.voucherCents > 0;
+  const now = nowMs(money);
+
+  if ((basket?.exit?.claim?.endsAt ?? Infinity) <= now || ((needsCard || spends) && grant && grant.endsAt <= now)) return codeExpired();
+  if (request.dueCents !== totals.dueCents) {
+    return conflict('quote_changed', `${totals.dueCents} cents are now due`, { sale: tillSaleOf(sale, basket) });
+  }
+  if (needsCard && declineReason) return declinedFor(declineReason);
+
+  const agreed = grant !== undefined || (basket !== undefined && isConfirmedFor(basket, totals));
+  if ((needsCard && (!agreed || !choice || choice.mode === 'at_till')) || (spends && !agreed)) {
+    return conflict('awaiting_shopper', 'The shopper has not agreed to pay this amount with their phone');
+  }
+  const checks = openChecksOf(basket);
+  return checks.length > 0 ? conflict('staff_needed', 'A member of staff must check this basket', { checks }) : undefined;
+}
+
+/** The payment that the choice asks for, or why the shopper cannot have it. */
+async function planPayment(
+  money: Money,
+  tx: ShopperTransaction,
+  dueCents: number,
+  choice: Choice,
+  card?: BankCardRow
+): Promise<SalePayment | DeclineReason> {
+  const today = todayOf(money);
+  if (!card) return 'no_card';
+  if (isExpired(card, today)) return 'card_expired';
+
+  const parts = openParts(debitsOf(choice.mode, dueCents, today, choice.deferDays), today);
+  if (parts.length > 0) {
+    if (tx.shopper.checkout.creditBlocked) return 'credit_blocked';
+    const owedCents = sumOf(await tx.run(unsettledSalesOf(tx.shopper.userId)), ({ state }) => owedOn(state));
+    if (owedCents + outstandingOf(parts) > money.settings.creditCapCents) return 'credit_limit';
+  }
+  return { mode: choice.mode as SalePayment['mode'], deferDays: choice.deferDays, cardId: card.id, cardLast4: card.last4, parts };
+}
+
+/** Reserves what the sale spends. With nothing for the provider to do it is paid at once; otherwise the call to make comes back. */
+async function takePayment(
+  money: Money,
+  tx: ShopperTransaction,
+  sale: Sale,
+  basket: BasketRow | undefined,
+  tender: CommitRequest['tender'],
+  cards: readonly BankCardRow[]
+): Promise<ProviderCall[]> {
+  const { dueCents } = sale.quote.totals;
+  const commit = { at: nowMs(money), day: todayOf(money), tender };
+  if (tender === 'external' || dueCents === 0) {
+    reserve(money, tx, sale, { ...commit, mode: 'at_till' });
+    await settleSale(money, tx, sale, basket);
+    return [];
+  }
+
+  providerOf(money);
+  const choice = choiceOf(tx.shopper, sale, basket) as Choice;
+  const card = cards.find(({ id }) => id === choice.paymentMethodId);
+  const payment = await planPayment(money, tx, dueCents, choice, card);
+  if (typeof payment === 'string') {
+    declineSale(money, tx, sale, basket, payment);
+    return [];
+  }
+
+  reserve(money, tx, sale, { ...commit, mode: payment.mode });
+  sale.state.payment = payment;
+  if (basket?.exit) saveBasket(money, tx, basket, { exit: { ...basket.exit, till: 'pending' } });
+  const [kind, amountCents] =
+    payment.mode === 'deferred' ? (['hold', dueCents] as const) : (['charge', dueCents - owedOn(sale.state)] as const);
+  return [startCall(money, sale, { purpose: 'sale', kind, amountCents, providerToken: card!.providerToken })];
+}
+
+/** The calls that a repeat of the commit sends again, under their first keys. */
+function repeatCommit({ status, state, quote }: Sale, request: CommitRequest): ProviderCall[] {
+  const isSame = state.commit?.tender === request.tender && quote.totals.dueCents === request.dueCents;
+  if (isSame && status === 'paid') return [];
+  if (isSame && status === 'pending') return state.calls!.filter(call => call.purpose === 'sale');
+  if (status === 'pending') throw salePending();
+  throw state.lostBasket ? codeExpired() : refUsed();
+}
+
+/** Takes payment. The answer is paid or pending; anything else is thrown. */
+export async function commitSale(money: Money, till: Till, ref: string, request: CommitRequest): Promise<TillSale> {
+  const id = tillTransactionId(till, 'sale', ref);
+  const { shelf, offers } = await priceBooksOf(money, till.storeId);
+
+  const begun = await withShopperOfSale(money, id, async userId => {
+    if (!userId) throw userId === null ? refUsed() : saleNotFound();
+    const reads = [saleOf(userId, id), offerUsesOf(userId), bankCardsOf(userId)] as const;
+
+    // A refusal is returned, not thrown, where the transaction has something to keep: a cleared check or a new quote.
+    return money.db.forShopper(userId, reads, async (tx, [[row], uses, cards]) => {
+      if (!row) throw saleNotFound();
+      const sale = saleFrom(row);
+      if (sale.status !== 'open') return { sale, calls: repeatCommit(sale, request) };
+
+      const basket = await basketOfSale(tx, sale);
+      if (basket) checkRecalls(basket.lines, shelf);
+      if (basket && request.staff) clearChecks(money, tx, sale, basket, request.staff);
+      sale.quote = await repriceSale(money, { shelf, offers, queries: tx, shopper: tx.shopper, uses }, sale, basket);
+      const obstacle = obstacleTo(money, sale, basket, choiceOf(tx.shopper, sale, basket), request);
+      const calls = obstacle ? [] : await takePayment(money, tx, sale, basket, request.tender, cards);
+      saveSale(money, tx, sale);
+      return obstacle ?? { sale, calls };
+    });
+  });
+  if (begun instanceof Refusal) throw begun;
+
+  const sale = await runCalls(money, begun.sale, begun.calls);
+  if (sale.status === 'open') throw declinedFor(sale.state.declined ?? 'card_declined');
+  // Another request may have moved the sale on while the provider was thinking.
+  repeatCommit(sale, request);
+  return tillSaleOf(sale);
+}

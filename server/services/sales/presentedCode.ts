@@ -1,0 +1,57 @@
+import { recogniseShopperCode, type ShopperCode } from '@loyalty/core/barcodes/shopperCodes';
+import type { ShopperTransaction } from '../../database/transaction';
+import { holderOfCard, tillCodeOf, type TillCodeRow } from '../../repositories/tillCodeRepository';
+import { MINUTE_MS } from '../../utils/clock';
+import { conflict, notFound, type Refusal } from '../../utils/refusal';
+import { sha256 } from '../../utils/secrets';
+import { type Money, nowMs } from './money';
+import type { Sale } from './sale';
+import { tellPhone } from './saleView';
+
+/** How long a token or an exit code stays with the first sale that presents it. */
+export const CLAIM_MS = 15 * MINUTE_MS;
+
+export interface PresentedCode extends ShopperCode {
+  /** Unknown once an expired token or exit code has been cleaned away. */
+  userId?: string;
+  digest?: string;
+  row?: TillCodeRow;
+}
+
+export const unknownCode = (): Refusal => notFound('unknown_code', 'This is not a loyalty number, a payment token or an exit code of ours');
+export const codeExpired = (): Refusal => conflict('code_expired', 'This code is no longer valid; ask the shopper for a fresh one');
+export const codeUsed = (): Refusal => conflict('code_used', 'Another sale has already taken this code');
+
+export async function identifyCode({ db }: Money, scanned: string): Promise<PresentedCode> {
+  const code = recogniseShopperCode(scanned);
+  if (!code) throw unknownCode();
+  if (code.kind === 'loyalty') {
+    const holder = await db.one(holderOfCard(code.code));
+    if (!holder) throw unknownCode();
+    return { kind: code.kind, code: code.code, userId: holder.userId };
+  }
+  const hash = sha256(code.code);
+  const row = await db.one(tillCodeOf(hash));
+  return { kind: code.kind, code: code.code, userId: row?.userId, digest: hash.toString('base64url', 0, 12), row };
+}
+
+/** Gives the sale the token's choice, if it is the first to present it. The shopper's lock decides who is first. */
+export function claimToken(money: Money, tx: ShopperTransaction, sale: Sale, { digest = '', row }: PresentedCode): void {
+  const now = nowMs(money);
+  const { grant } = sale.state;
+  if (grant?.digest === digest) {
+    if (grant.endsAt <= now) throw codeExpired();
+    return;
+  }
+
+  const { checkout, cardStatus } = tx.shopper;
+  const claims = checkout.claims?.filter(([, expiresAt]) => expiresAt > now) ?? [];
+  if (claims.some(([claimed]) => claimed === digest)) throw codeUsed();
+  if (!row?.choice || +row.expiresAt <= now || row.tokenEpoch !== (checkout.tokenEpoch ?? 0) || cardStatus === 'blocked')
+    throw codeExpired();
+
+  tx.setCheckout({ ...checkout, claims: [...claims, [digest, +row.expiresAt]] });
+  sale.state.grant = { digest, choice: row.choice, endsAt: now + CLAIM_MS };
+  sale.state.declined = undefined;
+  tellPhone(money, tx, sale, 'open');
+}

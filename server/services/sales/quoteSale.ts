@@ -1,0 +1,99 @@
+import type { QuoteRequest, TillSale } from '@loyalty/core/api/till';
+import type { ShopperTransaction } from '../../database/transaction';
+import type { BasketRow } from '../../database/tables/baskets';
+import { saleOf } from '../../repositories/saleRepository';
+import { badRequest, conflict } from '../../utils/refusal';
+import { sha256 } from '../../utils/secrets';
+import { basketOfSale, salePending } from '../basketExit/exitBasket';
+import { claimExitCode, correctBasket, takeLiveBasket } from '../basketExit/basketAtTill';
+import { offerUsesOf } from '../offers/offersAtCheckout';
+import type { Shelf } from '../reference/shelf';
+import type { Money } from './money';
+import { claimToken, codeExpired, identifyCode, type PresentedCode, unknownCode } from './presentedCode';
+import { choiceOf, priceBooksOf, priceItems, repriceSale } from './priceSale';
+import { newSale, type Sale, saleFrom, saveSale } from './sale';
+import { resolveTillLines, saleItemsOf } from './saleItems';
+import { bindSale, isShopperGone, refUsed, saleNotFound, type Till, tillTransactionId, withShopperOfSale } from './saleLookup';
+import { tillSaleOf } from './saleView';
+
+const codeNeeded = (): Error => badRequest('code_needed', "A new sale needs the shopper's code");
+
+/** Applies a code to the sale, and answers with the basket that the sale then holds. */
+async function present(
+  money: Money,
+  tx: ShopperTransaction,
+  sale: Sale,
+  presented: PresentedCode | undefined,
+  request: QuoteRequest,
+  shelf: Shelf
+): Promise<BasketRow | undefined> {
+  if (presented?.kind === 'exit') return claimExitCode(money, tx, sale, presented.code, request.takeOver === true);
+  if (presented?.kind === 'token') claimToken(money, tx, sale, presented);
+  if (presented?.kind === 'loyalty') {
+    if (tx.shopper.cardNumber !== presented.code) throw unknownCode();
+    sale.state.grant = undefined;
+  }
+  if (presented && request.basket) return takeLiveBasket(money, tx, sale, shelf, request.takeOver === true);
+  return basketOfSale(tx, sale);
+}
+
+/** Opens a sale, or replaces its code or its lines, and prices it. */
+export async function quoteSale(money: Money, till: Till, ref: string, request: QuoteRequest): Promise<TillSale> {
+  const id = tillTransactionId(till, 'sale', ref);
+  const digest = sha256(JSON.stringify(request)).toString('base64url', 0, 12);
+  const books = await priceBooksOf(money, till.storeId);
+  const presented = request.code === undefined ? undefined : await identifyCode(money, request.code);
+
+  const quoteFor = async (userId: string | null | undefined): Promise<TillSale> => {
+    if (userId === null) throw refUsed();
+    if (userId === undefined) throw presented ? codeExpired() : codeNeeded();
+
+    return money.db.forShopper(userId, [saleOf(userId, id), offerUsesOf(userId)], async (tx, [[row], uses]) => {
+      if (row && row.status !== 'open') {
+        if (row.state.request === digest) return tillSaleOf(saleFrom(row));
+        throw row.status === 'pending' ? salePending() : refUsed();
+      }
+      if (presented?.userId && presented.userId !== userId) throw conflict('other_shopper', 'This sale is open for another shopper');
+      if (!row && !presented) throw codeNeeded();
+
+      const sale = row ? saleFrom(row) : newSale(userId, id, till);
+      const basket = await present(money, tx, sale, presented, request, books.shelf);
+      const pricer = { shelf: books.shelf, offers: books.offers, queries: tx, shopper: tx.shopper, uses };
+      if (basket && request.lines?.length) correctBasket(money, tx, basket, request.lines, books.shelf);
+      if (request.lines && !basket) {
+        const items = saleItemsOf(resolveTillLines(request.lines, books.shelf, money.settings.scaleTemplates), books.shelf);
+        sale.quote = await priceItems(money, pricer, items, choiceOf(tx.shopper, sale, undefined));
+      } else {
+        sale.quote = await repriceSale(money, pricer, sale, basket);
+      }
+      sale.state.request = digest;
+      saveSale(money, tx, sale);
+      tx.afterCommit(() => money.recentSales.set(id, userId));
+      return tillSaleOf(sale, basket);
+    });
+  };
+
+  if (!presented?.userId) return withShopperOfSale(money, id, quoteFor);
+  return quoteFor(await bindSale(money, till, id, presented.userId)).catch(error =>
+    Promise.reject(isShopperGone(error) ? unknownCode() : error)
+  );
+}
+
+/** A sale's current state. An open one is priced afresh, since the shopper may have confirmed a choice since its quote. */
+export async function readSale(money: Money, till: Till, ref: string): Promise<TillSale> {
+  const id = tillTransactionId(till, 'sale', ref);
+  const books = await priceBooksOf(money, till.storeId);
+  return withShopperOfSale(money, id, async userId => {
+    if (userId === undefined) throw saleNotFound();
+    if (userId === null) return tillSaleOf({ ...newSale('', id, till), status: 'voided' });
+
+    return money.db.forShopper(userId, [saleOf(userId, id), offerUsesOf(userId)], async (tx, [[row], uses]) => {
+      if (!row) throw saleNotFound();
+      const sale = saleFrom(row);
+      if (sale.status !== 'open') return tillSaleOf(sale);
+      const basket = await basketOfSale(tx, sale);
+      sale.quote = await repriceSale(money, { ...books, queries: tx, shopper: tx.shopper, uses }, sale, basket);
+      return tillSaleOf(sale, basket);
+    });
+  });
+}

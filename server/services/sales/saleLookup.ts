@@ -1,0 +1,73 @@
+import { insertSaleLookup, moveSaleLookup, saleLookupOf } from '../../repositories/saleLookupRepository';
+import { saleHeadOf } from '../../repositories/saleRepository';
+import { conflict, notFound, Refusal } from '../../utils/refusal';
+import { sha256 } from '../../utils/secrets';
+import type { Money } from './money';
+import { newSale, saveSale } from './sale';
+
+export interface Till {
+  id: string;
+  storeId: string;
+}
+
+export const RECEIPT_NUMBER_DIGITS = 18;
+const RECEIPT_NUMBERS = 10n ** BigInt(RECEIPT_NUMBER_DIGITS);
+
+/** A version 8 UUID made from a till's reference, so that a repeated request names the same row on any process. */
+export function tillTransactionId(till: Till, kind: 'sale' | 'refund', ref: string): string {
+  const hex = sha256(`${till.id} ${kind} ${ref}`).toString('hex');
+  return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(13, 16)}-a${hex.slice(17, 20)}-${hex.slice(20, 32)}`;
+}
+
+/** Follows from the id, so one look-up row finds a sale by its reference, its receipt's id or its receipt's number. */
+export const receiptNumberOf = (saleId: string): string =>
+  String(BigInt(`0x${saleId.slice(0, 8)}${saleId.slice(-12)}`) % RECEIPT_NUMBERS).padStart(RECEIPT_NUMBER_DIGITS, '0');
+
+export const refUsed = (): Refusal => conflict('ref_used', 'This reference is closed; start the sale under a new one');
+
+export const saleNotFound = (): Refusal => notFound('sale_not_found', 'This till has no sale under that reference');
+
+export const isShopperGone = (error: unknown): boolean => error instanceof Refusal && error.code === 'unknown_shopper';
+
+/** Undefined for a reference that was never seen, null for one that is closed without a sale. */
+export const lookUpShopper = async (money: Money, saleId: string): Promise<string | null | undefined> =>
+  (await money.db.one(saleLookupOf(receiptNumberOf(saleId), saleId)))?.userId;
+
+/** Runs `work` for the sale's shopper. Deleting an account moves its sales, so a remembered shopper may be gone. */
+export async function withShopperOfSale<Result>(
+  money: Money,
+  saleId: string,
+  work: (userId: string | null | undefined) => Promise<Result>
+): Promise<Result> {
+  try {
+    return await work(money.recentSales.get(saleId) ?? (await lookUpShopper(money, saleId)));
+  } catch (error) {
+    if (!isShopperGone(error)) throw error;
+    money.recentSales.delete(saleId);
+    return work(await lookUpShopper(money, saleId));
+  }
+}
+
+/** Makes sure that no sale is ever opened under this reference for `userId`. False if one already was. */
+const supersede = (money: Money, till: Till, saleId: string, userId: string): Promise<boolean> =>
+  money.db
+    .forShopper(userId, [saleHeadOf(userId, saleId)], (tx, [[head]]) => {
+      if (!head) saveSale(money, tx, { ...newSale(userId, saleId, till), status: 'superseded' });
+      return !head || head.status === 'superseded';
+    })
+    .catch(error => isShopperGone(error) || Promise.reject(error));
+
+/**
+ * Points a reference at a shopper, or with null closes it, unless it is already closed or has a sale. Answers with where it then
+ * points. A reference whose first code was refused has no sale, and can serve the next shopper.
+ */
+export async function bindSale(money: Money, till: Till, saleId: string, userId: string | null): Promise<string | null> {
+  if (userId && money.recentSales.get(saleId) === userId) return userId;
+  const number = receiptNumberOf(saleId);
+  if (await money.db.one(insertSaleLookup(number, saleId, userId))) return userId;
+  for (;;) {
+    const bound = (await lookUpShopper(money, saleId)) ?? null;
+    if (bound === userId || bound === null || !(await supersede(money, till, saleId, bound))) return bound;
+    await money.db.run(moveSaleLookup(number, saleId, bound, userId));
+  }
+}

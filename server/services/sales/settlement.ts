@@ -1,0 +1,108 @@
+import type { DeclineReason } from '@loyalty/core/api/payments';
+import type { KittyEntry } from '@loyalty/core/api/kitty';
+import { type Day, monthOf } from '@loyalty/core/calendar';
+import type { SaleState } from '../../database/tables/money';
+import type { ShopperTransaction } from '../../database/transaction';
+import type { BasketRow } from '../../database/tables/baskets';
+import { addKittyEntry } from '../../repositories/kittyRepository';
+import { assignVouchers } from '../../repositories/voucherRepository';
+import { shifted } from '../../utils/clock';
+import { saveBasket } from '../basketExit/exitBasket';
+import { giveBackOffers, habitsOf, type HabitsRow, noteVisit, takeOffers } from '../offers/offersAtCheckout';
+import { killTokens } from '../payments/tokens';
+import type { Money } from './money';
+import type { Sale } from './sale';
+import { tellPhone } from './saleView';
+
+function holdKitty(tx: ShopperTransaction, cents: number): void {
+  const { checkout } = tx.shopper;
+  if (cents !== 0) tx.setCheckout({ ...checkout, heldCents: (checkout.heldCents ?? 0) + cents || undefined });
+}
+
+/** Adds to the savings of `day`'s month. Only the latest month is kept. */
+export function addSavings(tx: ShopperTransaction, day: Day, savedCents: number, kittyEarnedCents: number): void {
+  const { checkout } = tx.shopper;
+  const month = monthOf(day);
+  const old = checkout.savings;
+  if (old ? old.month > month : savedCents < 0 || kittyEarnedCents < 0) return;
+  const base = old?.month === month ? old : { savedCents: 0, kittyEarnedCents: 0 };
+  const savings = { month, savedCents: base.savedCents + savedCents, kittyEarnedCents: base.kittyEarnedCents + kittyEarnedCents };
+  tx.setCheckout({ ...checkout, savings });
+}
+
+/** Writes a sale's ledger entries, a millisecond apart so that the ledger shows them in this order. */
+export async function postToKitty(
+  money: Money,
+  tx: ShopperTransaction,
+  sale: Sale,
+  storeId: string,
+  entries: readonly [KittyEntry['type'], number][]
+): Promise<void> {
+  const label = (await money.reference.stores()).byId(storeId)?.name ?? '';
+  const now = money.clock.now();
+  entries.forEach(([type, amountCents], place) =>
+    addKittyEntry(tx, { type, amountCents, sourceId: sale.id, label, createdAt: shifted(now, place) })
+  );
+}
+
+/** Makes the sale pending, and takes its offers, vouchers and kitty out of any other sale's reach. */
+export function reserve(money: Money, tx: ShopperTransaction, sale: Sale, commit: NonNullable<SaleState['commit']>): void {
+  const { totals, voucherIds } = sale.quote;
+  takeOffers(tx, totals.offers, money.clock.now());
+  if (voucherIds.length > 0) tx.write(assignVouchers(sale.userId, voucherIds, sale.id));
+  holdKitty(tx, totals.kittySpentCents);
+  sale.status = 'pending';
+  sale.state.commit = commit;
+  sale.state.declined = undefined;
+}
+
+export function giveBackOffersAndVouchers(tx: ShopperTransaction, { userId, quote }: Sale): void {
+  giveBackOffers(tx, quote.totals.offers);
+  if (quote.voucherIds.length > 0) tx.write(assignVouchers(userId, quote.voucherIds, null));
+}
+
+/** Undoes `reserve`. */
+export function release(tx: ShopperTransaction, sale: Sale): void {
+  giveBackOffersAndVouchers(tx, sale);
+  holdKitty(tx, -sale.quote.totals.kittySpentCents);
+  sale.status = 'open';
+  sale.state.commit = undefined;
+  sale.state.payment = undefined;
+}
+
+/** Leaves an open sale waiting for a fresh token, a new confirmation or the till's own tender. */
+export function declineSale(money: Money, tx: ShopperTransaction, sale: Sale, basket: BasketRow | undefined, reason: DeclineReason): void {
+  sale.state.declined = reason;
+  if (basket?.exit) saveBasket(money, tx, basket, { exit: { ...basket.exit, till: 'declined' } });
+  tellPhone(money, tx, sale, 'declined');
+}
+
+/** Turns a pending sale into a receipt. */
+export async function settleSale(
+  money: Money,
+  tx: ShopperTransaction,
+  sale: Sale,
+  basket: BasketRow | undefined,
+  habits?: readonly HabitsRow[]
+): Promise<void> {
+  const { totals, facts } = sale.quote;
+  const { day } = sale.state.commit!;
+  sale.status = 'paid';
+  holdKitty(tx, -totals.kittySpentCents);
+  await postToKitty(money, tx, sale, sale.storeId, [
+    ['spend', -totals.kittySpentCents],
+    ['till_credit', totals.kittyEarnedCents],
+  ]);
+  addSavings(tx, day, totals.discountCents + totals.voucherCents, totals.kittyEarnedCents);
+  killTokens(tx);
+
+  const categories = facts.map(([category]) => category);
+  noteVisit(tx, habits ?? (await tx.run(habitsOf(sale.userId))), categories, day, money.settings.rankingHalfLifeWeeks);
+  if (basket?.exit) saveBasket(money, tx, basket, { status: 'paid', exit: { ...basket.exit, code: undefined, till: undefined } });
+
+  tellPhone(money, tx, sale, 'paid');
+  const chargedCents = sale.state.payment?.mode === 'immediate' ? totals.dueCents : sale.state.payment?.parts[0]?.amountCents;
+  if (chargedCents && sale.state.payment?.mode !== 'deferred' && tx.shopper.pushOptIn) {
+    money.events.notice(tx, { topic: 'payment', amountCents: chargedCents });
+  }
+}
