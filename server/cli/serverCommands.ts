@@ -40,13 +40,16 @@ const run = async (settings: Settings, options?: StartOptions): Promise<RunningS
   return server;
 };
 
-const demo = async (): Promise<void> => {
+const demo = async ({ empty }: { empty?: boolean }): Promise<void> => {
   const settings = readSettings('demo', { LOG_LEVEL: 'warn', ...process.env });
+  const data = empty ? undefined : await import('./demoData');
   const { port } = await run(settings, {
+    ...data?.withDemoData,
     demoMailer: { send: async ({ to, text }) => print(`Mail to ${to}: ${text.split('\n')[0]}`) },
   });
   const url = localUrl({ ...settings, port });
-  print(`The demo is ready.\n\n  The app        ${url}\n  Practice till  ${url}/till\n  API            ${url}/api/docs\n`);
+  const lines = [`The app        ${url}`, data && `Practice till  ${url}/till`, `API            ${url}/api/docs`, data?.signInHint];
+  print(`The demo is ready.\n\n  ${lines.filter(Boolean).join('\n  ')}\n`);
 };
 
 const serve = async (): Promise<void> => {
@@ -59,6 +62,10 @@ const serve = async (): Promise<void> => {
 };
 
 export const addServerCommands = (program: Command): void => {
-  program.command('demo').description('run the server with the web app, the practice till and demo data').action(demo);
+  program
+    .command('demo')
+    .description('run the server with the web app, the practice till and demo data')
+    .option('--empty', 'load no demo data, and leave out the practice till')
+    .action(demo);
   program.command('serve').description('run the server for real use, on PostgreSQL').action(serve);
 };

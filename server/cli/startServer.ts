@@ -8,6 +8,7 @@ import { openDatabase } from '../database/openDatabase';
 import { limitByAddress } from '../routes/addressLimit';
 import { Api } from '../routes/api';
 import { mountDemoRoutes } from '../routes/demoRoutes';
+import { type DrawnPictures, mountDrawnPictures } from '../routes/drawnPictures';
 import { Gate } from '../routes/gate';
 import { createHttpServer, type LogSink } from '../routes/httpServer';
 import { collectMetrics } from '../routes/metrics';
@@ -31,6 +32,7 @@ import { mountRoutes } from './mountRoutes';
 export interface StartOptions {
   /** Loads the demo's data, adds its jobs to `services.jobs`, and says what the practice till is handed. */
   prepareDemo?(services: Services, adminKey: string): Promise<() => Promise<PracticeSetup>>;
+  drawnPictures?: DrawnPictures;
   /** Also gets each mail of the demo. */
   demoMailer?: Mailer;
   /** Where the clock of a new demo starts. */
@@ -84,6 +86,7 @@ const startOn = async (app: FastifyInstance, db: Database, settings: Settings, o
     await setPageHeaders(pages, mode);
     await mountApiDocs(pages);
     await mountWebApp(pages, distFolder);
+    if (options.drawnPictures) mountDrawnPictures(pages, options.drawnPictures);
     if (practiceSetup) await mountPracticeTill(pages, distFolder, practiceSetup);
   });
 
