@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { priceTicket } from '@loyalty/core/pricing/priceTicket';
+import fc from 'fast-check';
 import { useTestServer } from '../../testing/testServer';
 import { activate, BREAD, FORMULA, JUICE, MILK, offerOf, useOfferShop } from './testing/offerShop';
 
@@ -93,6 +95,40 @@ test('a loyalty number, a token and a basket are priced alike', async () => {
       'max_units Milk',
     ]);
   }
+});
+
+test('the till and the phone agree, whatever is activated and in whatever order it is scanned', async () => {
+  const goods = [MILK, JUICE, BREAD, FORMULA];
+  const terms = [
+    { discountType: 'percent', value: 33 },
+    { discountType: 'amount', value: '1.20' },
+    { discountType: 'kitty', value: '0.70' },
+  ];
+  const ids = await shop.publish(
+    ...Array.from({ length: 9 }, (_, n) => ({ code: `AGREE-${n}`, eans: `${goods[n % 4]}|${goods[(n + 1) % 4]}`, ...terms[n % 3], maxUnits: 1 + (n % 4), to: n % 2 }))
+  );
+  const carts = fc.array(fc.constantFrom(...goods), { minLength: 1, maxLength: 10 });
+  // The two sides name their lines differently, and list them as they were scanned.
+  const comparable = ({ lines, offers, totalCents, dueCents, kittyEarnedCents }) => ({
+    lines: Object.fromEntries(lines.map(({ id: _id, ...line }) => [line.ean, line])),
+    offers: offers.map(({ lineId: _lineId, ...outcome }) => outcome),
+    amounts: [totalCents, dueCents, kittyEarnedCents],
+  });
+
+  await fc.assert(
+    fc.asyncProperty(fc.subarray(ids), carts, async (chosen, cart) => {
+      const shopper = await server.newShopper();
+      await activate(shopper, ...chosen);
+      const products = await Promise.all(cart.map(ean => shopper.call('GET /stores/:id/products/:ean', { params: { id: shop.storeId, ean } })));
+      const phone = priceTicket({
+        items: products.map(product => ({ ...product, id: product.ean, qty: 1, unitCents: product.priceCents })),
+        offers: (await shopper.call('GET /offers')).items,
+        earnPct: (await shopper.call('GET /settings')).earnPct,
+      });
+      expect(comparable((await shop.quote(shopper.cardNumber, cart.toReversed())).sale)).toEqual(comparable(phone.totals));
+    }),
+    { seed: 4, numRuns: 20 }
+  );
 });
 
 test('the offer is still there after the card is declined on a finished basket', async () => {
