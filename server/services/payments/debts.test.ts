@@ -34,6 +34,7 @@ describe('four instalments', () => {
     expect(await buyer.card.book()).toEqual([2501]);
     await server.setClock('2030-04-10T22:00:00Z');
     expect(await buyer.card.book()).toEqual([2501, 2500]);
+    expect(await statuses(buyer, id)).toEqual(['paid', 'paid', 'due', 'due']);
     await server.setClock('2030-06-10T10:00:00Z');
     expect(await buyer.card.book()).toEqual([2501, 2500, 2500, 2500]);
     expect(await buyer.payment(id)).toMatchObject({ status: 'captured', outstandingCents: 0 });
