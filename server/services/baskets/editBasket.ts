@@ -7,11 +7,11 @@ import { loggedResult, logKeyOf, withLogged } from './editLog';
 
 type RefusalCode = EditRefusalCode | 'basket_finished' | 'basket_closed';
 
-export interface EditRefusal {
+export type EditRefusal = {
   code: RefusalCode;
   message: string;
   label?: string;
-}
+};
 
 const MESSAGES: Record<RefusalCode, string> = {
   invalid_code: 'This is not a product code',
