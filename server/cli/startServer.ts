@@ -31,7 +31,7 @@ import { mountRoutes } from './mountRoutes';
 
 export interface StartOptions {
   /** Loads the demo's data, adds its jobs to `services.jobs`, and says what the practice till is handed. */
-  prepareDemo?(services: Services, adminKey: string): Promise<() => Promise<PracticeSetup>>;
+  prepareDemo?(services: Services, adminKey: string, clock: OffsetClock): Promise<() => Promise<PracticeSetup>>;
   drawnPictures?: DrawnPictures;
   /** Also gets each mail of the demo. */
   demoMailer?: Mailer;
@@ -69,7 +69,7 @@ const startOn = async (app: FastifyInstance, db: Database, settings: Settings, o
 
   const adminKey = findAdminKey(settings) ?? makeAdminKey(settings);
   const services = await composeServices(platform, demo?.outbox ?? (smtp as Mailer));
-  const practiceSetup = demo && (await options.prepareDemo?.(services, adminKey));
+  const practiceSetup = demo && (await options.prepareDemo?.(services, adminKey, clock));
   const scheduler = new Scheduler(services.jobs, log);
   const upkeep = new Scheduler([...(demo ? [demo.demoClock.job] : []), ...(db.embedded ? embeddedUpkeep(db) : [])], log);
 

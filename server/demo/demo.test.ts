@@ -1,0 +1,71 @@
+import type { PracticeSetup } from '@loyalty/core/api/demo';
+import { addDays } from '@loyalty/core/calendar';
+import { withDemoData } from '../cli/demoData';
+import type { StartOptions } from '../cli/startServer';
+import { useTestServer } from '../testing/testServer';
+import { TRIPS } from './data/trips';
+import { READY_SHOPPER } from './readyShopper';
+
+/** The first start is cut short after two of the past trips, and begun again. */
+let interrupted = false;
+const prepareDemo: StartOptions['prepareDemo'] = async (services, ...rest) => {
+  if (!interrupted) {
+    interrupted = true;
+    const activate = services.activations.activateMany.bind(services.activations);
+    const spy = jest.spyOn(services.activations, 'activateMany');
+    spy.mockImplementationOnce(activate).mockImplementationOnce(activate).mockRejectedValueOnce(new Error('cut short'));
+    await expect(withDemoData.prepareDemo!(services, ...rest)).rejects.toThrow('cut short');
+    spy.mockRestore();
+  }
+  return withDemoData.prepareDemo!(services, ...rest);
+};
+
+const server = useTestServer({ ...withDemoData, prepareDemo });
+
+const signIn = async () => server.as((await server.guest.call('POST /auth/login', { body: READY_SHOPPER })).token);
+
+it('gives the ready shopper one history, even after an interrupted start and a restart', async () => {
+  await server.restart();
+  await server.advance(1);
+  const shopper = await signIn();
+  const { items: receipts } = await shopper.call('GET /receipts');
+  expect(receipts.map(receipt => receipt.datetime.slice(0, 10))).toEqual(
+    TRIPS.map(trip => addDays(server.today(), -trip.daysAgo)).reverse()
+  );
+  expect(receipts.filter(receipt => receipt.discountCents === 0)).toEqual([]);
+  const { items: open } = await shopper.call('GET /payments', { query: { open: true } });
+  expect(open.map(payment => payment.instalments.map(each => each.status))).toEqual([['due'], ['paid', 'paid', 'due', 'due']]);
+  const { items: entries } = await shopper.call('GET /kitty');
+  expect(entries.filter(entry => entry.type === 'cashback').map(entry => entry.status)).toEqual(['pending', 'confirmed']);
+  expect((await shopper.call('GET /vouchers')).items.map(voucher => voucher.status).sort()).toEqual([
+    'available',
+    'available',
+    'available',
+    'expired',
+  ]);
+  expect(await server.admin.call('GET /admin/audit')).toMatchObject({ ok: true });
+});
+
+it('hands the practice till keys that work and products that scan', async () => {
+  const setup = (await (await server.guest.fetch('/till/setup.json')).json()) as PracticeSetup;
+  const lines = setup.products.filter(product => product.unit === 'each' && !product.recalled).map(({ ean }) => ({ code: ean, qty: 1 }));
+  const body = { code: setup.shopper.cardNumber, lines };
+  const sale = await server.as(setup.tills[1]?.key).call('PUT /till/sales/:ref', { params: { ref: 'everything' }, body });
+  expect(sale.lines).toHaveLength(lines.length);
+  expect(sale.checks).toEqual(['age']);
+});
+
+it('keeps 40 offers and the leaflets current when the clock jumps by years', async () => {
+  await server.advance(800 * 86_400);
+  const shopper = await server.newShopper();
+  const { items } = await shopper.call('GET /offers');
+  expect(items.filter(offer => offer.state === 'available')).toHaveLength(40);
+  expect(items.filter(offer => offer.state === 'expired').map(offer => offer.validTo)).toEqual(Array(3).fill(addDays(server.today(), -1)));
+
+  const storeId = (await server.services.reference.stores()).all[0]?.id;
+  const { items: catalogues } = await server.guest.call('GET /catalogues', { query: { storeId } });
+  expect(catalogues).toHaveLength(3);
+  for (const url of [...catalogues.flatMap(catalogue => catalogue.pageUrls), items[0]?.imageUrl]) {
+    expect(await (await server.guest.fetch(url!)).text()).toMatch(/^<svg(?!.*(NaN|undefined))/);
+  }
+});

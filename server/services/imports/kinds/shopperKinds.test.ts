@@ -1,0 +1,138 @@
+import fc from 'fast-check';
+import { withCheckDigit } from '@loyalty/core/barcodes/gtin';
+import { useTestServer, type TestShopper } from '../../../testing/testServer';
+import { importer, placesOf } from '../testing/importer';
+
+const server = useTestServer();
+const load = importer(server);
+
+let serial = 0;
+const newNumber = () => withCheckDigit(`0${String(++serial + 70_000_000_000)}`);
+const kittyOf = async (shopper: TestShopper) => {
+  const { balanceCents, pendingCents, items } = await shopper.call('GET /kitty');
+  return { balanceCents, pendingCents, entries: items.length };
+};
+
+const newHolder = async (balance = '') => {
+  const [cardNumber, email] = [newNumber(), `holder${serial}@example.test`];
+  const file = `number,email,balance\n${cardNumber},${email.toUpperCase()},${balance}`;
+  await server.importCsv('cards', file);
+  return { file, link: () => server.newShopper({ email, cardNumber }) };
+};
+
+beforeAll(async () => {
+  await server.importCsv('stores', 'code,name,banner,lat,lng\nS,Store,hyper,48,2');
+  await server.importCsv('merchants', 'code,name,category,cashbackRatePct,trackingUrl\nM,Shop,Home,5,https://shop.example/?c={clickId}');
+});
+
+afterEach(async () => expect(await server.admin.call('GET /admin/audit')).toMatchObject({ ok: true }));
+
+describe('cards', () => {
+  it('credits an opening balance once, whatever is loaded later and even after the account is deleted', async () => {
+    const { file, link } = await newHolder('12.50');
+    const shopper = await link();
+    expect((await load('cards', file)).body).toMatchObject({ added: 0, changed: 0, unchanged: 1 });
+    await server.importCsv('cards', `number,balance\n${Number(shopper.cardNumber)},99`);
+    expect(await kittyOf(shopper)).toEqual({ balanceCents: 1250, pendingCents: 0, entries: 1 });
+
+    await shopper.call('DELETE /account');
+    expect((await load('cards', file)).body).toMatchObject({ added: 1 });
+    expect(await kittyOf(await link())).toEqual({ balanceCents: 0, pendingCents: 0, entries: 0 });
+  });
+
+  it('credits once when one file is sent several times at once, and not in a dry run', async () => {
+    const shopper = await server.newShopper();
+    const file = `number,balance\n${shopper.cardNumber},5`;
+    expect((await load('cards', file, { dryRun: true })).body.changed).toBe(1);
+    const answers = await Promise.all([1, 2, 3].map(() => load('cards', file)));
+    expect(answers.map(answer => answer.body.changed).sort()).toEqual([0, 0, 1]);
+    expect((await kittyOf(shopper)).balanceCents).toBe(500);
+  });
+
+  it('leaves a card blocked when a file says nothing of its status', async () => {
+    const shopper = await server.newShopper();
+    await server.importCsv('cards', `number,status\n${shopper.cardNumber},Blocked`);
+    await server.importCsv('cards', `number\n${shopper.cardNumber}`);
+    expect((await shopper.call('GET /account')).card?.status).toBe('blocked');
+  });
+});
+
+describe('vouchers', () => {
+  const voucherFile = (code: string, card: string, value = 3) =>
+    `code,card,label,value,expiresAt\n${code},${card},Merci,${value},31/12/2030`;
+  const vouchersOf = async (shopper: TestShopper) => (await shopper.call('GET /vouchers')).items;
+
+  it('corrects an unused voucher, and leaves a used one used', async () => {
+    const shopper = await server.newShopper();
+    await server.importCsv('vouchers', voucherFile('007', shopper.cardNumber, 2));
+    expect((await load('vouchers', voucherFile('7', shopper.cardNumber))).body).toMatchObject({ added: 0, changed: 1 });
+
+    const voucherIds = (await vouchersOf(shopper)).map(voucher => voucher.id);
+    const { token } = await shopper.call('POST /payments/token', { body: { mode: 'at_till', voucherIds } });
+    const [till, params] = [await server.newTill('S'), { ref: '1' }];
+    await till.call('PUT /till/sales/:ref', {
+      params,
+      body: { code: token, lines: [{ code: '30000001', qty: 1, unitCents: 1000, label: 'Tea' }] },
+    });
+    await till.call('POST /till/sales/:ref/commit', { params, body: { dueCents: 700, tender: 'external' } });
+
+    expect((await load('vouchers', voucherFile('007', shopper.cardNumber, 50))).body).toMatchObject({ unchanged: 1 });
+    expect(await vouchersOf(shopper)).toMatchObject([{ status: 'used', valueCents: 300 }]);
+  });
+
+  it('gives a code to one card, once', async () => {
+    const { file, link } = await newHolder();
+    const [shopper, other] = [await link(), await server.newShopper()];
+    await server.importCsv('vouchers', voucherFile('ONCE', shopper.cardNumber));
+    expect(placesOf(await load('vouchers', voucherFile('ONCE', other.cardNumber)))).toEqual(['2 card']);
+    expect(placesOf(await load('vouchers', voucherFile('LOST', newNumber())))).toEqual(['2 card']);
+
+    await shopper.call('DELETE /account');
+    await server.importCsv('cards', file);
+    await server.importCsv('vouchers', voucherFile('ONCE', shopper.cardNumber));
+    expect(await vouchersOf(await link())).toEqual([]);
+  });
+});
+
+describe('cashback', () => {
+  const HEADER = 'order,clickId,orderTotal,status,amount\n';
+  const newClick = async (shopper: TestShopper) => {
+    const [merchant] = (await shopper.call('GET /merchants')).items;
+    return (await shopper.call('POST /cashback/click', { body: { merchantId: merchant!.id } })).id;
+  };
+
+  it('ends the same in whatever order and whatever files the rows arrive', async () => {
+    const files = fc.array(fc.array(fc.constantFrom('pending', 'confirmed', 'cancelled'), { minLength: 1, maxLength: 2 }), {
+      minLength: 1,
+      maxLength: 3,
+    });
+    await fc.assert(
+      fc.asyncProperty(files, async statuses => {
+        const shopper = await server.newShopper();
+        const [clickId, order] = [await newClick(shopper), `A${++serial}`];
+        for (const file of statuses)
+          await server.importCsv('cashback', HEADER + file.map(status => `${order},${clickId},80.10,${status},`).join('\n'));
+        const last = ['cancelled', 'confirmed', 'pending'].find(status => statuses.flat().includes(status));
+        expect(await kittyOf(shopper)).toEqual({
+          balanceCents: last === 'confirmed' ? 401 : 0,
+          pendingCents: last === 'pending' ? 401 : 0,
+          entries: 1,
+        });
+      }),
+      {
+        seed: 11,
+        numRuns: 12,
+        examples: [[[['pending']]], [[['pending'], ['confirmed'], ['pending']]], [[['confirmed'], ['cancelled'], ['confirmed']]]],
+      }
+    );
+  });
+
+  it('pays an order once, to one shopper', async () => {
+    const [shopper, other] = [await server.newShopper(), await server.newShopper()];
+    await server.importCsv('cashback', `${HEADER}00123,${await newClick(shopper)},100,pending,`);
+    await server.importCsv('cashback', `${HEADER}123,${await newClick(shopper)},100,confirmed,7.50`);
+    const strays = `${HEADER}123,${await newClick(other)},100,confirmed,\n9,${shopper.userId},100,pending,\n8,${await newClick(other)},5,pending,6`;
+    expect(placesOf(await load('cashback', strays))).toEqual(['2 clickId', '3 clickId', '4 amount']);
+    expect(await kittyOf(shopper)).toEqual({ balanceCents: 750, pendingCents: 0, entries: 1 });
+  });
+});
