@@ -17,8 +17,8 @@ const camelCase = (name: string): string => name.replace(/_(.)/g, (_, letter: st
 const toWire = (value: unknown): Buffer | string | null => (value instanceof Date ? value.toISOString() : utils.prepareValue(value));
 
 /**
- * Several statements behind one Sync: one write, one reply, and nothing runs after one that fails. Outside a transaction they are
- * atomic. `pg` alone would describe, sync and flush each one. A pipelined client takes only subclasses of its `Query`.
+ * Several statements behind one Sync: one write, one reply, and nothing runs after one that fails.
+ * `pg` alone would describe, sync and flush each one. A pipelined client takes only subclasses of its `Query`.
  */
 class Batch extends pg.Query {
   private readonly results: unknown[][] = [];

@@ -9,7 +9,7 @@ export interface Queries {
   readonly kysely: Kysely<Tables>;
   run<Row>(call: Call<Row>): Promise<Row[]>;
   one<Row>(call: Call<Row>): Promise<Row | undefined>;
-  /** One round trip, all or nothing. */
+  /** One round trip, which stops at the first failure. On Citus that undoes earlier writes only inside a transaction. */
   together<const Calls extends readonly Call[]>(...calls: Calls): Promise<RowsOf<Calls>>;
 }
 

@@ -13,16 +13,15 @@ interface Read {
 
 /** Gathers the reads of one turn of the event loop into one round trip. */
 export class SharedReads {
+  /** Reads that have no answer yet. */
+  backlog = 0;
   private readonly waiting: Read[] = [];
   private trips = 0;
 
   constructor(private readonly db: Queries) {}
 
-  get backlog(): number {
-    return this.waiting.length;
-  }
-
   add<Row>(call: Call<Row>): Promise<Row[]> {
+    this.backlog += 1;
     return new Promise((resolve, reject) => {
       if (this.waiting.push({ call, resolve, reject } as Read) === 1) setImmediate(() => void this.send());
     });
@@ -39,6 +38,7 @@ export class SharedReads {
       } catch (error) {
         for (const read of reads) read.reject(error);
       }
+      this.backlog -= reads.length;
     }
     this.trips -= 1;
   }

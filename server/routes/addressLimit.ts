@@ -2,7 +2,6 @@ import rateLimit, { type FastifyRateLimitStore } from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 import { type RateWindows, tryLater } from '../services/rateWindows';
 import { MINUTE_MS } from '../utils/clock';
-import { sha256 } from '../utils/secrets';
 import type { Settings } from '../utils/settings';
 import { isLoopback } from './loopback';
 
@@ -10,9 +9,7 @@ import { isLoopback } from './loopback';
 export const limitByAddress = async (app: FastifyInstance, windows: RateWindows, settings: Settings): Promise<void> => {
   class SharedStore implements FastifyRateLimitStore {
     incr(address: string, done: (error: Error | null, result?: { current: number; ttl: number }) => void): void {
-      windows
-        .count(`address ${sha256(address).toString('hex')}`, MINUTE_MS)
-        .then(({ count, leftMs }) => done(null, { current: count, ttl: leftMs }), done);
+      windows.count(`address ${address}`, MINUTE_MS).then(({ count, leftMs }) => done(null, { current: count, ttl: leftMs }), done);
     }
 
     child(): this {

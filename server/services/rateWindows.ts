@@ -1,6 +1,7 @@
 import { countInWindow } from '../repositories/guardRepository';
 import { SECOND_MS, shifted } from '../utils/clock';
 import { type Refusal, tooOften } from '../utils/refusal';
+import { sha256 } from '../utils/secrets';
 import type { Platform } from './platform';
 
 export interface RateWindow {
@@ -9,13 +10,15 @@ export interface RateWindow {
   leftMs: number;
 }
 
-/** Counts in the database, so that a limit holds across processes and restarts. */
+/** Counts in the database, so that a limit holds across processes and restarts. Keys name people and addresses, so they are hashed. */
 export class RateWindows {
   constructor(private readonly platform: Platform) {}
 
   async count(key: string, windowMs: number): Promise<RateWindow> {
     const now = this.platform.clock.now();
-    const { count, endsAt } = (await this.platform.db.one(countInWindow(key, now, shifted(now, windowMs)))) as RateWindow;
+    const { count, endsAt } = (await this.platform.db.one(
+      countInWindow(sha256(key).toString('hex'), now, shifted(now, windowMs))
+    )) as RateWindow;
     return { count, endsAt, leftMs: endsAt.getTime() - now.getTime() };
   }
 }

@@ -48,26 +48,34 @@ export const querying = async (connectionString: string | undefined, text: strin
   return (await client.query(text).finally(() => client.end())).rows;
 };
 
-const shardIfCitus = async (url: string) => {
-  if ((await querying(url, "select from pg_settings where name = 'citus.shard_count'")).length === 0) return;
-  await querying(url, 'create extension citus');
-  const db = new Database(connectToServer(url, 1, { warn: () => {} }));
+/** On Citus, `TEST_DATABASE_URL` is the coordinator, and this lists the workers' addresses with commas between. */
+const CITUS_WORKERS = process.env.TEST_CITUS_WORKER_URLS?.split(',') ?? [];
+
+export const IS_CITUS = CITUS_WORKERS.length > 0;
+
+const withName = (server: string, name: string) => Object.assign(new URL(server), { pathname: name });
+
+const shardOnCitus = async (coordinator: URL, workers: URL[]) => {
+  for (const node of [coordinator, ...workers]) await querying(node.href, 'create extension citus');
+  await querying(coordinator.href, `select citus_set_coordinator_host('${coordinator.hostname}', ${coordinator.port})`);
+  for (const { hostname, port } of workers) await querying(coordinator.href, `select citus_add_node('${hostname}', ${port})`);
+  const db = new Database(connectToServer(coordinator.href, 1, { warn: () => {} }));
   await migrate(db)
     .then(() => shard(db))
     .finally(() => db.engine.close());
 };
 
-/** A new database on the server of `TEST_DATABASE_URL`, sharded if that server has loaded Citus. */
+/** A new database on the server of `TEST_DATABASE_URL`. */
 export const newServerDatabase = async (): Promise<TestDatabase> => {
   const name = `loyalty_test_${randomUUID().replaceAll('-', '')}`;
-  const url = new URL(process.env.TEST_DATABASE_URL as string);
-  url.pathname = name;
-  await querying(process.env.TEST_DATABASE_URL, `create database ${name}`);
-  await shardIfCitus(url.href);
+  const servers = [process.env.TEST_DATABASE_URL as string, ...CITUS_WORKERS];
+  for (const server of servers) await querying(server, `create database ${name}`);
+  const [url, ...workers] = servers.map(server => withName(server, name));
+  if (IS_CITUS) await shardOnCitus(url, workers);
   const folder = temporaryFolder();
   const drop = async () => {
     removeFolder(folder);
-    await querying(process.env.TEST_DATABASE_URL, `drop database ${name} with (force)`);
+    for (const server of servers) await querying(server, `drop database ${name} with (force)`);
   };
   return { env: { DATA_DIR: folder, DATABASE_URL: url.href }, drop };
 };
