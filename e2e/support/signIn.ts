@@ -1,17 +1,18 @@
 import { expect, type Page } from '@playwright/test';
 import type { EnrolledShopper } from '../../scripts/support/apiCaller';
 
-/** Opens the app at `path` with the shopper signed in, as if they had been through the forms. */
-export const openAs = async (page: Page, shopper: Pick<EnrolledShopper, 'token' | 'call'>, path = '/') => {
-  const session = { status: 'signedIn', account: await shopper.call('GET /account'), lapsed: false };
+type SignedIn = Pick<EnrolledShopper, 'token' | 'call'>;
+
+/** What the app keeps in `localStorage` once the shopper has been through the forms. */
+export const signedInStorage = async (shopper: SignedIn) => [
+  { name: 'vault/token', value: shopper.token },
+  { name: 'session', value: JSON.stringify({ status: 'signedIn', account: await shopper.call('GET /account'), lapsed: false }) },
+];
+
+/** Opens the app at `path` with the shopper signed in. */
+export const openAs = async (page: Page, shopper: SignedIn, path = '/') => {
   await page.goto('/api/health');
-  await page.evaluate(
-    ([token, saved]) => {
-      localStorage.setItem('vault/token', token);
-      localStorage.setItem('session', saved);
-    },
-    [shopper.token, JSON.stringify(session)] as const
-  );
+  await page.evaluate(entries => entries.forEach(({ name, value }) => localStorage.setItem(name, value)), await signedInStorage(shopper));
   await page.goto(path);
 };
 
