@@ -24,6 +24,7 @@ class Batch extends pg.Query {
   private readonly results: unknown[][] = [];
   private rowsSoFar: unknown[] = [];
   private described: readonly Column[] = [];
+  private failure: Error | null = null;
   private prepared!: Prepared;
 
   constructor(
@@ -70,7 +71,9 @@ class Batch extends pg.Query {
     this.rowsSoFar.push(row);
   }
 
-  handleCommandComplete(): void {
+  handleCommandComplete({ text }: { text: string }): void {
+    // PostgreSQL answers COMMIT in a failed transaction with a quiet rollback, which must not pass for success.
+    if (text === 'ROLLBACK') this.failure = new Error('The transaction was rolled back, since one of its statements failed');
     const { name } = this.running;
     if (!this.prepared.has(name)) this.prepared.set(name, this.described);
     this.results.push(this.rowsSoFar);
@@ -82,7 +85,7 @@ class Batch extends pg.Query {
   }
 
   handleReadyForQuery(): void {
-    this.done(null, this.results);
+    this.done(this.failure, this.results);
   }
 }
 

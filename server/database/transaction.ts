@@ -61,8 +61,6 @@ export class Transaction extends LentQueries {
   }
 
   async commit(): Promise<void> {
-    // PostgreSQL answers COMMIT in a failed transaction with a quiet rollback, which must not pass for success.
-    if (this.client.getTransactionStatus() === 'E') throw new Error('A statement of this transaction failed');
     await this.together(COMMIT);
     for (const action of this.whenCommitted) action();
   }
