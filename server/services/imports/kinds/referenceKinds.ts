@@ -36,7 +36,7 @@ export const storesPlan: PlanMaker = async ({ settings }) =>
       lng: degrees(180),
       address: optional(words(300), null),
       hours: optional(await weekHours(), {}),
-      services: optional(listOf(service, 50), []),
+      services: optional(listOf(service, 50), [] as string[]),
       selfScan: optional(yesOrNo, null),
       rescanPct: optional(percent, 5),
       timeZone: optional(timeZone(), settings.timeZone),
