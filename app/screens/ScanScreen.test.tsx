@@ -1,0 +1,95 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { stockShop, type TestShop } from '../../scripts/support/stockShop';
+import { openPhone, renderApp, server } from '../testing/renderApp';
+
+jest.mock('expo-camera', () => ({ CameraView: 'CameraView' }));
+
+/** The label of every icon button that is drawn, which tells the rows apart. */
+const mockDrawn: string[] = [];
+jest.mock('../components/IconButton', () => {
+  const { IconButton } = jest.requireActual('../components/IconButton');
+  return { IconButton: (props: { label: string }) => (mockDrawn.push(props.label), IconButton(props)) };
+});
+
+let shop: TestShop;
+beforeAll(async () => void (shop = await stockShop(server)));
+
+const cameraView = () => screen.UNSAFE_queryByType('CameraView' as never);
+const frames = (count: number, read: { data: string; type: string; raw?: string }) =>
+  act(async () => {
+    for (let frame = 0; frame < count; frame++) cameraView()!.props.onBarcodeScanned(read);
+  });
+
+async function startScanning(devices = {}) {
+  const phone = await openPhone({ shopper: { favouriteStoreId: shop.store.id }, devices });
+  await renderApp(phone, '/scan');
+  await screen.findByText(shop.store.name);
+  fireEvent.press(screen.getByRole('button', { name: 'Start scanning' }));
+  await screen.findByText('Your basket is empty');
+  await waitFor(async () => expect(await phone.devices.priceListKeeper.read()).toBeDefined());
+  return phone;
+}
+
+test('a pack held to the camera is added once, with one vibration and an announcement; the camera is off in another tab', async () => {
+  const phone = await startScanning();
+  await frames(30, { data: shop.milk.ean, type: 'ean13' });
+  expect(screen.getByTestId('basket-total')).toHaveTextContent('€2.00');
+  expect(phone.devices.haptics.accepted).toHaveBeenCalledTimes(1);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Added: Whole milk 1 L, €2.00');
+
+  act(() => cameraView()!.props.onCameraReady());
+  fireEvent.press(screen.getByRole('button', { name: 'Turn the torch on' }));
+  expect(cameraView()!.props.enableTorch).toBe(true);
+
+  fireEvent.press(screen.getByRole('tab', { name: 'More' }));
+  await waitFor(() => expect(cameraView()).toBeNull());
+  fireEvent.press(screen.getByRole('tab', { name: 'Scan' }));
+  await waitFor(() => expect(cameraView()).not.toBeNull());
+  await frames(2, { data: `010${shop.apples.ean}10A3103000500`, raw: `010${shop.apples.ean}10A\x1d3103000500`, type: 'datamatrix' });
+  expect(screen.getByTestId('basket-total')).toHaveTextContent('€3.00');
+});
+
+test("a scan or a tap on plus draws one row again, and the server's answer none", async () => {
+  const phone = await startScanning();
+  const { selfScan } = phone.services;
+  await act(async () => {
+    for (const { ean } of [shop.milk, shop.rice]) await selfScan.scan(ean);
+  });
+  const rowsDrawnBy = async (action: () => unknown) => {
+    mockDrawn.length = 0;
+    await act(async () => void (await action()));
+    return mockDrawn.filter(label => label.startsWith('One more'));
+  };
+
+  expect(await rowsDrawnBy(() => selfScan.scan(shop.wine.ean))).toEqual([`One more ${shop.wine.label}`]);
+  expect(await rowsDrawnBy(() => selfScan.scan(shop.milk.ean))).toEqual([`One more ${shop.milk.label}`]);
+  expect(await rowsDrawnBy(() => selfScan.step(shop.rice.ean, 1))).toEqual([`One more ${shop.rice.label}`]);
+  expect(await rowsDrawnBy(selfScan.refresh)).toEqual([]);
+  expect(screen.getByTestId('basket-total')).toHaveTextContent('€14.00');
+});
+
+test("with the camera denied, the link opens the phone's settings, and the camera starts on coming back", async () => {
+  const camera = { permission: jest.fn(async () => 'denied'), openSettings: jest.fn(async () => true) };
+  const phone = await startScanning({ camera });
+  fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+  expect(camera.openSettings).toHaveBeenCalled();
+  camera.permission.mockResolvedValue('granted');
+  await act(async () => phone.setInFront(true));
+  expect(cameraView()).not.toBeNull();
+});
+
+test("a basket is confirmed only once the phone's lock is given", async () => {
+  const lock = { authenticate: jest.fn(async () => false) };
+  const phone = await startScanning({ lock });
+  await frames(2, { data: shop.milk.ean, type: 'ean13' });
+  fireEvent.press(screen.getByRole('button', { name: 'Finish' }));
+  const confirm = async () => fireEvent.press(await screen.findByRole('button', { name: 'Confirm €2.00', disabled: false }));
+  await confirm();
+  await waitFor(() => expect(lock.authenticate).toHaveBeenCalled());
+  expect(await phone.shopper.call('GET /baskets/current')).toMatchObject({ status: 'awaiting_payment', confirmed: false });
+
+  lock.authenticate.mockResolvedValue(true);
+  await confirm();
+  expect(await screen.findByText('Waiting for the till')).toBeOnTheScreen();
+});

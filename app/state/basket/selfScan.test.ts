@@ -1,0 +1,184 @@
+import { makeScaleLabel } from '@loyalty/core/barcodes/scaleLabel';
+import { waitFor } from '@testing-library/react-native';
+import { AxiosError, type AxiosAdapter } from 'axios';
+import fc from 'fast-check';
+import { stockShop, type TestShop } from '../../../scripts/support/stockShop';
+import { unsentCount } from '../../services/basket/trip';
+import { openPhone, server, type Phone } from '../../testing/openPhone';
+import { standInDevices } from '../../testing/standInDevices';
+
+let shop: TestShop;
+beforeAll(async () => void (shop = await stockShop(server)));
+
+const sleep = (ms: number) => new Promise(resolve => setTimeout(resolve, ms));
+const stateOf = (phone: Phone) => phone.services.selfScan.store.getState();
+const onServer = (phone: Phone) => phone.shopper.call('GET /baskets/current');
+const synced = (phone: Phone) =>
+  waitFor(async () => {
+    await phone.services.selfScan.refresh();
+    expect(stateOf(phone).trip?.basket).toBeDefined();
+    expect(unsentCount(stateOf(phone).trip!)).toBe(0);
+  });
+
+/** A phone in the shop, with the price list on it. */
+async function shopping(wishes: Parameters<typeof openPhone>[0] = {}, at = shop) {
+  const phone = await openPhone({ shopper: 'new', ...wishes });
+  phone.services.selfScan.begin(at.store);
+  await synced(phone);
+  await waitFor(async () => expect(await phone.devices.priceListKeeper.read()).toBeDefined());
+  return phone;
+}
+
+test.each([1, 2, 3])('over a link that drops, repeats and delays requests, phone and server end alike (seed %i)', async seed => {
+  const dice = fc.sample(fc.integer({ min: 0, max: 99 }), { seed, numRuns: 5000, unbiased: true });
+  const [linkDice, handDice] = [dice.slice(0, 4000), dice.slice(4000)];
+  const direct = standInDevices().devices.httpAdapter as AxiosAdapter;
+  const stragglers: Promise<unknown>[] = [];
+  const faults = { lostRequest: 0, lostAnswer: 0, repeated: 0 };
+  let lossy = false;
+  let life = 0;
+
+  const httpAdapter: AxiosAdapter = async request => {
+    if (!request.url?.includes('/baskets')) return direct(request);
+    const [roll, lifeAtSending] = [lossy ? linkDice.pop()! : 99, life];
+    const lose = (fault: keyof typeof faults) => (faults[fault]++, new AxiosError('Network Error', AxiosError.ERR_NETWORK, request));
+    if (roll < 20 || roll % 5 === 0) {
+      faults.repeated++;
+      stragglers.push(sleep(linkDice.pop()! * 2).then(() => direct(request).catch(() => undefined)));
+    }
+    if (roll < 30) throw lose('lostRequest');
+    await sleep(roll % 10);
+    const answer = await direct(request);
+    // An app that was killed hears no answer.
+    if (life !== lifeAtSending) await new Promise(() => undefined);
+    if (roll < 60) throw lose('lostAnswer');
+    return answer;
+  };
+
+  const phone = await shopping({ devices: { httpAdapter } });
+  lossy = true;
+  const meant = { [shop.milk.ean]: 0, [shop.rice.ean]: 0, [shop.apples.ean]: 0 };
+  for (let move = 0; move < 80; move++) {
+    const { selfScan } = phone.services;
+    const roll = handDice.pop()!;
+    const line = stateOf(phone).lines[handDice.pop()! % stateOf(phone).lines.length];
+    if (roll < 50 || !line) {
+      const { ean } = [shop.milk, shop.rice, shop.apples][roll % 3]!;
+      await selfScan.scan(ean === shop.apples.ean ? makeScaleLabel(ean, 100 + roll) : ean);
+      meant[ean]!++;
+    } else if (roll < 80) {
+      selfScan.step(line.id, roll % 2 ? 1 : -1);
+      meant[line.ean]! += roll % 2 ? 1 : -1;
+    } else if (roll < 95) {
+      selfScan.remove(line.id);
+      if (roll % 2) selfScan.undoRemoval();
+      else meant[line.ean]! -= line.qty;
+    } else {
+      life++;
+      await phone.restart();
+    }
+    await Promise.race([phone.services.selfScan.refresh(), sleep(handDice.pop()! / 3)]);
+  }
+
+  lossy = false;
+  await synced(phone);
+  await Promise.all(stragglers);
+  const { lines } = await onServer(phone);
+  const brief = ({ id, qty, unitCents }: { id: string; qty: number; unitCents: number }) => ({ id, qty, unitCents });
+  expect(stateOf(phone).lines.map(brief)).toEqual(lines.map(brief));
+  for (const [ean, units] of Object.entries(meant)) {
+    expect(lines.filter(line => line.ean === ean).reduce((sum, line) => sum + line.qty, 0)).toBe(units);
+  }
+  expect(faults.lostRequest + faults.lostAnswer).toBeGreaterThan(0);
+});
+
+test('a trip begun with no signal and no price list keeps its scans, and prices them later', async () => {
+  const phone = await openPhone({ shopper: 'new' });
+  phone.setOnline(false);
+  phone.services.selfScan.begin(shop.store);
+  for (const code of [shop.milk.ean, shop.unknownEan, shop.milk.ean]) await phone.services.selfScan.scan(code);
+  await phone.restart();
+  expect(stateOf(phone).trip?.unpriced).toHaveLength(3);
+
+  phone.setOnline(true);
+  await synced(phone);
+  expect((await onServer(phone)).lines).toMatchObject([{ ean: shop.milk.ean, qty: 2 }]);
+  expect(stateOf(phone).trip?.refusals).toMatchObject([{ code: 'item_not_found', label: shop.unknownEan }]);
+});
+
+test('a scan saved offline that arrives after Finish is refused and shown', async () => {
+  const phone = await shopping();
+  await phone.services.selfScan.scan(shop.milk.ean);
+  await synced(phone);
+  phone.setOnline(false);
+  await phone.services.selfScan.scan(shop.rice.ean);
+  await phone.shopper.call('POST /baskets/:id/finish', { params: { id: (await onServer(phone)).id } });
+
+  phone.setOnline(true);
+  await synced(phone);
+  expect(stateOf(phone).trip?.refusals).toMatchObject([{ code: 'basket_finished', label: shop.rice.label }]);
+  expect(stateOf(phone).lines).toHaveLength(1);
+  await phone.services.selfScan.reopen();
+  expect(stateOf(phone).trip?.basket).toMatchObject({ status: 'open' });
+  expect(stateOf(phone).trip?.basket?.exitCode).toBeUndefined();
+});
+
+test('when the list is out of date, the server is asked for a new code, and a changed price is named', async () => {
+  const own = await stockShop(server);
+  const phone = await shopping({}, own);
+  await server.importCsv('products', `ean,label,category\n${own.unknownEan},New tea,Boissons`);
+  await server.importCsv('prices', `store,ean,price\n${own.store.code},${own.unknownEan},3\n${own.store.code},${own.milk.ean},2.20`);
+  await phone.services.selfScan.scan(own.unknownEan);
+  await phone.services.selfScan.scan(own.milk.ean);
+  await synced(phone);
+  expect(stateOf(phone).lines.map(line => line.unitCents)).toEqual([300, 220]);
+  expect(stateOf(phone).trip?.changes).toMatchObject([{ label: own.milk.label, fromCents: 200, toCents: 220 }]);
+});
+
+test('a 2D code that holds characters the server would refuse does not block the queue', async () => {
+  const phone = await shopping();
+  await phone.services.selfScan.scan(`010${shop.milk.ean}10LOT\0`, 'datamatrix');
+  await synced(phone);
+  expect((await onServer(phone)).lines).toMatchObject([{ ean: shop.milk.ean }]);
+});
+
+test('after a 401 the basket is hidden, then comes back with its unsent scans, and a second phone picks it up', async () => {
+  const phone = await shopping();
+  phone.setOnline(false);
+  await phone.services.selfScan.scan(shop.milk.ean);
+  await phone.services.session.lapse(phone.shopper.token);
+  expect(stateOf(phone)).toMatchObject({ trip: undefined, lines: [] });
+
+  phone.setOnline(true);
+  await phone.signIn(phone.shopper);
+  await synced(phone);
+  const second = await openPhone({ shopper: phone.shopper });
+  await synced(second);
+  expect(stateOf(second).lines).toMatchObject([{ ean: shop.milk.ean, qty: 1 }]);
+});
+
+test('a basket that was closed meanwhile can be carried on, with the scans that it never got', async () => {
+  const phone = await shopping();
+  await phone.services.selfScan.scan(makeScaleLabel(shop.apples.ean, 2750));
+  await synced(phone);
+  await phone.shopper.call('DELETE /baskets/:id', { params: { id: (await onServer(phone)).id } });
+  await phone.services.selfScan.scan(shop.rice.ean);
+  await waitFor(() => expect(stateOf(phone).trip?.basket?.status).toBe('abandoned'));
+
+  phone.services.selfScan.carryOn();
+  await synced(phone);
+  expect((await onServer(phone)).lines).toMatchObject([{ grams: 2750 }, { ean: shop.rice.ean }]);
+});
+
+test('a basket discarded with no signal is not picked up again', async () => {
+  const phone = await shopping();
+  await phone.services.selfScan.scan(shop.milk.ean);
+  await synced(phone);
+  phone.setOnline(false);
+  phone.services.selfScan.leave();
+  phone.services.selfScan.begin(shop.store);
+  await phone.services.selfScan.scan(shop.rice.ean);
+  phone.setOnline(true);
+  await synced(phone);
+  expect((await onServer(phone)).lines).toMatchObject([{ ean: shop.rice.ean }]);
+});
