@@ -50,7 +50,7 @@ test('check 12: Store finder filter', async ({ page, context, server }) => {
 
   // The list recycles its rows, so their order on the screen is not their order in the page.
   const listed = async () => {
-    const rows = await button(page, /· [\d.,]+ k?m/).evaluateAll(found =>
+    const rows = await button(page, /· [\d.,]+\sk?m/).evaluateAll(found =>
       found.map(row => ({ top: row.getBoundingClientRect().top, name: (row as HTMLElement).innerText.split('\n')[0] }))
     );
     return rows.sort((a, b) => a.top - b.top).map(row => row.name);

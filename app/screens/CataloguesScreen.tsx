@@ -15,12 +15,14 @@ import { themedStyles } from '../contexts/themeContext';
 import { useFormat } from '../contexts/wordingContext';
 import { useAccount } from '../hooks/useAccount';
 import { useCatalogues } from '../hooks/useCatalogues';
+import { useOnline } from '../hooks/useOnline';
 import type { ScreenProps } from '../navigation/routes';
 import { radius, space } from '../utils/theme';
 
 export function CataloguesScreen({ navigation }: ScreenProps<'Catalogues'>): ReactElement {
   const { t } = useTranslation();
   const catalogues = useCatalogues();
+  const online = useOnline();
   const lacksFavourite = useAccount()?.user.favouriteStoreId === null;
   const findStore = { label: t('catalogues.findStore'), onPress: () => navigation.navigate('StoreFinder') };
 
@@ -31,7 +33,8 @@ export function CataloguesScreen({ navigation }: ScreenProps<'Catalogues'>): Rea
         items={catalogues.data}
         keyOf={catalogue => catalogue.id}
         header={
-          catalogues.data && (
+          catalogues.data &&
+          (lacksFavourite || !online) && (
             <>
               <OfflineNote />
               {lacksFavourite && <Banner text={t('catalogues.chooseStore')} actions={[findStore]} />}

@@ -83,7 +83,7 @@ function CardActions({ card }: { card: ShownCard }): ReactElement {
     <View style={styles.actions}>
       <Button
         variant="outline"
-        icon="edit"
+
         label={t('wallet.edit')}
         onPress={() => navigation.navigate('OtherCardForm', { cardId: card.id })}
       />
@@ -105,7 +105,7 @@ function CardActions({ card }: { card: ShownCard }): ReactElement {
 const useStyles = themedStyles(({ colors }) => ({
   paper: { paddingVertical: space.xl, borderRadius: radius.md, backgroundColor: colors.paper },
   row: { flexDirection: 'row' },
-  strip: { flexDirection: 'row', paddingHorizontal: space.md, backgroundColor: colors.paper },
-  beside: { flexGrow: 1, padding: space.md, gap: space.md },
+  strip: { flexDirection: 'row', paddingHorizontal: space.sm, backgroundColor: colors.paper },
+  beside: { flexGrow: 1, paddingVertical: space.md, paddingHorizontal: space.sm, gap: space.md },
   actions: { marginTop: 'auto', gap: space.sm },
 }));

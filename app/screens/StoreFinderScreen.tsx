@@ -31,7 +31,7 @@ export function StoreFinderScreen({ navigation, route }: ScreenProps<'StoreFinde
     keepStore(store);
     navigation.navigate('StoreDetail', { storeId: store.id });
   };
-  const services = new Set([SELF_SCAN_SERVICE, ...(stores.data?.pages[0]?.services ?? []), filters.service ?? SELF_SCAN_SERVICE]);
+  const services = new Set([route.params?.service ?? SELF_SCAN_SERVICE, ...(stores.data?.pages[0]?.services ?? [])]);
 
   return (
     <Screen scroll={false}>

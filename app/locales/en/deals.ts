@@ -4,7 +4,7 @@ export const dealsEn = {
   all: 'All',
   amount: 'Order amount, for an estimate (€)',
   amountProblem: 'Enter an amount in euros, such as 49.90.',
-  howItWorks: 'Start from Shop. Cashback waits in your kitty until the merchant confirms the order, usually in 30 to 90 days.',
+  howItWorks: 'Tap Shop to earn. Cashback reaches your kitty once the merchant confirms the order, usually in 30 to 90 days.',
   rate: '{{rate}} cashback',
   estimate: 'Estimate: {{amount}}',
   shop: 'Shop',

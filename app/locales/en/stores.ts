@@ -14,8 +14,8 @@ export const storesEn = {
   emptyTitle: 'No store found',
   emptyHint: 'Check the spelling, or remove a filter.',
   clearFilters: 'Show all stores',
-  metres: '{{distance}} m',
-  kilometres: '{{distance}} km',
+  metres: '{{distance}} m',
+  kilometres: '{{distance}} km',
   banners: { hyper: 'Hypermarket', supermarket: 'Supermarket', proximity: 'Local store', other: 'Other' },
   serviceNames: {
     'self-scan': 'Self-scan',

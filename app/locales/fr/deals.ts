@@ -6,10 +6,9 @@ export const dealsFr: typeof dealsEn = {
   all: 'Tous',
   amount: 'Montant de la commande, pour une estimation (€)',
   amountProblem: 'Indiquez un montant en euros, par exemple 49,90.',
-  howItWorks:
-    'Passez par « Acheter ». Le cashback attend dans votre cagnotte que le marchand confirme la commande, en général sous 30 à 90 jours.',
+  howItWorks: 'Passez par « Acheter » : le cashback rejoint votre cagnotte une fois la commande confirmée, sous 30 à 90 jours.',
   rate: '{{rate}} de cashback',
-  estimate: 'Estimation : {{amount}}',
+  estimate: 'Estimation : {{amount}}',
   shop: 'Acheter',
   shopAt: 'Acheter chez {{merchant}}',
   offline: 'Les achats avec cashback nécessitent une connexion.',

@@ -5,10 +5,19 @@ import type { PagerProps } from './pagerProps';
 
 export function Pager({ page, onPage, locked, children }: PagerProps): ReactElement {
   const pager = useRef<PagerView>(null);
-  useEffect(() => pager.current?.setPage(page), [page]);
+  const reported = useRef(0);
+  useEffect(() => {
+    // Sending the pager back to a page that it has just reported would undo a second, quick turn.
+    if (page !== reported.current) pager.current?.setPage(page);
+  }, [page]);
 
   return (
-    <PagerView ref={pager} style={styles.fill} scrollEnabled={!locked} onPageSelected={({ nativeEvent }) => onPage(nativeEvent.position)}>
+    <PagerView
+      ref={pager}
+      style={styles.fill}
+      scrollEnabled={!locked}
+      onPageSelected={({ nativeEvent }) => onPage((reported.current = nativeEvent.position))}
+    >
       {children.map(child => (
         <View key={child.key} collapsable={false}>
           {child}

@@ -29,15 +29,19 @@ export function StoreList({ stores, position, header, markOf, onPress, onClear }
       keyOf={store => store.id}
       renderItem={store => <StoreRow store={store} mark={markOf(store)} onPress={onPress} />}
       header={
-        <>
-          {header}
-          {order && (
-            <AppText variant="small" tone="muted">
-              {order}
-            </AppText>
-          )}
-          {canLocate && <Button variant="outline" compact icon="my-location" label={t('stores.location.use')} onPress={position.request} />}
-        </>
+        (header || order || canLocate) && (
+          <>
+            {header}
+            {order && (
+              <AppText variant="small" tone="muted">
+                {order}
+              </AppText>
+            )}
+            {canLocate && (
+              <Button variant="outline" compact icon="my-location" label={t('stores.location.use')} onPress={position.request} />
+            )}
+          </>
+        )
       }
       empty={{
         icon: 'storefront',

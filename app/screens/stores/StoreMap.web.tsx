@@ -11,6 +11,7 @@ import { FRANCE_OUTLINE } from './franceOutline';
 import { areaAround, type Point, type StoreMapProps } from './mapArea';
 
 const MARKER = 44;
+const PIN = 28;
 const ZOOM = { step: 3, min: 1 / 27, max: 729 };
 
 /** react-native-maps has no web side, and no tile server is used: the markers stand on a plain outline. */
@@ -27,11 +28,22 @@ export function StoreMap({ stores, selected, onSelect }: StoreMapProps): ReactEl
   const pointsPerDegree = view.zoom * Math.min(width / (area.lngSpan * lngShrink), height / area.latSpan);
   const place = ({ lat, lng }: Point): [x: number, y: number] => [
     width / 2 + (lng - centre.lng) * lngShrink * pointsPerDegree,
-    height / 2 - (lat - centre.lat) * pointsPerDegree,
+    (height + PIN / 2) / 2 - (lat - centre.lat) * pointsPerDegree,
   ];
   const zoomBy = (factor: number): void => {
     const zoom = view.zoom * factor;
     setView({ zoom, centre: zoom > 1 ? (selected ?? stores[0]) : undefined });
+  };
+
+  /** Close markers' targets overlap, so a tap goes to the pin nearest to it and not to the one on top. A key press has no place. */
+  const press = (store: Store, event: unknown): void => {
+    const { detail, clientX, clientY, currentTarget } = event as MouseEvent & { currentTarget: Element };
+    if (!detail) return onSelect(store);
+    const target = currentTarget.getBoundingClientRect();
+    const [x, y] = place(store);
+    const tap = { x: x + clientX - target.left - MARKER / 2, y: y + clientY - target.bottom + PIN / 2 };
+    const gap = (other: Store): number => Math.hypot(place(other)[0] - tap.x, place(other)[1] - tap.y);
+    onSelect(stores.reduce((nearest, other) => (gap(other) < gap(nearest) ? other : nearest), store));
   };
 
   return (
@@ -47,8 +59,14 @@ export function StoreMap({ stores, selected, onSelect }: StoreMapProps): ReactEl
         const chosen = store.id === selected?.id;
         const spot = { left: x - MARKER / 2, top: y - MARKER, zIndex: Number(chosen) };
         return (
-          <Touchable key={store.id} role="button" aria-label={store.name} onPress={() => onSelect(store)} style={[styles.marker, spot]}>
-            <Icon name="place" size={chosen ? 40 : 28} color={chosen ? tones.saving.solid : tones.primary.solid} />
+          <Touchable
+            key={store.id}
+            role="button"
+            aria-label={store.name}
+            onPress={event => press(store, event)}
+            style={[styles.marker, spot]}
+          >
+            <Icon name="place" size={chosen ? MARKER : PIN} color={chosen ? tones.saving.solid : tones.primary.solid} />
           </Touchable>
         );
       })}
