@@ -104,6 +104,11 @@ describe('codes', () => {
     for (const cell of [productCode, cardNumber, ownCode]) expect(faultOf(cell, text)).toMatch(/scientific notation/);
   });
 
+  it('expands a UPC-E, and does not take a bad EAN-8 for one', () => {
+    expect(productCode.read('04252614')).toBe('0042100005264');
+    expect(faultOf(productCode, '10600425')).toMatch(/check digit/);
+  });
+
   it('does not take a short article number for a barcode', () => expect(faultOf(productCode, '17')).toMatch(/not a product code/));
 });
 

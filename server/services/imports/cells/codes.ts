@@ -32,7 +32,8 @@ export const productCode: Cell<string> = {
   type: 'text',
   read: text => {
     const digits = digitsOf(text, 14, 'a product code of 8, 12, 13 or 14 digits');
-    const ean = canonicalEan(digits.length === 13 ? digits : digits.padStart(14, '0')) ?? expandUpcE(digits);
+    // GS1 issues no UPC-E that starts with 1; in real files those are mistyped EAN-8s that pass by chance.
+    const ean = canonicalEan(digits.padStart(14, '0')) ?? (digits.startsWith('0') ? expandUpcE(digits) : undefined);
     if (!ean) throw badCheckDigit(text);
     return ean;
   },
