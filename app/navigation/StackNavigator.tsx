@@ -44,8 +44,8 @@ export function StackNavigator({ stage }: { stage: SessionStage }): ReactElement
         )}
         {REACHABLE[stage].map(name => {
           const entry = SCREENS[name];
-          const options = entry && { title: t(entry.title), headerShown: name !== 'Welcome' };
-          return entry && <Stack.Screen key={name} name={name} component={entry.component as ComponentType} options={options} />;
+          const options = { title: t(entry.title), headerShown: name !== 'Welcome' };
+          return <Stack.Screen key={name} name={name} component={entry.component as ComponentType} options={options} />;
         })}
       </Stack.Group>
     </Stack.Navigator>

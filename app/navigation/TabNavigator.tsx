@@ -19,12 +19,14 @@ export function TabNavigator(): ReactElement {
   const guest = useSessionState(state => state.status === 'guest');
   return (
     <Tab.Navigator initialRouteName={guest ? 'More' : 'Home'} tabBar={tabBar} screenOptions={{ header }}>
-      {(Object.keys(TABS) as (keyof TabRoutes)[]).map(name => {
-        const entry = SCREENS[name];
-        return (
-          entry && <Tab.Screen key={name} name={name} component={entry.component as ComponentType} options={{ title: t(entry.title) }} />
-        );
-      })}
+      {(Object.keys(TABS) as (keyof TabRoutes)[]).map(name => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={SCREENS[name].component as ComponentType}
+          options={{ title: t(SCREENS[name].title) }}
+        />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -6,7 +6,7 @@ import { eagerScreen, lazyScreen, type ScreenEntry } from './screenEntry';
 type Routes = EntryRoutes & TabRoutes & PageRoutes;
 
 /** Every screen, with its title and whether guests may open it. */
-export const SCREENS: { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> } = {
+export const SCREENS: { [Name in keyof Routes]: ScreenEntry<ScreenProps<Name>> } = {
   Home: eagerScreen(HomeScreen, { title: 'common.appName' }),
   Welcome: eagerScreen(WelcomeScreen, { title: 'common.appName', guests: true }),
   SignIn: lazyScreen(() => import('../screens/SignInScreen').then(m => m.SignInScreen), { title: 'common.signIn', guests: true }),

@@ -19,7 +19,7 @@ import { BrandMark } from './entry/BrandMark';
 const BENEFITS = [
   { key: 'offers', icon: 'local-offer', tone: 'saving' },
   { key: 'scan', icon: 'qr-code-scanner', tone: 'primary' },
-  { key: 'pay', icon: 'contactless', tone: 'success' },
+  { key: 'pay', icon: 'credit-score', tone: 'success' },
 ] as const;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import type { EnrolledShopper } from '../../scripts/support/apiCaller';
+import type { DemoClient, EnrolledShopper } from '../../scripts/support/apiCaller';
 
 type SignedIn = Pick<EnrolledShopper, 'token' | 'call'>;
 
@@ -19,3 +19,13 @@ export const openAs = async (page: Page, shopper: SignedIn, path = '/') => {
 /** Waits until the whole web build is stored in the browser, so that the page can be reloaded with no network. */
 export const readyForOffline = (page: Page) =>
   expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), { timeout: 30_000 }).toBe('activated');
+
+/** Fills in the sign-in screen, which must be open. */
+export const signInByCode = async (page: Page, server: DemoClient, email: string) => {
+  await page.getByLabel('E-mail').fill(email);
+  await page.getByRole('button', { name: 'Send me a code' }).click();
+  const code = page.getByLabel('6-digit code');
+  await code.waitFor();
+  await code.fill(await server.mailedCode(email));
+  await page.getByRole('button', { name: 'Continue', exact: true }).click();
+};

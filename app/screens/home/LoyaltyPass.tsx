@@ -23,7 +23,7 @@ export function LoyaltyPass({ card, onOpen }: { card: LoyaltyCard; onOpen(): voi
         {card.status === 'blocked' ? (
           <Banner tone="danger" title={t('home.blocked')} text={t('home.blockedHint')} />
         ) : canPay ? (
-          <Button label={t('home.pay')} icon="contactless" tone="success" onPress={onOpen} />
+          <Button label={t('home.pay')} icon="qr-code-2" tone="success" onPress={onOpen} />
         ) : (
           <Button label={t('home.enlarge')} icon="fullscreen" onPress={onOpen} />
         )}
