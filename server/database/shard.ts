@@ -2,11 +2,15 @@ import { sql } from 'kysely';
 import { OperatorError } from '../utils/refusal';
 import type { Database } from './database';
 import type { Placement } from './placement';
+import type { Queries } from './queries';
 import { SQL_PLACEMENTS } from './shardingRules';
 import { statement } from './statement';
 
 const citusIsInstalled = statement("select 1 from pg_extension where extname = 'citus'");
 const distributedTables = statement<[], { name: string }>('select logicalrelid::text as name from pg_dist_partition');
+
+export const isSharded = async (q: Queries): Promise<boolean> =>
+  (await q.one(citusIsInstalled())) !== undefined && (await q.run(distributedTables())).length > 0;
 
 /** Reference tables first and `users` next: foreign keys and co-location point that way. */
 const ORDER: readonly Placement['kind'][] = ['reference', 'perShopper', 'lookup'];

@@ -161,11 +161,9 @@ describe('deleting an account', () => {
     expect(after.sales).toHaveLength(before.sales.length);
     expect(await audit()).toEqual({ ok: true, problems: [] });
     expect((await shopper.send('GET /account')).status).toBe(401);
-    for (const code of [token, cardNumber]) {
-      expect((await shop.till.send('PUT /till/sales/:ref', { params: { ref: randomUUID() }, body: { code, lines: TICKET } })).status).toBe(
-        404
-      );
-    }
+    const present = (code: string) =>
+      shop.till.send('PUT /till/sales/:ref', { params: { ref: randomUUID() }, body: { code, lines: TICKET } });
+    expect([(await present(token)).body.code, (await present(cardNumber)).body.code]).toEqual(['code_expired', 'unknown_code']);
     expect((await bystander.shopper.call('GET /receipts')).items).toHaveLength(1);
   });
 
