@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { apiCaller, UnexpectedAnswer, type ApiCaller } from '../support/apiCaller';
-import { startLoyalty, type LoyaltyProcess } from '../support/loyaltyProcess';
+import type { LoyaltyProcess } from '../support/loyaltyProcess';
 
 const RETRY_MS = 40;
 const GIVE_UP_MS = 90_000;
@@ -13,15 +13,15 @@ export class Fleet {
   resent = 0;
 
   private constructor(
-    private readonly env: NodeJS.ProcessEnv,
+    private readonly launch: () => Promise<LoyaltyProcess>,
     private readonly members: LoyaltyProcess[],
     private readonly random: () => number
   ) {}
 
-  static async start(size: number, env: NodeJS.ProcessEnv, random: () => number): Promise<Fleet> {
+  static async start(size: number, launch: () => Promise<LoyaltyProcess>, random: () => number): Promise<Fleet> {
     const members = [];
-    while (members.length < size) members.push(await startLoyalty(['demo', '--empty'], env));
-    return new Fleet(env, members, random);
+    while (members.length < size) members.push(await launch());
+    return new Fleet(launch, members, random);
   }
 
   anyUrl(): string {
@@ -32,7 +32,7 @@ export class Fleet {
     const index = this.pick();
     await this.member(index).stop('SIGKILL');
     this.kills += 1;
-    this.members[index] = await startLoyalty(['demo', '--empty'], this.env);
+    this.members[index] = await this.launch();
   }
 
   /** Sends a call again, to any process, until one gives a real answer. A share of calls is also sent twice at once. */

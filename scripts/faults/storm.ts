@@ -8,7 +8,8 @@ import { enrolPayer, inParallel, stockShop } from '../../bench/http/shop';
 import { DEFAULT_PRODUCTS } from '../../bench/http/workload';
 import { seededRandom } from '../../bench/support/seededRandom';
 import { apiCaller, demoClient, type ApiCaller } from '../support/apiCaller';
-import { startPostgres, withPostgresClient, type PostgresCluster } from '../support/postgresCluster';
+import { startLoyalty } from '../support/loyaltyProcess';
+import { startPostgres } from '../support/postgresCluster';
 import { Fleet } from './fleet';
 import { trip, type Customer, type SaleRecord } from './trip';
 import { findProblems } from './verdict';
@@ -19,7 +20,8 @@ export interface StormPlan {
   /** The storm goes on until it has had at least this many of each. */
   kills: number;
   sales: number;
-  postgresSettings?: string[];
+  /** Another build of the command to run. */
+  command?: string;
 }
 
 export interface StormOutcome {
@@ -58,8 +60,9 @@ export const runStorm = async (plan: StormPlan): Promise<StormOutcome> => {
   const random = seededRandom(plan.seed);
   const ADMIN_KEY = randomUUID();
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'loyalty-faults-'));
-  const postgres: PostgresCluster | undefined = plan.database === 'postgres' ? await startPostgres(plan.postgresSettings) : undefined;
-  const fleet = await Fleet.start(postgres ? 2 : 1, { ADMIN_KEY, DATA_DIR, DATABASE_URL: postgres?.url }, random);
+  const postgres = plan.database === 'postgres' ? await startPostgres() : undefined;
+  const env = { ADMIN_KEY, DATA_DIR, DATABASE_URL: postgres?.url };
+  const fleet = await Fleet.start(postgres ? 2 : 1, () => startLoyalty(['demo', '--empty'], env, { file: plan.command }), random);
   try {
     const demo = demoClient(fleet.anyUrl(), ADMIN_KEY);
     const admin = fleet.caller(ADMIN_KEY);
@@ -73,7 +76,6 @@ export const runStorm = async (plan: StormPlan): Promise<StormOutcome> => {
       }
     );
     const tills = await inParallel(TILLS, 4, async () => fleet.caller((await demo.newTill(storeId)).key, DOUBLED_SHARE));
-    if (postgres) await withPostgresClient(postgres.url, client => client.query('checkpoint'));
 
     const records: SaleRecord[] = [];
     const countOf = (status: string): number => records.filter(record => record.acknowledged?.status === status).length;

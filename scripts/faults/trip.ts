@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Choice } from '@loyalty/core/api/payments';
 import type { TillRefundRequest, TillSale } from '@loyalty/core/api/till';
+import type { Totals } from '@loyalty/core/api/totals';
+import { sumOf } from '@loyalty/core/money';
 import { basketProducts, DEFAULT_PRODUCTS, eanOf } from '../../bench/http/workload';
 import { UnexpectedAnswer, type ApiCaller } from '../support/apiCaller';
 
@@ -68,20 +70,19 @@ const afterwards = async (record: SaleRecord, random: () => number): Promise<voi
   }
 };
 
-/** Scans, finishes and confirms a basket. Gives its exit code, or nothing if a rule stood in the way. */
+const unitsIn = ({ lines }: Totals): number => sumOf(lines, line => line.qty);
+
+/** Scans, finishes and confirms a basket, and gives its exit code. A jump of the clock may abandon it at any step. */
 const selfScan = async ({ phone }: Customer, storeId: string, eans: string[], choice: Choice): Promise<string | undefined> => {
   const opened = await phone('POST /baskets', { body: { storeId } });
   const params = { id: opened.id };
-  if (opened.status !== 'open' && (await orRefusal(phone('POST /baskets/:id/reopen', { params }))) instanceof UnexpectedAnswer)
-    return undefined;
+  const before = opened.status === 'open' ? opened : await phone('POST /baskets/:id/reopen', { params });
   const edits = eans.map(code => ({ op: 'add' as const, opId: randomUUID(), code }));
-  const before = await phone('GET /baskets/:id', { params });
-  if (before.status !== 'open') return undefined;
   const after = await phone('POST /baskets/:id/edits', { params, body: { edits } });
-  const units = ({ lines }: typeof before): number => lines.reduce((sum, line) => sum + line.qty, 0);
-  if (units(after) !== units(before) + eans.length) throw new Error(`Basket ${opened.id} lost or doubled a scan`);
+  if (after.status !== 'open') return undefined;
+  if (unitsIn(after) !== unitsIn(before) + eans.length) throw new Error(`Basket ${opened.id} lost or doubled a scan`);
   const { exitCode, totalCents } = await phone('POST /baskets/:id/finish', { params });
-  await orRefusal(phone('POST /baskets/:id/confirm', { params, body: { ...choice, totalCents } }));
+  await phone('POST /baskets/:id/confirm', { params, body: { ...choice, totalCents } });
   return exitCode;
 };
 
@@ -106,8 +107,8 @@ export const trip = async (
 
   if (random() < 0.1 && !customer.isScanning) {
     customer.isScanning = true;
-    const exitCode = await selfScan(customer, storeId, eans, choice);
-    if (exitCode) await sell(exitCode);
+    const exitCode = await orRefusal(selfScan(customer, storeId, eans, choice));
+    if (typeof exitCode === 'string') await sell(exitCode);
     customer.isScanning = false;
     return;
   }
