@@ -6,7 +6,8 @@ export const AUDIT_PAGE = 500;
 
 export interface AuditedSale extends SaleRow {
   paidAt: Date | null;
-  dueAt: Date | null;
+  askAt: Date | null;
+  debitAt: Date | null;
   outstandingCents: number;
 }
 
@@ -44,7 +45,7 @@ export const vouchersBySale = statement<Shoppers, SourceTotal>(`
   where ${IN_RANGE} and sale_id is not null group by user_id, sale_id`);
 
 export const salePage = statement<[afterUserId: string, afterId: string, lastUserId: string], AuditedSale>(`
-  select user_id, id, store_id, status, state, quote, paid_at, due_at, outstanding_cents from sales
+  select user_id, id, store_id, status, state, quote, paid_at, ask_at, debit_at, outstanding_cents from sales
   where (user_id, id) > ($1, $2) and user_id <= $3 order by user_id, id limit ${AUDIT_PAGE}`);
 
 export const lookupsNumbered = statement<[receiptNumbers: string[]], { saleId: string; userId: string | null }>(

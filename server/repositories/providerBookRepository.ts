@@ -35,6 +35,8 @@ export const setLeftCents = statement<[key: string, leftCents: number]>('update 
 
 export const movedPage = statement<[afterKey: string], MovedRow>(`${MOVED} and key > $1 order by key limit 1000`);
 
+export const movedUnder = statement<[keys: string[]], MovedRow>(`${MOVED} and key = any($1)`);
+
 export const movedOnCard = statement<[tokenHash: Buffer | null], MovedRow>(
   `${MOVED} and ($1::bytea is null or token_hash = $1) order by created_at, key`
 );

@@ -1,4 +1,4 @@
-import { statement } from '../database/statement';
+import { type Call, statement } from '../database/statement';
 import type { SaleState, SaleStatus } from '../database/tables/money';
 import { PAGE_ROWS } from '../utils/paging';
 
@@ -14,26 +14,35 @@ export interface SaleRow extends SaleHead {
   quote: string;
 }
 
-/** The columns that follow from a sale's state, and exist to be indexed. */
-type Written = [userId: string, id: string, status: SaleStatus, paidAt: Date | null, dueAt: Date | null, owedCents: number, state: string];
+/** The dates and the debt follow from the state, and are columns only to be indexed. */
+type Written = [
+  userId: string,
+  id: string,
+  status: SaleStatus,
+  paidAt: Date | null,
+  askAt: Date | null,
+  debitAt: Date | null,
+  owedCents: number,
+  state: string,
+];
 type Before = [userId: string, beforeAt: string, beforeId: string];
 
 const HEAD = 'user_id, id, store_id, status, state';
-const UNSETTLED = '(outstanding_cents > 0 or due_at is not null)';
+const UNSETTLED = '(outstanding_cents > 0 or ask_at is not null)';
 const NEWEST = `and paid_at is not null and (paid_at, id) < ($2, $3) order by paid_at desc, id desc limit ${PAGE_ROWS}`;
-const UPDATE = 'update sales set status = $3, paid_at = $4, due_at = $5, outstanding_cents = $6, state = $7';
+const UPDATE = 'update sales set status = $3, paid_at = $4, ask_at = $5, debit_at = $6, outstanding_cents = $7, state = $8';
 
 export const saleOf = statement<[userId: string, id: string], SaleRow>(`select ${HEAD}, quote from sales where user_id = $1 and id = $2`);
 
 export const saleHeadOf = statement<[userId: string, id: string], SaleHead>(`select ${HEAD} from sales where user_id = $1 and id = $2`);
 
 export const insertSale = statement<[...Written, quote: string, storeId: string]>(`
-  insert into sales (user_id, id, status, paid_at, due_at, outstanding_cents, state, quote, store_id)
-  values ($1, $2, $3, $4, $5, $6, $7, $8, $9)`);
+  insert into sales (user_id, id, status, paid_at, ask_at, debit_at, outstanding_cents, state, quote, store_id)
+  values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`);
 
 export const updateSale = statement<Written>(`${UPDATE} where user_id = $1 and id = $2`);
 
-export const updateSaleAndQuote = statement<[...Written, quote: string]>(`${UPDATE}, quote = $8 where user_id = $1 and id = $2`);
+export const updateSaleAndQuote = statement<[...Written, quote: string]>(`${UPDATE}, quote = $9 where user_id = $1 and id = $2`);
 
 /** Sales with a debt or with a provider call under way. */
 export const unsettledSalesOf = statement<[userId: string], SaleHead>(`select ${HEAD} from sales where user_id = $1 and ${UNSETTLED}`);
@@ -55,9 +64,11 @@ export const salesOnTheBooksOf = statement<[userId: string], SaleRow>(
 
 export const saleIdsOf = statement<[userId: string], { id: string }>('select id from sales where user_id = $1');
 
-export const dueSales = statement<[now: Date, withCalls: boolean, limit: number], { userId: string; id: string }>(
-  `select user_id, id from sales where due_at <= $1 and (state -> 'calls' is not null) = $2 order by due_at limit $3`
-);
+export type DueSales = (now: Date, limit: number) => Call<{ userId: string; id: string }>;
+
+export const salesToRecover: DueSales = statement('select user_id, id from sales where ask_at <= $1 order by ask_at limit $2');
+
+export const salesToDebit: DueSales = statement('select user_id, id from sales where debit_at <= $1 order by debit_at limit $2');
 
 export const overdueSalePage = statement<
   [today: string, afterUserId: string, afterId: string],

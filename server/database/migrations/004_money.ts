@@ -71,15 +71,17 @@ create table sales (
   store_id uuid not null,
   status text not null check (status in ('open', 'pending', 'paid', 'voided', 'superseded')),
   paid_at timestamptz,
-  due_at timestamptz,
+  ask_at timestamptz,
+  debit_at timestamptz,
   outstanding_cents integer not null check (outstanding_cents >= 0),
   state json not null,
   quote text not null,
   primary key (user_id, id)
 );
 create index sales_receipts on sales (user_id, paid_at, id) where paid_at is not null;
-create index sales_due on sales (due_at) where due_at is not null;
-create index sales_unsettled on sales (user_id, id) where outstanding_cents > 0 or due_at is not null;
+create index sales_to_recover on sales (ask_at) where ask_at is not null;
+create index sales_to_debit on sales (debit_at) where debit_at is not null;
+create index sales_unsettled on sales (user_id, id) where outstanding_cents > 0 or ask_at is not null;
 
 create table provider_book (
   key text collate "C" primary key,

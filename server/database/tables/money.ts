@@ -14,7 +14,7 @@ export interface CheckoutState {
   tokenEpoch?: number;
   /** A digest of the choice that the current tokens carry. */
   tokenChoice?: string;
-  /** Claimed tokens that have not yet expired. */
+  /** The tokens of this epoch that a sale has claimed, while they last. */
   claims?: [digest: string, expiresAt: number][];
   /** Kitty reserved by pending sales. It leaves the balance only when they are paid. */
   heldCents?: number;
@@ -121,8 +121,9 @@ export interface SalesTable {
   status: SaleStatus;
   /** Set once the sale has a receipt. */
   paidAt: Date | null;
-  /** When the scheduler next has work on it. */
-  dueAt: Date | null;
+  /** When recovery next asks about one of its calls, and when its next debit falls due. */
+  askAt: Date | null;
+  debitAt: Date | null;
   outstandingCents: number;
   state: JSONColumnType<SaleState>;
   /** A `Quote` as JSON text, so that a commit can tell that it is unchanged and leave it alone. */

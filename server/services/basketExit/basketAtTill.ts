@@ -12,6 +12,8 @@ import { resolveTillLines } from '../sales/saleItems';
 import { openChecksOf } from '../sales/saleView';
 import { EXIT_MS, hasLapsed, saveBasket, voidClaimingSale } from './exitBasket';
 
+type Claimed = Pick<BasketExit, 'till' | 'ageCleared'> & Required<Pick<BasketExit, 'claim'>>;
+
 export const freezeLines = ({ settings }: Money, { lines }: BasketRow, shelf: Shelf): ReturnType<typeof linesAtFinish> =>
   linesAtFinish(lines, { find: ean => shelf.product(ean), templates: settings.scaleTemplates });
 
@@ -21,7 +23,7 @@ const holds = (money: Money, sale: Sale, { exit }: BasketRow): boolean =>
   exit?.claim?.saleId === sale.id && exit.claim.endsAt > nowMs(money);
 
 /** Takes the basket from any other sale that may be displaced, and answers with this sale's claim on it. */
-async function claim(money: Money, tx: ShopperTransaction, sale: Sale, basket: BasketRow, takeOver: boolean): Promise<Partial<BasketExit>> {
+async function claim(money: Money, tx: ShopperTransaction, sale: Sale, basket: BasketRow, takeOver: boolean): Promise<Claimed> {
   if (basket.storeId !== sale.storeId) throw conflict('wrong_store', 'This basket was filled in another store');
   const now = nowMs(money);
   const earlier = basket.exit?.claim;
@@ -45,7 +47,10 @@ export async function claimExitCode(money: Money, tx: ShopperTransaction, sale: 
   const basket = await tx.one(lockLiveBasket(sale.userId));
   if (!basket?.exit || basket.exit.code !== code || hasLapsed(money, basket)) throw codeExpired();
   if (holds(money, sale, basket)) return basket;
-  saveBasket(money, tx, basket, { exit: { ...basket.exit, ...(await claim(money, tx, sale, basket, takeOver)) } });
+  const claimed = await claim(money, tx, sale, basket, takeOver);
+  // Taking a basket over does not keep its prices frozen for ever.
+  claimed.claim.endsAt = Math.min(claimed.claim.endsAt, basket.exit.endsAt + CLAIM_MS);
+  saveBasket(money, tx, basket, { exit: { ...basket.exit, ...claimed } });
   return basket;
 }
 

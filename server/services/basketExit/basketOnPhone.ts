@@ -7,25 +7,24 @@ import type { ShopperTransaction } from '../../database/transaction';
 import { bankCardsOf } from '../../repositories/bankCardRepository';
 import { basketById, lockBasket } from '../../repositories/basketRepository';
 import { insertTillCode } from '../../repositories/tillCodeRepository';
-import { MINUTE_MS, shifted } from '../../utils/clock';
+import { DAY_MS, shifted } from '../../utils/clock';
 import { conflict, notFound, type Refusal } from '../../utils/refusal';
 import { sha256 } from '../../utils/secrets';
 import { basketAnswer } from '../baskets/basketAnswer';
 import { offerUsesOf } from '../offers/offersAtCheckout';
 import { checkChoice } from '../payments/choice';
 import { type Money, nowMs } from '../sales/money';
-import { CLAIM_MS } from '../sales/presentedCode';
 import { priceBasket, priceBooksOf, type Pricer } from '../sales/priceSale';
 import { saveSale } from '../sales/sale';
 import { checkAmount, itemRecalled } from '../sales/saleItems';
 import { openChecksOf } from '../sales/saleView';
 import { freezeLines, newExit } from './basketAtTill';
-import { claimingSaleOf, EXIT_MS, exitEndsAt, hasLapsed, isConfirmedFor, openAgain, salePending, saveBasket } from './exitBasket';
+import { claimingSaleOf, exitEndsAt, hasLapsed, isConfirmedFor, openAgain, salePending, saveBasket } from './exitBasket';
 
 type Step = (tx: ShopperTransaction, basket: BasketRow, pricer: Pricer) => void | Promise<void>;
 
-/** Longer than any exit code can live: its 30 minutes, and a claim made in the last of them. */
-const EXIT_LOOKUP_MS = EXIT_MS + CLAIM_MS + MINUTE_MS;
+/** The basket decides when its code dies. The look-up row lasts longer, so that a till can say "expired" and not "unknown". */
+const EXIT_LOOKUP_MS = DAY_MS;
 
 const basketClosed = (): Refusal => conflict('basket_closed', 'This basket has been paid or abandoned');
 

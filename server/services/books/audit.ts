@@ -68,7 +68,8 @@ async function checkShoppers(tx: Transaction, afterUserId: string): Promise<Find
       const quote = JSON.parse(sale.quote) as Quote;
       problems.push(...saleProblems(sale, quote, traces));
       if (sale.status === 'pending') held.set(userId, (held.get(userId) ?? 0) + quote.totals.kittySpentCents);
-      for (const move of sale.state.moves ?? []) findings.moves.push({ ...move, saleId: id });
+      for (const move of sale.state.moves ?? [])
+        if (move.kind !== 'hold' && move.kind !== 'void') findings.moves.push({ ...move, saleId: id });
     } catch {
       problems.push(`Sale ${id}: its row cannot be read`);
     }
@@ -87,21 +88,32 @@ async function checkShoppers(tx: Transaction, afterUserId: string): Promise<Find
   return findings;
 }
 
-/** Every move that we recorded must be one that the provider made. */
-async function checkMoves(money: Money, provider: PaymentProvider, moves: Findings['moves']): Promise<string[]> {
-  const problems: string[] = [];
-  for (let start = 0; start < moves.length; start += LOOK_UPS_AT_ONCE) {
-    const batch = moves.slice(start, start + LOOK_UPS_AT_ONCE);
-    const outcomes = await Promise.all(batch.map(({ key }) => orUnknown(money.log, () => provider.lookUp(key))));
-    if (outcomes.some(({ status }) => status === 'unknown'))
-      return [...problems, 'The provider did not answer, so payments were not all checked'];
-    batch.forEach(({ saleId, kind, amountCents }, place) => {
-      const outcome = outcomes[place]!;
-      if (outcome.status === 'approved' && (kind === 'void' || outcome.amountCents === amountCents)) return;
-      problems.push(`Sale ${saleId}: the provider has no ${kind} of ${amountCents}`);
-    });
+/** What the provider has under each of these keys, in cents. Undefined if it does not answer. */
+async function amountsAt(money: Money, provider: PaymentProvider, keys: string[]): Promise<Map<string, number> | undefined> {
+  const amounts = new Map<string, number>();
+  if (provider.readBook) {
+    for await (const entries of provider.readBook(keys)) for (const { key, amountCents } of entries) amounts.set(key, amountCents);
+    return amounts;
   }
-  return problems;
+  for (let start = 0; start < keys.length; start += LOOK_UPS_AT_ONCE) {
+    const batch = keys.slice(start, start + LOOK_UPS_AT_ONCE);
+    const outcomes = await Promise.all(batch.map(key => orUnknown(money.log, () => provider.lookUp(key))));
+    for (const [place, outcome] of outcomes.entries()) {
+      if (outcome.status === 'unknown') return undefined;
+      if (outcome.status === 'approved') amounts.set(batch[place]!, outcome.amountCents);
+    }
+  }
+  return amounts;
+}
+
+/** Every capture and refund that we recorded must be one that the provider made. */
+async function checkMoves(money: Money, provider: PaymentProvider, moves: Findings['moves']): Promise<string[]> {
+  const keys = moves.map(({ key }) => key);
+  const amounts = await amountsAt(money, provider, keys);
+  if (!amounts) return ['The provider did not answer, so payments were not all checked'];
+  return moves
+    .filter(({ key, amountCents }) => amounts.get(key) !== amountCents)
+    .map(({ saleId, kind, amountCents }) => `Sale ${saleId}: the provider has no ${kind} of ${amountCents}`);
 }
 
 /** Every entry of the provider's must be one that a sale recorded or is waiting for. Sales are read after the book, so none is missed. */

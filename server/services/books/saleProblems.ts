@@ -2,7 +2,7 @@ import { nextTryOf } from '@loyalty/core/instalments';
 import { sumOf } from '@loyalty/core/money';
 import type { Quote, SaleState } from '../../database/tables/money';
 import type { AuditedSale } from '../../repositories/auditRepository';
-import { hasReceipt, owedOn } from '../sales/sale';
+import { hasReceipt, isCharging, owedOn } from '../sales/sale';
 
 /** What other tables say of a sale. */
 export interface SaleTraces {
@@ -71,7 +71,7 @@ export function saleProblems(sale: AuditedSale, quote: Quote, traces: SaleTraces
   const { dueCents, kittySpentCents, kittyEarnedCents, voucherCents } = quote.totals;
   const refunds = state.refunds ?? [];
   const refundedKittyCents = sumOf(refunds, refund => refund.kittyCents - refund.reversedCents);
-  const hasWork = state.calls !== undefined || (state.payment?.parts.some(nextTryOf) ?? false);
+  const hasDebit = !isCharging(state) && state.payment?.parts.some(nextTryOf);
 
   const rules: Rule[] = [
     ...ticketRules(quote),
@@ -79,7 +79,7 @@ export function saleProblems(sale: AuditedSale, quote: Quote, traces: SaleTraces
     ['it has no receipt', status !== 'paid' || (hasReceipt(sale) && sale.paidAt !== null)],
     ['it has a receipt but was never paid', sale.paidAt === null || (hasReceipt(sale) && status !== 'open')],
     ['its reference and receipt number do not lead to it', traces.isFound || status === 'superseded'],
-    ['its due work is not scheduled', !hasWork || sale.dueAt !== null],
+    ['its due work is not scheduled', (!state.calls || sale.askAt !== null) && (!hasDebit || sale.debitAt !== null)],
     equal('the debt on its row', sale.outstandingCents, owedOn(state)),
     ['more was refunded than was paid', sumOf(refunds, refund => refund.refundCents + refund.withheldCents) <= dueCents + kittySpentCents],
   ];

@@ -54,7 +54,7 @@ function finishDebtCall(money: Money, tx: ShopperTransaction, sale: Sale, call: 
     money.events.notice(tx, { topic: 'payment', amountCents });
     return owedOn(sale.state) === 0 ? startHoldRelease(money, sale) : [];
   }
-  if (call.purpose === 'debit' && status !== 'cancelled' && !holdLapsed) {
+  if (call.purpose === 'debit' && !holdLapsed) {
     const place = call.parts![0]! - 1;
     const failed = (payment.parts[place] = afterFailure(payment.parts[place]!, todayOf(money)));
     money.events.notice(tx, { topic: 'payment_failed', amountCents, retryOn: failed.retryDate });

@@ -1,9 +1,9 @@
 import { nextTryOf } from '@loyalty/core/instalments';
 import type { CallTarget, ProviderCall } from '../../database/tables/money';
 import { type BankCardRow, bankCardsOf } from '../../repositories/bankCardRepository';
-import { dueSales, saleOf } from '../../repositories/saleRepository';
+import { type DueSales, saleOf, salesToDebit, salesToRecover } from '../../repositories/saleRepository';
 import type { Job } from '../../utils/job';
-import { recoverCall, sendCall } from '../provider/askProvider';
+import { recoverCall } from '../provider/askProvider';
 import { type Money, nowMs, todayOf } from '../sales/money';
 import { isCharging, type Sale, saleFrom, saveSale } from '../sales/sale';
 import { runCalls } from './runCalls';
@@ -34,16 +34,16 @@ async function workOn(money: Money, userId: string, id: string): Promise<void> {
     saveSale(money, tx, sale);
     return { sale, stale, debits };
   });
-  await runCalls(money, await runCalls(money, sale, stale, recoverCall), debits, sendCall);
+  await runCalls(money, await runCalls(money, sale, stale, recoverCall), debits);
 }
 
-function dueSalesJob(money: Money, name: string, recovering: boolean): Job {
+function dueSalesJob(money: Money, name: string, dueSales: DueSales): Job {
   return {
     name,
     everySeconds: 2,
     async runDue() {
       if (!money.provider) return 0;
-      const due = await money.db.run(dueSales(money.clock.now(), recovering, BATCH));
+      const due = await money.db.run(dueSales(money.clock.now(), BATCH));
       const results = await Promise.allSettled(due.map(({ userId, id }) => workOn(money, userId, id)));
       const failures = results.filter(result => result.status === 'rejected');
       for (const { reason } of failures) money.log.error({ err: reason, job: name }, 'work on a sale failed');
@@ -53,4 +53,7 @@ function dueSalesJob(money: Money, name: string, recovering: boolean): Job {
 }
 
 /** Two jobs, so that the day's debits, which all fall due at midnight, never keep a pending sale waiting. */
-export const paymentJobs = (money: Money): Job[] => [dueSalesJob(money, 'payment recovery', true), dueSalesJob(money, 'debits', false)];
+export const paymentJobs = (money: Money): Job[] => [
+  dueSalesJob(money, 'payment recovery', salesToRecover),
+  dueSalesJob(money, 'debits', salesToDebit),
+];

@@ -1,7 +1,7 @@
 import type { ProviderCall } from '../../database/tables/money';
 import { saleHeadOf, saleOf } from '../../repositories/saleRepository';
 import { habitsOf } from '../offers/offersAtCheckout';
-import { orUnknown, sendCall } from '../provider/askProvider';
+import { checkOutcome, orUnknown, sendCall } from '../provider/askProvider';
 import type { ProviderOutcome } from '../provider/paymentProvider';
 import { type Money, providerOf } from '../sales/money';
 import { type Sale, saleFrom } from '../sales/sale';
@@ -23,7 +23,7 @@ function recordOutcome(money: Money, known: Sale, key: string, outcome: Provider
 export async function runCalls(money: Money, saved: Sale, calls: readonly ProviderCall[], ask = sendCall): Promise<Sale> {
   let sale = saved;
   for (const call of calls) {
-    const outcome = await orUnknown(money.log, () => ask(providerOf(money), saved.id, call));
+    const outcome = await orUnknown(money.log, async () => checkOutcome(call, await ask(providerOf(money), saved.id, call)));
     const recorded = await recordOutcome(money, sale, call.key, outcome);
     sale = recorded.next.length > 0 ? await runCalls(money, recorded.sale, recorded.next) : recorded.sale;
   }

@@ -4,7 +4,7 @@ import { makePaymentToken } from '@loyalty/core/barcodes/shopperCodes';
 import type { ShopperTransaction } from '../../database/transaction';
 import { bankCardsOf } from '../../repositories/bankCardRepository';
 import { deleteExpiredTillCodes, insertTillCode, latestSaleEventOf, standingOf } from '../../repositories/tillCodeRepository';
-import { SECOND_MS, shifted } from '../../utils/clock';
+import { HOUR_MS, SECOND_MS, shifted } from '../../utils/clock';
 import type { Job } from '../../utils/job';
 import { unauthorised } from '../../utils/refusal';
 import { sha256 } from '../../utils/secrets';
@@ -13,19 +13,21 @@ import type { Money } from '../sales/money';
 import { checkChoice } from './choice';
 
 export const TOKEN_MS = 60 * SECOND_MS;
+/** For this long a till is told that a code has expired, and afterwards that it is unknown. */
+const EXPIRED_CODE_KEPT_MS = HOUR_MS;
 
 /** Kills every token of the shopper's that no sale has claimed. Those issued from now on carry the choice with this digest. */
 export function killTokens(tx: ShopperTransaction, tokenChoice?: string): number {
   const { checkout } = tx.shopper;
   const tokenEpoch = (checkout.tokenEpoch ?? 0) + 1;
-  tx.setCheckout({ ...checkout, tokenEpoch, tokenChoice });
+  tx.setCheckout({ ...checkout, tokenEpoch, tokenChoice, claims: undefined });
   return tokenEpoch;
 }
 
 export async function issueToken(money: Money, userId: string, asked: Choice): Promise<{ token: string; expiresInMs: number }> {
   const { db, clock } = money;
   const [[shopper], cards] = await db.together(standingOf(userId), bankCardsOf(userId));
-  if (!shopper) throw unauthorised('signed_out', 'Sign in again');
+  if (!shopper) throw unauthorised('unauthorised', 'Sign in again');
   const choice = await checkChoice(money, db, shopper, cards, asked);
   const choiceText = JSON.stringify(choice);
 
@@ -58,5 +60,5 @@ export async function readLatestSale({ db }: Platform, userId: string): Promise<
 export const tillCodeCleanUp = ({ db, clock }: Platform): Job => ({
   name: 'expired till codes',
   everySeconds: 30,
-  runDue: () => db.run(deleteExpiredTillCodes(clock.now())).then(() => 0),
+  runDue: () => db.run(deleteExpiredTillCodes(shifted(clock.now(), -EXPIRED_CODE_KEPT_MS))).then(() => 0),
 });

@@ -23,6 +23,16 @@ export function orUnknown<Outcome>(log: Log, ask: () => Promise<Outcome>): Promi
   });
 }
 
+/** Throws on an answer that the interface does not allow, so that it counts as none: an adapter's slip must not pass for a decline. */
+export function checkOutcome(call: ProviderCall, outcome: ProviderOutcome): ProviderOutcome {
+  const isSound =
+    outcome.status === 'approved'
+      ? typeof outcome.reference === 'string' && (call.kind === 'void' || outcome.amountCents === call.amountCents)
+      : ['declined', 'lapsed', 'cancelled', 'unknown'].includes(outcome.status);
+  if (!isSound) throw new Error(`The answer to the ${call.kind} ${call.key} does not fit its request`);
+  return outcome;
+}
+
 export function sendCall(provider: PaymentProvider, orderId: string, call: ProviderCall): Promise<ProviderOutcome> {
   const { key, amountCents } = call;
   if ('providerToken' in call) {

@@ -47,6 +47,6 @@ export interface PaymentProvider {
   lookUp(key: string): Promise<ProviderOutcome | { status: 'not_found' }>;
   /** Makes sure that a key not seen so far never takes effect. A key that was seen keeps its outcome, and that is the answer. */
   cancel(key: string): Promise<ProviderOutcome>;
-  /** Every capture and refund, in pages. With it the audit also finds money that no sale accounts for. */
-  readBook?(): AsyncIterable<BookEntry[]>;
+  /** Every capture and refund, or those under `keys`, in pages. With it the audit also finds money that no sale accounts for. */
+  readBook?(keys?: string[]): AsyncIterable<BookEntry[]>;
 }

@@ -52,6 +52,7 @@ function obstacleTo(
   if (request.dueCents !== totals.dueCents) {
     return conflict('quote_changed', `${totals.dueCents} cents are now due`, { sale: tillSaleOf(sale, basket) });
   }
+  if (totals.lines.length === 0) return conflict('sale_empty', 'This sale has no lines');
   if (needsCard && declineReason) return declinedFor(declineReason);
 
   const agreed = grant !== undefined || (basket !== undefined && isConfirmedFor(basket, totals));
@@ -95,7 +96,7 @@ async function takePayment(
   const { dueCents } = sale.quote.totals;
   const commit = { at: nowMs(money), day: todayOf(money), tender };
   if (tender === 'external' || dueCents === 0) {
-    reserve(money, tx, sale, { ...commit, mode: 'at_till' });
+    reserve(money, tx, sale, { ...commit, mode: tender === 'external' ? 'at_till' : 'immediate' });
     await settleSale(money, tx, sale, basket);
     return [];
   }

@@ -12,7 +12,7 @@ import { tellPhone } from './saleView';
 export const CLAIM_MS = 15 * MINUTE_MS;
 
 export interface PresentedCode extends ShopperCode {
-  /** Unknown once an expired token or exit code has been cleaned away. */
+  /** Absent for a token or an exit code that we never gave, or have cleaned away. A sale that holds it still knows it. */
   userId?: string;
   digest?: string;
   row?: TillCodeRow;
@@ -45,10 +45,11 @@ export function claimToken(money: Money, tx: ShopperTransaction, sale: Sale, { d
   }
 
   const { checkout, cardStatus } = tx.shopper;
-  const claims = checkout.claims?.filter(([, expiresAt]) => expiresAt > now) ?? [];
+  if (!row?.choice) throw unknownCode();
+  // A claim outlasts its token a little, since another process's clock may be behind this one's.
+  const claims = checkout.claims?.filter(([, expiresAt]) => expiresAt + MINUTE_MS > now) ?? [];
   if (claims.some(([claimed]) => claimed === digest)) throw codeUsed();
-  if (!row?.choice || +row.expiresAt <= now || row.tokenEpoch !== (checkout.tokenEpoch ?? 0) || cardStatus === 'blocked')
-    throw codeExpired();
+  if (+row.expiresAt <= now || row.tokenEpoch !== (checkout.tokenEpoch ?? 0) || cardStatus === 'blocked') throw codeExpired();
 
   tx.setCheckout({ ...checkout, claims: [...claims, [digest, +row.expiresAt]] });
   sale.state.grant = { digest, choice: row.choice, endsAt: now + CLAIM_MS };

@@ -9,7 +9,7 @@ import { claimExitCode, correctBasket, takeLiveBasket } from '../basketExit/bask
 import { offerUsesOf } from '../offers/offersAtCheckout';
 import type { Shelf } from '../reference/shelf';
 import type { Money } from './money';
-import { claimToken, codeExpired, identifyCode, type PresentedCode, unknownCode } from './presentedCode';
+import { claimToken, identifyCode, type PresentedCode, unknownCode } from './presentedCode';
 import { choiceOf, priceBooksOf, priceItems, repriceSale } from './priceSale';
 import { newSale, type Sale, saleFrom, saveSale } from './sale';
 import { resolveTillLines, saleItemsOf } from './saleItems';
@@ -46,7 +46,7 @@ export async function quoteSale(money: Money, till: Till, ref: string, request: 
 
   const quoteFor = async (userId: string | null | undefined): Promise<TillSale> => {
     if (userId === null) throw refUsed();
-    if (userId === undefined) throw presented ? codeExpired() : codeNeeded();
+    if (userId === undefined) throw presented ? unknownCode() : codeNeeded();
 
     return money.db.forShopper(userId, [saleOf(userId, id), offerUsesOf(userId)], async (tx, [[row], uses]) => {
       if (row && row.status !== 'open') {

@@ -14,7 +14,7 @@ import { receiptNotFound, refundAmountsOf, returnedUnitsOf } from '../receipts/r
 import { type Money, nowMs } from './money';
 import { spendableCentsOf } from './priceSale';
 import { hasReceipt, isCharging, owedOn, type Sale, saleFrom, saveSale } from './sale';
-import { refUsed, type Till, tillTransactionId, withShopperOfSale } from './saleLookup';
+import { lookUpShopper, refUsed, type Till, tillTransactionId } from './saleLookup';
 import { addSavings, postToKitty } from './settlement';
 
 type Returned = SaleRefund['lines'];
@@ -82,28 +82,27 @@ async function applyRefund(
 }
 
 /** Refunds returned units, in any store. It is `pending` while the provider has yet to confirm the card's part. */
-export function refundSale(money: Money, till: Till, ref: string, request: TillRefundRequest): Promise<TillRefund> {
+export async function refundSale(money: Money, till: Till, ref: string, request: TillRefundRequest): Promise<TillRefund> {
   const id = tillTransactionId(till, 'refund', ref);
   const saleId = request.receiptId;
   const lines = mergeLines(request.lines);
   const refundIn = ({ state }: Sale): SaleRefund | undefined => state.refunds?.find(refund => refund.id === id);
   const callsIn = ({ state }: Sale): ProviderCall[] => state.calls?.filter(call => call.requestId === id) ?? [];
 
-  return withShopperOfSale(money, saleId, async userId => {
-    const row = userId && (await money.db.one(saleOf(userId, saleId)));
-    if (!row || !hasReceipt(row)) throw receiptNotFound();
-    // Checked before the reference is bound to this receipt, so that a mistake does not use the reference up.
-    const unlocked = saleFrom(row);
-    if (!refundIn(unlocked)) returnedLinesOf(unlocked, lines);
-    if ((await money.db.one(bindRefund(id, saleId)))?.saleId !== saleId) throw refUsed();
+  const userId = await lookUpShopper(money, saleId);
+  const row = userId && (await money.db.one(saleOf(userId, saleId)));
+  if (!row || !hasReceipt(row)) throw receiptNotFound();
+  // Checked before the reference is bound to this receipt, so that a mistake does not use the reference up.
+  const unlocked = saleFrom(row);
+  if (!refundIn(unlocked)) returnedLinesOf(unlocked, lines);
+  if ((await money.db.one(bindRefund(id, saleId)))?.saleId !== saleId) throw refUsed();
 
-    const begun = await money.db.forShopper(userId, [saleOf(userId, saleId)], async (tx, [[locked]]) => {
-      const sale = saleFrom(locked!);
-      const first = refundIn(sale);
-      if (first && JSON.stringify(first.lines) !== JSON.stringify(lines)) throw refUsed();
-      return { sale, calls: first ? callsIn(sale).filter(call => !call.refused) : await applyRefund(money, tx, sale, till, id, lines) };
-    });
-    const sale = await runCalls(money, begun.sale, begun.calls);
-    return { status: callsIn(sale).length > 0 ? 'pending' : 'done', ...refundAmountsOf(refundIn(sale)!) };
+  const begun = await money.db.forShopper(userId, [saleOf(userId, saleId)], async (tx, [[locked]]) => {
+    const sale = saleFrom(locked!);
+    const first = refundIn(sale);
+    if (first && JSON.stringify(first.lines) !== JSON.stringify(lines)) throw refUsed();
+    return { sale, calls: first ? callsIn(sale).filter(call => !call.refused) : await applyRefund(money, tx, sale, till, id, lines) };
   });
+  const sale = await runCalls(money, begun.sale, begun.calls);
+  return { status: callsIn(sale).length > 0 ? 'pending' : 'done', ...refundAmountsOf(refundIn(sale)!) };
 }

@@ -35,19 +35,19 @@ export const owedOn = ({ payment }: SaleState): number => (payment ? outstanding
 /** Whether the provider is being asked for money. Calls that only give money back hold nothing up. */
 export const isCharging = ({ calls }: SaleState): boolean => calls?.some(call => call.purpose !== 'give_back') ?? false;
 
-function dueAtOf({ state }: Sale, timeZone: string): Date | null {
-  const instants = state.calls?.map(call => call.askAt) ?? [];
-  for (const part of state.payment && !isCharging(state) ? state.payment.parts : []) {
-    const day = nextTryOf(part);
-    if (day) instants.push(+startOfDay(day, timeZone));
-  }
-  return instants.length > 0 ? new Date(Math.min(...instants)) : null;
+const earliest = (instants: readonly number[] = []): Date | null => (instants.length > 0 ? new Date(Math.min(...instants)) : null);
+
+/** A debt has one attempt at a time, so no debit falls due while one is under way. */
+function debitAtOf(state: SaleState, timeZone: string): Date | null {
+  if (!state.payment || isCharging(state)) return null;
+  return earliest(state.payment.parts.flatMap(part => nextTryOf(part) ?? []).map(day => +startOfDay(day, timeZone)));
 }
 
 export function saveSale({ settings }: Platform, tx: Transaction, sale: Sale): void {
   const { userId, id, status, state, quote, stored } = sale;
   const paidAt = hasReceipt(sale) ? new Date(state.commit!.at) : null;
-  const columns = [userId, id, status, paidAt, dueAtOf(sale, settings.timeZone), owedOn(state), JSON.stringify(state)] as const;
+  const askAt = earliest(state.calls?.map(call => call.askAt));
+  const columns = [userId, id, status, paidAt, askAt, debitAtOf(state, settings.timeZone), owedOn(state), JSON.stringify(state)] as const;
   const text = stored?.quote === quote ? stored.text : JSON.stringify(quote);
 
   if (!stored) tx.write(insertSale(...columns, text, sale.storeId));

@@ -46,7 +46,7 @@ describe('a sale', () => {
     const commits = await Promise.all([1, 2, 3].map(() => sale.commit(3000)));
     expect(commits.map(({ body }) => body.status)).toEqual(['paid', 'paid', 'paid']);
 
-    await server.advance(3600);
+    await server.advance(2 * 3600);
     expect((await sale.quote(request)).body).toMatchObject({ status: 'paid', receiptId: commits[0]!.body.receiptId });
     await expectRefusal(sale.quote({ lines: [line(PASTA)] }), 409, 'ref_used');
     await expectRefusal(sale.commit(3000, 'external'), 409, 'ref_used');
@@ -112,6 +112,7 @@ describe('a sale', () => {
       'card_not_found'
     );
     const open = await buyer.ringUp([]);
+    await expectRefusal(open.sale.commit(0), 409, 'sale_empty');
     await expectRefusal(open.sale.quote({ code: other.cardNumber }), 409, 'other_shopper');
   });
 
@@ -154,12 +155,15 @@ describe('a token', () => {
     await sale.quote({ code: early });
     await server.advance(61);
     await expectRefusal(shop.newSale().quote({ code: late }), 409, 'code_expired');
-    expect(await server.db.kysely.selectFrom('tillCodes').selectAll().execute()).toEqual([]);
     expect((await sale.quote({ code: early, lines: [line(PASTA)] })).status).toBe(200);
     await server.advance(15 * 60);
     await expectRefusal(sale.commit(200), 409, 'code_expired');
     await sale.quote({ code: await buyer.newToken() });
     expect((await sale.commit(200)).status).toBe(200);
+
+    await server.advance(2 * 3600);
+    expect(await server.db.kysely.selectFrom('tillCodes').selectAll().execute()).toEqual([]);
+    await expectRefusal(shop.newSale().quote({ code: late }), 404, 'unknown_code');
   });
 
   it('is killed by a different choice, a payment and signing out', async () => {
@@ -243,10 +247,14 @@ describe('when payment goes wrong', () => {
     expect((await sale.commit(2500, 'external')).status).toBe(200);
   });
 
-  it('takes an adapter that throws for no answer, not a decline', async () => {
+  it('takes an adapter that throws, or answers nonsense, for no answer, not a decline', async () => {
     const { sale } = await (await shop.newBuyer()).ringUp([line(PASTA)]);
-    jest.spyOn(server.services.money.provider!, 'authorise').mockRejectedValueOnce(new Error('socket hang up'));
-    expect((await sale.commit(200)).status).toBe(202);
+    jest
+      .spyOn(server.services.money.provider!, 'authorise')
+      .mockRejectedValueOnce(new Error('socket hang up'))
+      .mockResolvedValueOnce({ status: 'error' } as never)
+      .mockResolvedValueOnce({ status: 'approved', reference: 'x', amountCents: 2 });
+    for (let attempt = 0; attempt < 3; attempt++) expect((await sale.commit(200)).status).toBe(202);
     expect((await sale.commit(200)).status).toBe(200);
   });
 
