@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../contexts/servicesContext';
 import type { OfferActivations } from '../state/offerActivations';
-import { isRunning, offerEntriesOf, wishesOf, type OfferEntry } from '../utils/offerEntries';
+import { offerEntriesOf, wishesOf, type OfferEntry } from '../utils/offerEntries';
 import { useSessionState } from './useAccount';
 import { useApiQuery } from './useApi';
 import { useOnline } from './useOnline';
@@ -16,9 +16,12 @@ export function useOffers(): { data: OfferEntry[] | undefined; error: unknown; r
   const { data: list, error, refetch } = useApiQuery('GET /offers', undefined, { enabled });
   const changes = useWaitingWrites(offers.changes);
   const online = useOnline();
-  const stalled = useStore(offers.delivery, state => state.stalled) || !online;
-  const today = online ? undefined : clock.today();
-  const data = useMemo(() => list && offerEntriesOf(list.items, changes, { stalled, today }), [list, changes, stalled, today]);
+  const stalled = useStore(offers.delivery, state => state.stalled);
+  const today = clock.today();
+  const data = useMemo(
+    () => list && offerEntriesOf(list.items, changes, { online, stalled, today }),
+    [list, changes, online, stalled, today]
+  );
   return { data, error, refetch };
 }
 
@@ -29,7 +32,10 @@ export const useActivatedOfferCount = (): number | undefined => useOffers().data
 export function useTicketOffers(): TicketOffer[] {
   const { data } = useOffers();
   return useMemo(
-    () => (data ?? []).filter(entry => isRunning(entry) || entry.offer.activatedAt).map(({ offer, state }) => ({ ...offer, state })),
+    () =>
+      (data ?? [])
+        .filter(({ offer, state, running }) => running || (offer.activatedAt && state !== 'used'))
+        .map(({ offer, state }) => ({ ...offer, state })),
     [data]
   );
 }

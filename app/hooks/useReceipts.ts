@@ -1,10 +1,8 @@
 import type { Receipt } from '@loyalty/core/api/receipts';
-import { useSessionState } from './useAccount';
 import { useApiPages, useApiQuery, type ApiPages } from './useApi';
 
-/** The first page is kept on the phone. While this is mounted it also follows every sale, so it is ready before the signal goes. */
-export const useReceipts = (): ApiPages<'GET /receipts'> =>
-  useApiPages('GET /receipts', undefined, { enabled: useSessionState(state => state.status === 'signedIn') });
+/** The first page is kept on the phone. */
+export const useReceipts = (): ApiPages<'GET /receipts'> => useApiPages('GET /receipts');
 
 /** The list holds whole receipts, so one that is in it opens at once, and offline. */
 export function useReceipt(receiptId: string): { data: Receipt | undefined; error: unknown; refetch(): unknown } {

@@ -34,6 +34,23 @@ test('activating one offer answers at once and re-renders one card', async () =>
   expect([...new Set(redrawn)]).toEqual([campaign.titles.milk]);
 });
 
+test('a list that was asked for before an activation cannot undo it', async () => {
+  const phone = await openPhone({ shopper: 'new' });
+  await openOffers(phone, campaign.word);
+  const activate = await button(`Activate: ${campaign.titles.milk}`);
+  const { api, queryClient, queue } = phone.services;
+  const stale = await api.call('GET /offers');
+  let deliver;
+  jest.spyOn(api, 'call').mockImplementationOnce(() => new Promise(resolve => (deliver = resolve)));
+  void queryClient.invalidateQueries({ queryKey: ['GET /offers'] });
+
+  fireEvent.press(activate);
+  await waitFor(() => expect(queue.waitingCount()).toBe(0));
+  deliver(stale);
+  await waitFor(() => expect(queryClient.isFetching({ queryKey: ['GET /offers'] })).toBe(0));
+  expect(queryClient.getQueryData(['GET /offers', {}]).items.filter(({ state }) => state === 'activated')).toHaveLength(1);
+});
+
 test('search ignores accents, and all that it shows is activated in one request', async () => {
   const phone = await openPhone({ shopper: 'new' });
   await openOffers(phone, `CREME ${campaign.word}`);

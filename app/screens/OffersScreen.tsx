@@ -12,7 +12,7 @@ import { useAccount } from '../hooks/useAccount';
 import { useOfferActions, useOffers } from '../hooks/useOffers';
 import { useToasts } from '../hooks/useToasts';
 import type { ScreenProps } from '../navigation/routes';
-import { isRunning, type OfferEntry } from '../utils/offerEntries';
+import type { OfferEntry } from '../utils/offerEntries';
 import { size, space } from '../utils/theme';
 import { filterOffers, NO_FILTER } from './offers/filterOffers';
 import { OfferCard } from './offers/OfferCard';
@@ -64,7 +64,7 @@ export function OffersScreen({ navigation, route }: ScreenProps<'Offers'>): Reac
       {shown.length > 0 && (
         <View style={styles.tally}>
           <AppText role="status" variant="small" tone="muted" style={styles.counts}>
-            {t('offers.count', { count: shown.filter(isRunning).length })}
+            {t('offers.count', { count: shown.filter(({ running }) => running).length })}
             {' · '}
             {t('offers.activatedCount', { count: shown.filter(({ state }) => state === 'activated').length })}
           </AppText>

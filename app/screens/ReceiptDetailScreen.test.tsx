@@ -4,6 +4,7 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { uploadMedia } from '../services/media/uploadMedia';
+import { createPdfSharer } from '../services/receipts/pdfSharer';
 import { publishCampaign } from '../testing/offerCampaign';
 import { openPhone, renderApp, server } from '../testing/renderApp';
 
@@ -18,7 +19,7 @@ let campaign;
 beforeAll(async () => (campaign = await publishCampaign(server)));
 
 async function afterShopping() {
-  const phone = await openPhone({ shopper: 'new' });
+  const phone = await openPhone({ shopper: 'new', devices: { pdfSharer: createPdfSharer() } });
   await phone.shopper.call('POST /offers/:id/activate', { params: { id: campaign.idOf('milk') } });
   return { phone, sale: await campaign.shop(phone.shopper) };
 }
@@ -40,8 +41,8 @@ test('a receipt explains its offers and refunds, offline after a restart', async
     `Receipt no. ${sale.receiptNumber}`,
     'You saved €0.50',
     '3 × €2.00 · 1 returned',
-    `${campaign.titles.milk}: it applies to 1 item a visit.`,
-    `${campaign.titles.bread}: not activated. It would have given you €0.45.`,
+    `Offer “${campaign.titles.milk}”: it applies to 1 item a visit.`,
+    `Offer “${campaign.titles.bread}”: not activated. It would have given you €0.45.`,
     '5.5% on €7.00',
     '+€0.07',
     '1 × Milk <b>1L</b>',

@@ -8,6 +8,7 @@ import { Card } from '../components/Card';
 import { QueryState } from '../components/QueryState';
 import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
+import { LinearBarcode } from '../components/symbols/LinearBarcode';
 import { AmountLine } from '../components/totals/AmountLine';
 import { LineOffers } from '../components/totals/LineOffers';
 import { TotalsBlock } from '../components/totals/TotalsBlock';
@@ -62,6 +63,11 @@ function ReceiptBody({ receipt }: { receipt: Receipt }): ReactElement {
       ))}
 
       <Card>
+        {!voided && (
+          <View style={styles.paper}>
+            <LinearBarcode format="code128" value={receipt.number} label={t('receipts.barcode')} height={56} />
+          </View>
+        )}
         <AppText selectable variant="strong" centered>
           {t('receipts.number', { number: receipt.number })}
         </AppText>
@@ -93,5 +99,6 @@ export function ReceiptDetailScreen({ route }: ScreenProps<'ReceiptDetail'>): Re
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  paper: { paddingVertical: space.sm, backgroundColor: colors.paper },
   line: { gap: 2, paddingBottom: space.sm, borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
 }));

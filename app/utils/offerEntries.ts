@@ -8,31 +8,37 @@ export interface OfferChange {
   active: boolean;
 }
 
-/** The server's offer is kept as it came, so that a card redraws only when one of these three changes. */
+/** The server's offer is kept as it came, so that a card redraws only when one of these changes. */
 export interface OfferEntry {
   offer: RankedOffer;
   /** As it will be once the queue is sent. */
   state: OfferState;
   waiting: boolean;
+  /** Within its dates. */
+  running: boolean;
 }
 
 /** The last wish for each offer that has one queued. */
 export const wishesOf = (changes: readonly OfferChange[]): Map<string, boolean> =>
   new Map(changes.flatMap(({ offerIds, active }) => offerIds.map(id => [id, active] as const)));
 
-/** `today` is given only offline, when the list may be days old; otherwise the server's word on dates stands. */
+/** Online, the server's word on dates stands. Offline the list may be days old, so it is judged by `today`. */
 export function offerEntriesOf(
   offers: readonly RankedOffer[],
   changes: readonly OfferChange[],
-  { stalled, today }: { stalled: boolean; today?: Day }
+  { online, stalled, today }: { online: boolean; stalled: boolean; today: Day }
 ): OfferEntry[] {
   const wishes = wishesOf(changes);
   return offers.map(offer => {
-    const known = today && offer.state !== 'expired' ? offerStateOf(offer, offer.activatedAt ? offer.uses : undefined, today) : offer.state;
-    const wish = known === 'available' || known === 'activated' ? wishes.get(offer.id) : undefined;
-    const state = wish === undefined ? known : wish ? 'activated' : 'available';
-    return { offer, state, waiting: stalled && wish !== undefined };
+    const known =
+      online || offer.state === 'expired' ? offer.state : offerStateOf(offer, offer.activatedAt ? offer.uses : undefined, today);
+    const open = known === 'available' || known === 'activated';
+    const wish = open ? wishes.get(offer.id) : undefined;
+    return {
+      offer,
+      state: wish === undefined ? known : wish ? 'activated' : 'available',
+      waiting: wish !== undefined && (stalled || !online),
+      running: open || (known === 'used' && today <= offer.validTo),
+    };
   });
 }
-
-export const isRunning = ({ state }: OfferEntry): boolean => state !== 'expired' && state !== 'upcoming';

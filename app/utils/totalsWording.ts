@@ -53,11 +53,19 @@ export function quantityText({ qty, grams, unitCents }: TotalsLine, { format }: 
   return parts.filter(Boolean).join(' · ');
 }
 
-export function lineOfferRows({ offers = [] }: TotalsLine, { t, format }: Wording): AmountRow[] {
+/** Offers are often named after their product, and the line above has already said that. */
+const offerName = (title: string, label: string, t: TFunction): string =>
+  title === label ? t('receipts.line.offer') : t('receipts.line.named', { title });
+
+export function lineOfferRows({ label, offers = [] }: TotalsLine, { t, format }: Wording): AmountRow[] {
   return offers.map(({ title, discountCents, kittyCents }) =>
     kittyCents > 0
-      ? { label: t('receipts.line.kitty', { title }), amount: `+${format.money(kittyCents)}`, emphasis: 'earning' }
-      : { label: title, amount: format.money(-discountCents), emphasis: 'saving' }
+      ? {
+          label: t('receipts.line.kitty', { offer: offerName(title, label, t) }),
+          amount: `+${format.money(kittyCents)}`,
+          emphasis: 'earning',
+        }
+      : { label: offerName(title, label, t), amount: format.money(-discountCents), emphasis: 'saving' }
   );
 }
 
@@ -67,6 +75,6 @@ export function lineRemarks(line: TotalsLine, outcomes: readonly OfferOutcome[],
     const missed = reason === 'not_activated';
     if (!reason || lineId !== line.id || (missed && missedCents === 0)) return [];
     const why = t(`receipts.reasons.${missed && !settled ? 'worth' : reason}`, { count: maxUnits, amount: format.money(missedCents) });
-    return { offerId, title, missed, text: t('receipts.line.reason', { title, reason: why }) };
+    return { offerId, title, missed, text: t('receipts.line.reason', { offer: offerName(title, line.label, t), reason: why }) };
   });
 }

@@ -14,7 +14,8 @@ export const receiptsEn = {
   fileName: 'receipt',
   share: 'Share as PDF',
   shareFailed: 'The PDF could not be made. Please try again.',
-  showAtTill: 'Show this number at the till to return an item.',
+  barcode: 'Barcode of this receipt',
+  showAtTill: 'Show this at the till to return an item.',
   totals: {
     subtotal: 'Subtotal',
     offers: 'Offers',
@@ -26,7 +27,7 @@ export const receiptsEn = {
     kittyEarned: 'Added to your kitty',
     kittyToEarn: 'Your kitty will earn',
   },
-  line: { kitty: '{{title}} (kitty)', reason: '{{title}}: {{reason}}' },
+  line: { offer: 'Offer', named: 'Offer “{{title}}”', kitty: '{{offer}}, to your kitty', reason: '{{offer}}: {{reason}}' },
   reasons: {
     excluded: 'no offer can apply to this product.',
     capped: 'limited by this product’s price, or by its cap on promotions.',

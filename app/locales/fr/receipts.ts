@@ -16,7 +16,8 @@ export const receiptsFr: typeof receiptsEn = {
   fileName: 'ticket',
   share: 'Partager en PDF',
   shareFailed: 'Le PDF n’a pas pu être créé. Veuillez réessayer.',
-  showAtTill: 'Présentez ce numéro en caisse pour retourner un article.',
+  barcode: 'Code-barres de ce ticket',
+  showAtTill: 'Présentez ce code en caisse pour retourner un article.',
   totals: {
     subtotal: 'Sous-total',
     offers: 'Offres',
@@ -28,7 +29,12 @@ export const receiptsFr: typeof receiptsEn = {
     kittyEarned: 'Ajouté à votre cagnotte',
     kittyToEarn: 'Votre cagnotte gagnera',
   },
-  line: { kitty: '{{title}} (cagnotte)', reason: '{{title}}\u00a0: {{reason}}' },
+  line: {
+    offer: 'Offre',
+    named: 'Offre «\u00a0{{title}}\u00a0»',
+    kitty: '{{offer}}, sur votre cagnotte',
+    reason: '{{offer}}\u00a0: {{reason}}',
+  },
   reasons: {
     excluded: 'aucune offre ne peut s’appliquer à ce produit.',
     capped: 'limitée par le prix du produit ou par son plafond de promotion.',

@@ -14,7 +14,7 @@ interface Props extends OfferEntry {
   onActivate(offerId: string): void;
 }
 
-function OfferBadge({ offer, state, waiting }: OfferEntry): ReactElement | null {
+function OfferBadge({ offer, state, waiting }: Omit<OfferEntry, 'running'>): ReactElement | null {
   const { t, format } = useWording();
   if (waiting) return <Badge label={t('offers.waiting')} />;
   if (offer.savedCents > 0) return <Badge tone="saving" label={t('offers.saved', { amount: format.money(offer.savedCents) })} />;

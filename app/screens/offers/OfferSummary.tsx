@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useWording } from '../../components/totals/useWording';
 import type { OfferEntry } from '../../utils/offerEntries';
@@ -8,14 +8,16 @@ import { OfferPicture } from './OfferPicture';
 import { benefitText, datesText, limitsText } from './offerWording';
 
 /** The picture, what the offer gives, its dates and its limits. */
-export function OfferSummary({ offer, state, large = false }: Omit<OfferEntry, 'waiting'> & { large?: boolean }): ReactElement {
+export function OfferSummary({ offer, state, large = false }: Pick<OfferEntry, 'offer' | 'state'> & { large?: boolean }): ReactElement {
   const wording = useWording();
   const over = state === 'expired' || state === 'used';
   const terms = large ? 'small' : 'caption';
+  // Beside the picture, very large text would have room for a word a line.
+  const stacked = useWindowDimensions().fontScale >= 1.5 || large;
   return (
-    <View style={[styles.summary, large && styles.stacked]}>
+    <View style={[styles.summary, stacked && styles.stacked, large && styles.centred]}>
       <OfferPicture offer={offer} size={large ? 144 : 80} faded={over} />
-      <View style={large ? styles.under : styles.beside}>
+      <View style={stacked ? styles.under : styles.beside}>
         <AppText variant={large ? 'display' : 'heading'} tone={over ? 'muted' : 'saving'} centered={large}>
           {benefitText(offer, wording)}
         </AppText>
@@ -35,7 +37,8 @@ export function OfferSummary({ offer, state, large = false }: Omit<OfferEntry, '
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm + space.xs },
-  stacked: { flexDirection: 'column', alignItems: 'center' },
+  stacked: { flexDirection: 'column' },
+  centred: { alignItems: 'center' },
   beside: { flex: 1, minWidth: 0, gap: 2 },
   under: { alignSelf: 'stretch', gap: space.xs },
 });

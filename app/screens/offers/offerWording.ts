@@ -15,5 +15,6 @@ export function datesText({ validFrom, validTo }: Offer, state: OfferState, { t,
 export function limitsText({ maxUnits, maxVisits, uses }: ShopperOffer, { t }: Wording): string {
   const partlyUsed = uses > 0 && uses < maxVisits;
   const visits = partlyUsed ? t('offers.visitsLeft', { count: maxVisits - uses }) : t('offers.visits', { count: maxVisits });
-  return `${t('offers.units', { count: maxUnits })} · ${visits}`;
+  const units = t('offers.units', { count: maxUnits });
+  return `${maxVisits > 1 ? t('offers.eachVisit', { units }) : units} · ${visits}`;
 }

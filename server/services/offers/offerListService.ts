@@ -21,6 +21,7 @@ export class OfferListService {
   /** Only weeks before this one count, so a day's reading holds all day and no checkout writes to a shared row. */
   private readonly groupShares = new LRUCache<Day, Map<string, number>>({
     max: 2,
+    ignoreFetchAbort: true,
     fetchMethod: async day => {
       const { db, settings } = this.platform;
       const sample = (await db.run(habitsSample(GROUP_SAMPLE))).map(row => row.habits);
