@@ -1,17 +1,19 @@
 import { sql } from 'kysely';
-import { affected, type Changes, type Stage } from './stage';
+import { affected, analyze, scratchTable, type Changes, type Stage } from './stage';
 
 const NUMBER_HASH = `sha256(convert_to(staged.card_number, 'UTF8'))`;
 
-/** Each staged card's holder, in the temporary table `holders`. A lookup row alone proves nothing: its shopper must have the card. */
+/** Each staged card's holder, in the scratch table `holders`. A lookup row alone proves nothing: its shopper must have the card. */
 export const findHolders = async (stage: Stage): Promise<void> => {
-  await affected(
+  // OFFSET 0 has Citus read the lookup first; it cannot join the two tables, whose rows are on different shards.
+  await scratchTable(
     stage,
-    `create temporary table holders on commit drop as
-     select users.card_number, users.user_id from card_lookup join users using (user_id, card_number)
-     where card_lookup.card_number in (select card_number from staged)`
+    'holders',
+    `as select users.card_number, users.user_id
+     from (select * from card_lookup where card_number in (select card_number from staged) offset 0) found
+       join users using (user_id, card_number)`
   );
-  await affected(stage, 'analyze holders');
+  await analyze(stage, 'holders');
 };
 
 /** A card that nobody holds becomes a shopper with no e-mail. An opening balance is credited once for each number, ever. */
@@ -22,16 +24,16 @@ export const mergeCards = async (stage: Stage, now: Date): Promise<Changes> => {
   const email = given('card_email') ? 'case when users.email is null then cards.card_email else users.card_email end' : 'users.card_email';
 
   await findHolders(stage);
-  await affected(
+  await scratchTable(
     stage,
-    `create temporary table cards on commit drop as
-     select staged.card_number, card_email, card_status, ${NUMBER_HASH} as number_hash,
+    'cards',
+    `as select staged.card_number, card_email, card_status, ${NUMBER_HASH} as number_hash,
        coalesce(holders.user_id, gen_random_uuid()) as user_id, holders.user_id is null as fresh,
        case when credited_cards.number_hash is null then balance else 0 end as credit
      from staged left join holders on holders.card_number = staged.card_number
        left join credited_cards on credited_cards.number_hash = ${NUMBER_HASH}`
   );
-  await affected(stage, 'analyze cards');
+  await analyze(stage, 'cards');
 
   await affected(
     stage,

@@ -1,20 +1,20 @@
 import { sql } from 'kysely';
-import { affected, rejectRows, type Changes, type Rejection, type Stage } from './stage';
+import { affected, analyze, scratchTable, rejectRows, type Changes, type Rejection, type Stage } from './stage';
 
 const standing = (status: string): string => `array_position(array['pending', 'confirmed', 'cancelled'], ${status})`;
 const centsWhen = (status: string): string =>
   `sum(case when status = '${status}' then amount_cents else 0 end - case when old_status = '${status}' then old_cents else 0 end)`;
 
-/** Finds each row's shopper and merchant, in the temporary table `orders`. An order belongs to the first shopper it was reported for. */
+/** Finds each row's shopper and merchant, in the scratch table `orders`. An order belongs to the first shopper it was reported for. */
 export const rejectStrayOrders = async (stage: Stage): Promise<Rejection> => {
-  await affected(
+  await scratchTable(
     stage,
-    `create temporary table orders on commit drop as
-     select line, clicks.user_id, merchants.id || ':' || order_ref as source_id, merchants.name as label, status,
+    'orders',
+    `as select line, clicks.user_id, merchants.id || ':' || order_ref as source_id, merchants.name as label, status,
        coalesce(amount, round(order_total * clicks.rate_pct::numeric / 100))::integer as amount_cents
      from staged join cashback_clicks clicks on clicks.id = staged.click_id join merchants on merchants.id = clicks.merchant_id`
   );
-  await affected(stage, 'analyze orders');
+  await analyze(stage, 'orders');
   return rejectRows(
     stage,
     sql`select line, 'clickId', case when claims.line is null then 'No click has this id, or its account was deleted. Remove the row, or use --skip-invalid'
@@ -30,10 +30,10 @@ export const rejectStrayOrders = async (stage: Stage): Promise<Rejection> => {
 
 /** One ledger entry for each order. Cancelled beats confirmed, which beats pending; only a pending amount can be corrected. */
 export const mergeCashback = async (stage: Stage, now: Date): Promise<Changes> => {
-  await affected(
+  await scratchTable(
     stage,
-    `create temporary table edits on commit drop as
-     select latest.*, entries.status as old_status, entries.amount_cents as old_cents
+    'edits',
+    `as select latest.*, entries.status as old_status, entries.amount_cents as old_cents
      from (
        select distinct on (source_id) * from orders where line in (select line from staged)
        order by source_id, ${standing('status')} desc, amount_cents
@@ -42,7 +42,7 @@ export const mergeCashback = async (stage: Stage, now: Date): Promise<Changes> =
      where entries.status is null or ${standing('latest.status')} > ${standing('entries.status')}
        or (entries.status = 'pending' and entries.amount_cents <> latest.amount_cents)`
   );
-  await affected(stage, 'analyze edits');
+  await analyze(stage, 'edits');
   // First, because it takes each shopper's lock.
   await affected(
     stage,

@@ -14,12 +14,14 @@ export interface StagedField {
   given: boolean;
 }
 
-/** Checked rows in the temporary table `staged`, which ends with the transaction. */
+/** Checked rows in the scratch table `staged`, which ends with the transaction. */
 export interface Stage {
   queries: Queries;
   fields: StagedField[];
   /** SQL names of the fields that identify a row. */
   key: string[];
+  sharded: boolean;
+  scratchTables: Set<string>;
 }
 
 export interface Rejection {
@@ -41,6 +43,24 @@ const same = (names: string[], a: string, b: string): string => names.map(name =
 export const affected = async ({ queries }: Stage, query: string | RawBuilder<unknown>): Promise<number> =>
   Number((await (typeof query === 'string' ? sql.raw(query) : query).execute(queries.kysely)).numAffectedRows ?? 0);
 
+/** A table for this import alone. Citus cannot update from a temporary one, so there it is a reference table, until `clearStage`. */
+export const scratchTable = async (stage: Stage, name: string, definition: string): Promise<void> => {
+  if (stage.scratchTables.has(name)) return;
+  stage.scratchTables.add(name);
+  await affected(stage, `create ${stage.sharded ? 'unlogged' : 'temporary'} table ${name} ${definition}`);
+  if (stage.sharded) await affected(stage, sql`select create_reference_table(${name})`);
+};
+
+/** Citus refuses it once a transaction has written to a reference table. */
+export const analyze = async (stage: Stage, target: string): Promise<void> => {
+  if (!stage.sharded) await affected(stage, `analyze ${target}`);
+};
+
+/** Only needed before COMMIT: a rollback takes the tables with it. */
+export const clearStage = async (stage: Stage): Promise<void> => {
+  await affected(stage, `drop table ${list([...stage.scratchTables])}`);
+};
+
 /** Each batch is one array literal for the line numbers, then one for each field. */
 export const fillStage = async (stage: Stage, batches: AsyncIterable<string[]>): Promise<void> => {
   const fields = [{ name: 'line', type: 'integer' }, ...stage.fields];
@@ -48,35 +68,32 @@ export const fillStage = async (stage: Stage, batches: AsyncIterable<string[]>):
   await affected(stage, `set local work_mem = '64MB'`);
   // Compiling a plan that runs once costs more than it saves.
   await affected(stage, `set local jit = off`);
-  await affected(stage, `create temporary table staged (${columns.join(', ')}) on commit drop`);
+  await scratchTable(stage, 'staged', `(${columns.join(', ')})`);
   for await (const batch of batches) {
     const values = fields.map(({ type }, index) =>
       type === 'text[]' ? sql`unnest(${batch[index]}::text[])::text[]` : sql`unnest(${batch[index]}::${sql.raw(type)}[])`
     );
     await affected(stage, sql`insert into staged select ${sql.join(values)}`);
   }
-  await affected(stage, `analyze staged (${list(stage.key)})`);
+  await analyze(stage, `staged (${list(stage.key)})`);
 };
 
 /** Takes out the rows that `faults` selects, as `line`, `column` and `message`. */
 export const rejectRows = async (stage: Stage, faults: RawBuilder<unknown>): Promise<Rejection> => {
-  await affected(stage, 'create temporary table if not exists faults (line integer, "column" text, message text) on commit drop');
+  await scratchTable(stage, 'faults', '(line integer, "column" text, message text)');
   if ((await affected(stage, sql`insert into faults ${faults}`)) === 0) return { rows: 0, errors: [] };
   const listed = await sql<ImportError>`select * from faults order by line limit ${LISTED_FAULTS}`.execute(stage.queries.kysely);
   const rows = await affected(stage, 'delete from staged where line in (select line from faults)');
-  await affected(stage, 'truncate faults');
+  await affected(stage, 'delete from faults');
   return { rows, errors: listed.rows };
 };
 
 /** Leaves the first row of each key. A later one is dropped if it says the same, and rejected if it does not. */
 export const dropRepeats = async (stage: Stage): Promise<Rejection> => {
   const { key, fields } = stage;
-  await affected(
-    stage,
-    `create temporary table firsts on commit drop as select ${list(key)}, min(line) as line from staged group by ${list(key)} having count(*) > 1`
-  );
+  await scratchTable(stage, 'firsts', `as select ${list(key)}, min(line) as line from staged group by ${list(key)} having count(*) > 1`);
   if ((await sql`select line from firsts limit 1`.execute(stage.queries.kysely)).rows.length === 0) return { rows: 0, errors: [] };
-  await affected(stage, 'analyze firsts');
+  await analyze(stage, 'firsts');
 
   const keyColumns = fields.filter(field => key.includes(field.name)).map(field => field.column);
   const differing = fields.map(({ name, column }) => `when later.${name} is distinct from earlier.${name} then '${column}'`);

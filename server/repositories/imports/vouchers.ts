@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { findHolders } from './cards';
-import { affected, rejectRows, type Changes, type Rejection, type Stage } from './stage';
+import { affected, analyze, scratchTable, rejectRows, type Changes, type Rejection, type Stage } from './stage';
 
 export const rejectStrayVouchers = async (stage: Stage): Promise<Rejection> => {
   await findHolders(stage);
@@ -15,16 +15,16 @@ export const rejectStrayVouchers = async (stage: Stage): Promise<Rejection> => {
 
 /** A code is issued once, ever, and a voucher that a sale has taken no longer changes. */
 export const mergeVouchers = async (stage: Stage, now: Date): Promise<Changes> => {
-  await affected(
+  await scratchTable(
     stage,
-    `create temporary table edits on commit drop as
-     select holders.user_id, staged.code, staged.label, staged.value_cents, staged.expires_at, issued_vouchers.code is null as fresh
+    'edits',
+    `as select holders.user_id, staged.code, staged.label, staged.value_cents, staged.expires_at, issued_vouchers.code is null as fresh
      from staged join holders using (card_number) left join issued_vouchers using (code)
        left join vouchers on vouchers.user_id = holders.user_id and vouchers.code = staged.code
      where issued_vouchers.code is null or (vouchers.sale_id is null
        and row(vouchers.label, vouchers.value_cents, vouchers.expires_at) <> row(staged.label, staged.value_cents, staged.expires_at))`
   );
-  await affected(stage, 'analyze edits');
+  await analyze(stage, 'edits');
   // Takes each shopper's lock, as a sale does before it reads their vouchers.
   await affected(stage, 'update users set event_seq = event_seq where user_id in (select user_id from edits)');
   const changed = await affected(

@@ -1,6 +1,7 @@
 import type { ImportError, ImportKind, ImportOptions, ImportSummary } from '@loyalty/core/api/imports';
 import { LIMITS } from '@loyalty/core/limits';
-import { dropRepeats, fillStage, restoreLeadingZeros, type Changes, type StagedField } from '../../repositories/imports/stage';
+import { isSharded } from '../../database/shard';
+import { clearStage, dropRepeats, fillStage, restoreLeadingZeros, type Changes, type StagedField } from '../../repositories/imports/stage';
 import { badRequest, tooLarge, type Refusal } from '../../utils/refusal';
 import { FaultList, FileFault } from './faults';
 import type { Header } from './file/header';
@@ -113,13 +114,20 @@ export class ImportService {
   private async apply(plan: ImportPlan, spool: Spool, faults: FaultList, options: ImportOptions): Promise<Changes> {
     try {
       return await this.context.reference.lease.change(async queries => {
-        const stage = { queries, fields: spool.fields, key: plan.key.map(column => sqlName(plan, column)) };
+        const stage = {
+          queries,
+          fields: spool.fields,
+          key: plan.key.map(column => sqlName(plan, column)),
+          sharded: await isSharded(queries),
+          scratchTables: new Set<string>(),
+        };
         await fillStage(stage, spool.batches());
         if (plan.codesIn) await restoreLeadingZeros(stage, plan.codesIn);
         for (const check of [dropRepeats, ...(plan.checks ?? [])]) faults.add(await check(stage));
         if (faults.rows > 0 && !options.skipInvalid) throw invalidFile(faults.byLine(), { invalidRows: faults.rows });
         const changes = await plan.apply(stage);
         if (options.dryRun) throw new DryRunEnd(changes);
+        await clearStage(stage);
         return changes;
       });
     } catch (error) {
