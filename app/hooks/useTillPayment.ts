@@ -48,12 +48,13 @@ export const useTillPayment = (start: Partial<Choice>): TillPayment => {
   const [round, setRound] = useState(0);
   const [openedAt] = useState(() => clock.now());
   const [paid, setPaid] = useState<LatestSale>();
-  const [atTill, setAtTill] = useState<{ choice?: Choice; voided?: true }>();
+  const [atTill, setAtTill] = useState<{ choiceKey?: string; voided?: true }>();
   // The lock is not asked for while there is plainly no network. Once tokens are being asked for, they go on being asked for.
   const [reached, setReached] = useState(online);
   if (online && !reached) setReached(true);
 
-  const idle = useHeldFor(inView && `${round} ${loyaltyOnly} ${JSON.stringify(choice)}`, IDLE_MS);
+  const choiceKey = JSON.stringify(choice);
+  const idle = useHeldFor(inView && `${round} ${loyaltyOnly} ${choiceKey}`, IDLE_MS);
   const { sale, happenedHere, dismiss } = useLatestSale({ watch: inView && !idle });
   // Paid is only ever said of a sale that ended in front of the shopper. An earlier one would pass for this one.
   if (!paid && sale?.status === 'paid' && happenedHere) setPaid(sale);
@@ -68,11 +69,13 @@ export const useTillPayment = (start: Partial<Choice>): TillPayment => {
   useShopperEvents(event => {
     if (event.kind !== 'sale' || event.basketId || Date.parse(event.createdAt) < openedAt - CLOCK_SLACK_MS) return;
     if (event.status === 'paid') setPaid({ status: 'paid', receiptId: event.receiptId });
-    if (event.status === 'voided' && paid) {
+    if (event.status === 'voided' && paid && paid.receiptId === event.receiptId) {
       setPaid(undefined);
       setChoice(FIRST_CHOICE);
     }
-    setAtTill(event.status === 'open' && token.status === 'live' ? { choice } : event.status === 'voided' ? { voided: true } : undefined);
+    setAtTill(
+      event.status === 'open' && token.status === 'live' ? { choiceKey } : event.status === 'voided' ? { voided: true } : undefined
+    );
     // The token that the till took is of no use to another sale, or to a second try.
     if (event.status === 'voided' || event.status === 'declined') setRound(count => count + 1);
   });
@@ -107,8 +110,7 @@ export const useTillPayment = (start: Partial<Choice>): TillPayment => {
     means,
     code: shownCode(),
     outcome,
-    till:
-      atTill && (atTill.voided ? 'voided' : JSON.stringify(atTill.choice) === JSON.stringify(choice) ? 'has_code' : 'has_earlier_choice'),
+    till: atTill && (atTill.voided ? 'voided' : !loyaltyOnly && atTill.choiceKey === choiceKey ? 'has_code' : 'has_earlier_choice'),
     loyaltyOnly,
     setLoyaltyOnly,
     showAgain() {

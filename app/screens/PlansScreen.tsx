@@ -1,3 +1,4 @@
+import type { CardPayment } from '@loyalty/core/api/payments';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../components/AppText';
@@ -12,6 +13,8 @@ import { space } from '../utils/theme';
 import { CreditBlockedBanner } from './pay/CreditBlockedBanner';
 import { PayNowDialog } from './plans/PayNowDialog';
 import { PlanCard } from './plans/PlanCard';
+
+const overdueFirst = (payments: CardPayment[]): CardPayment[] => [...payments].sort((a, b) => b.overdueCents - a.overdueCents);
 
 export function PlansScreen(): ReactElement {
   const { t } = useTranslation();
@@ -50,6 +53,7 @@ export function PlansScreen(): ReactElement {
     <Screen scroll={false}>
       <PagedList
         query={payments}
+        items={shown === 'open' ? overdueFirst(payments.items) : payments.items}
         header={header}
         gap={space.md}
         keyOf={payment => payment.id}

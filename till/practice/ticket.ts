@@ -16,12 +16,9 @@ export const withUnit = (rows: readonly TicketRow[], unit: TicketRow): TicketRow
   return same ? withQuantity(rows, same.id, same.qty + 1) : [...rows, unit];
 };
 
-/** A quoted line goes back with its price, so that correcting a basket keeps its frozen prices, and with its weight as a GS1 string. */
-export const rowsOfSale = ({ lines }: TillSale): TicketRow[] =>
-  lines.map(line => ({
-    ...line,
-    sent: {
-      code: line.grams ? `01${line.ean.padStart(14, '0')}3103${String(line.grams).padStart(6, '0')}` : line.ean,
-      unitCents: line.unitCents,
-    },
-  }));
+/** A quoted weight goes back as a GS1 string, since the sale does not keep the label that it came from. */
+const codeOf = ({ ean, grams }: TotalsLine): string => (grams ? `01${ean.padStart(14, '0')}3103${String(grams).padStart(6, '0')}` : ean);
+
+/** A basket's line is named by its id, which keeps its frozen price through a correction. Any other keeps the price that it was quoted. */
+export const rowsOfSale = ({ lines, basketId }: TillSale): TicketRow[] =>
+  lines.map(line => ({ ...line, sent: basketId ? { code: line.id } : { code: codeOf(line), unitCents: line.unitCents } }));

@@ -1,5 +1,5 @@
 export const payEn = {
-  title: 'Show at the till',
+  title: 'At the till',
   lock: { prompt: 'Unlock to pay' },
   code: {
     token: 'Payment barcode',

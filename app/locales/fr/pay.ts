@@ -1,7 +1,7 @@
 import type { payEn } from '../en/pay';
 
 export const payFr: typeof payEn = {
-  title: 'À montrer en caisse',
+  title: 'En caisse',
   lock: { prompt: 'Déverrouillez pour payer' },
   code: {
     token: 'Code-barres de paiement',

@@ -1,50 +1,40 @@
 import type { KittyEntry } from '@loyalty/core/api/kitty';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
+import { IconTile } from '../../components/IconTile';
 import { useFormat } from '../../contexts/wordingContext';
+import { WithAmount } from '../pay/WithAmount';
 
 const LOOKS = {
-  till_credit: { icon: 'storefront', tone: 'success' },
-  cashback: { icon: 'shopping-bag', tone: 'saving' },
-  spend: { icon: 'point-of-sale', tone: 'primary' },
-  reversal: { icon: 'undo', tone: 'neutral' },
+  till_credit: { name: 'storefront', tone: 'success' },
+  cashback: { name: 'shopping-bag', tone: 'saving' },
+  spend: { name: 'point-of-sale', tone: 'primary' },
+  reversal: { name: 'undo', tone: 'neutral' },
 } as const;
 
 export function KittyEntryRow({ entry: { type, label, status, amountCents, createdAt } }: { entry: KittyEntry }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const amount = (
-    <View style={styles.amount}>
-      <AppText
-        variant="strong"
-        tone={status !== 'confirmed' ? 'muted' : amountCents > 0 ? 'success' : undefined}
-        style={status === 'cancelled' && styles.struck}
-      >
-        {(amountCents > 0 ? '+' : '') + format.money(amountCents)}
-      </AppText>
-      {status !== 'confirmed' && (
-        <AppText variant="caption" tone="muted">
-          {t(`kitty.status.${status}`)}
-        </AppText>
-      )}
-    </View>
-  );
   const when = format.instant(createdAt);
+  const tone = status !== 'confirmed' ? 'muted' : amountCents > 0 ? 'success' : undefined;
   return (
-    <Card flush>
-      <ListRow
-        {...LOOKS[type]}
-        last
-        title={label || t('kitty.opening')}
-        subtitle={label ? `${t(`kitty.type.${type}`)}\n${when}` : when}
-        trailing={amount}
-      />
+    <Card style={styles.row}>
+      <IconTile {...LOOKS[type]} />
+      <WithAmount title={label || t('kitty.opening')} subtitle={label ? `${t(`kitty.type.${type}`)}\n${when}` : when}>
+        <AppText variant="strong" tone={tone} style={status === 'cancelled' && styles.struck}>
+          {(amountCents > 0 ? '+' : '') + format.money(amountCents)}
+        </AppText>
+        {status !== 'confirmed' && (
+          <AppText variant="caption" tone="muted">
+            {t(`kitty.status.${status}`)}
+          </AppText>
+        )}
+      </WithAmount>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ amount: { alignItems: 'flex-end' }, struck: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row' }, struck: { textDecorationLine: 'line-through' } });

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
@@ -12,12 +12,12 @@ import type { TillPayment } from '../../hooks/useTillPayment';
 import { cardFor } from '../../utils/payChoice';
 import { space } from '../../utils/theme';
 import { ChoicePicker } from './ChoicePicker';
-import { LoyaltyCodeCard } from './LoyaltyCodeCard';
-import { TokenCard } from './TokenCard';
+import { LoyaltyPanel } from './LoyaltyPanel';
+import { TokenPanel } from './TokenPanel';
 
 const TILL_TONES = { has_code: 'success', has_earlier_choice: 'saving', voided: 'neutral' } as const;
 /** The code stays in view while the choices scroll, unless a small screen or large text would leave them too little room. */
-const MOST_PINNED = 0.52;
+const MOST_PINNED = 0.45;
 
 export function CodeView({ payment }: { payment: TillPayment }): ReactElement {
   const { code, choice, means, till, loyaltyOnly } = payment;
@@ -31,15 +31,17 @@ export function CodeView({ payment }: { payment: TillPayment }): ReactElement {
 
   return (
     <Screen scroll={false}>
-      <ScrollView tabIndex={0} stickyHeaderIndices={pinned ? [0] : undefined}>
+      <ScrollView tabIndex={0} stickyHeaderIndices={pinned ? [0] : []}>
         <View>
-          <View style={styles.code} onLayout={event => setCodeHeight(event.nativeEvent.layout.height)}>
-            {code.kind === 'token' || code.kind === 'preparing' ? (
-              <TokenCard {...code} choice={choice} means={means} onRenew={payment.showAgain} />
-            ) : (
-              number && <LoyaltyCodeCard number={number} code={code} onShowAgain={payment.showAgain} />
-            )}
-            {till && <Banner tone={TILL_TONES[till]} icon="point-of-sale" title={t(`pay.till.${till}`)} />}
+          <View style={styles.code}>
+            <View testID="till-code" onLayout={event => setCodeHeight(event.nativeEvent.layout.height)}>
+              {code.kind === 'token' || code.kind === 'preparing' ? (
+                <TokenPanel {...code} choice={choice} means={means} onRenew={payment.showAgain} />
+              ) : (
+                number && <LoyaltyPanel number={number} code={code} onShowAgain={payment.showAgain} />
+              )}
+            </View>
+            {till && <Banner style={styles.till} tone={TILL_TONES[till]} icon="point-of-sale" title={t(`pay.till.${till}`)} />}
           </View>
         </View>
         <View style={styles.choices}>
@@ -61,7 +63,9 @@ export function CodeView({ payment }: { payment: TillPayment }): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  code: { gap: space.sm, padding: space.md, paddingBottom: space.sm, backgroundColor: colors.page },
-  choices: { gap: space.md, padding: space.md, paddingTop: space.sm },
+const useStyles = themedStyles(({ colors, shadow }) => ({
+  // From edge to edge: the bars get the whole width, and no dark margin lies on a scanner's line.
+  code: { backgroundColor: colors.surface, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.border, boxShadow: shadow },
+  till: { borderRadius: 0, paddingHorizontal: space.md },
+  choices: { gap: space.md, padding: space.md },
 }));

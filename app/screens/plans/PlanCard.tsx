@@ -7,10 +7,10 @@ import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { RowText } from '../../components/RowText';
 import { themedStyles } from '../../contexts/themeContext';
 import { useFormat } from '../../contexts/wordingContext';
 import { space } from '../../utils/theme';
+import { WithAmount } from '../pay/WithAmount';
 
 const TONES = { due: 'neutral', paid: 'success', failed: 'danger', cancelled: 'neutral' } as const;
 
@@ -39,17 +39,15 @@ function InstalmentRow({ instalment: { dueDate, retryDate, status, amountCents }
 export function PlanCard({ payment, onPayNow }: { payment: CardPayment; onPayNow(): void }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
   return (
     <Card testID="plan">
-      <View style={styles.heading}>
-        <RowText
-          variant="strong"
-          title={payment.storeName}
-          subtitle={`${t(`pay.choice.${payment.mode}`)} · ${format.instant(payment.createdAt)}`}
-        />
+      <WithAmount
+        variant="strong"
+        title={payment.storeName}
+        subtitle={`${t(`pay.choice.${payment.mode}`)} · ${format.instant(payment.createdAt)}`}
+      >
         <AppText variant="strong">{format.money(payment.amountCents)}</AppText>
-      </View>
+      </WithAmount>
       {payment.status === 'refunded' && <Badge label={t('pay.plans.refunded')} />}
       {payment.instalments.length > 0 && (
         <View role="list">
@@ -67,7 +65,6 @@ export function PlanCard({ payment, onPayNow }: { payment: CardPayment; onPayNow
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  heading: { flexDirection: 'row', gap: space.sm },
   instalment: { paddingVertical: space.sm, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   day: { flexGrow: 1 },

@@ -49,7 +49,6 @@ const Label = ({ product }: { product: Product }): ReactElement => (
       {product.unit === 'kg' && `${euros(weighedCents(product.priceCents, SAMPLE_GRAMS))} for ${kilos(SAMPLE_GRAMS)} at `}
       {shelfPrice(product)} <ProductBadges product={product} />
     </p>
-    {product.offerTitle && <small className="saved">{product.offerTitle}</small>}
     <Bars code={sampleCode(product)} />
   </li>
 );

@@ -5,12 +5,13 @@ export const Guide = ({ shopper }: { shopper: PracticeSetup['shopper'] }): React
   <ol className="guide" aria-label="Try a shopping trip">
     <li>
       <p>
-        <strong>Sign in on the phone</strong> as <code>{shopper.email}</code>, password <code>{shopper.password}</code>.
+        <strong>Sign in on the phone</strong> as <code>{shopper.email}</code> with the code from the mailbox, or the password{' '}
+        <code>{shopper.password}</code>
       </p>
     </li>
     <li>
       <p>
-        <strong>Activate an offer</strong>, then tap the barcode on Home to show the payment code.
+        <strong>Activate an offer</strong>, then tap “Pay with my phone” on Home.
       </p>
     </li>
     <li>

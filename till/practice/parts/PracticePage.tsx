@@ -23,7 +23,7 @@ export const PracticePage = ({ setup, lanes, callDemo }: Props): ReactElement =>
 
   return (
     <>
-      <header className="masthead">
+      <header className="masthead" aria-label="Practice till">
         <h1>Practice till</h1>
         <span>{setup.store.name}</span>
         <nav aria-label="Demo pages">
@@ -38,7 +38,7 @@ export const PracticePage = ({ setup, lanes, callDemo }: Props): ReactElement =>
           </a>
         </nav>
       </header>
-      <main className="practice">
+      <main className="practice" aria-label="Phone and till">
         <div className="phone">
           <iframe ref={phone} src="/" title="The shopper’s phone" allow="camera; geolocation; screen-wake-lock" />
         </div>

@@ -1,12 +1,12 @@
 :root {
   color-scheme: light dark;
-  --page: light-dark(#f5f5f5, #121212);
-  --surface: light-dark(#ffffff, #1e1e1e);
+  --page: light-dark(#f4f5f7, #111417);
+  --surface: light-dark(#ffffff, #1c2025);
   --border: light-dark(#e0e0e0, #3a3a3a);
-  --outline: light-dark(#8a8a8a, #8a8a8a);
+  --outline: #7d8590;
   --text: light-dark(#212121, #f5f5f5);
   --muted: light-dark(#616161, #b0b0b0);
-  --masthead: light-dark(#1565c0, #0d3c75);
+  --masthead: light-dark(#1565c0, #123a66);
   --on-filled: light-dark(#ffffff, #101010);
   --primary: light-dark(#1565c0, #90caf9);
   --primary-tint: light-dark(#e3f2fd, #14293f);
@@ -27,7 +27,9 @@ body {
   background: var(--page);
   color: var(--text);
   font:
-    14px/1.4 system-ui,
+    14px/1.4 -apple-system,
+    'Segoe UI',
+    Roboto,
     sans-serif;
 }
 

@@ -2,10 +2,10 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { Card } from '../../components/Card';
 import { LoyaltyBarcode } from '../../components/symbols/LoyaltyBarcode';
 import { useErrorText } from '../../contexts/wordingContext';
 import type { ShownCode } from '../../hooks/useTillPayment';
+import { space } from '../../utils/theme';
 
 interface Props {
   number: string;
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** The loyalty barcode, and why it is not a payment code. */
-export function LoyaltyCodeCard({ number, code, onShowAgain }: Props): ReactElement {
+export function LoyaltyPanel({ number, code, onShowAgain }: Props): ReactElement {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const action = (label: string): ComponentProps<typeof Banner>['actions'] => [
@@ -39,11 +39,11 @@ export function LoyaltyCodeCard({ number, code, onShowAgain }: Props): ReactElem
   };
 
   return (
-    <Card flush testID="till-code">
+    <>
       <LoyaltyBarcode number={number} label={t('pay.code.loyalty')} height={132} />
       <Banner {...reason()} style={styles.reason} />
-    </Card>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ reason: { borderRadius: 0 } });
+const styles = StyleSheet.create({ reason: { borderRadius: 0, paddingHorizontal: space.md } });

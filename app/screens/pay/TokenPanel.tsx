@@ -1,9 +1,8 @@
 import type { Choice } from '@loyalty/core/api/payments';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Spinner } from '../../components/Spinner';
 import { LinearBarcode } from '../../components/symbols/LinearBarcode';
@@ -14,7 +13,7 @@ import { cardFor, cardName, TOKEN_SECONDS, type PayMeans } from '../../utils/pay
 import { radius, space } from '../../utils/theme';
 
 interface Props {
-  /** Absent while the one for this choice is on its way. The card keeps its size, so that nothing moves under the thumb. */
+  /** Absent while the one for this choice is on its way. The panel keeps its size, so that nothing moves under the thumb. */
   token?: string;
   secondsLeft?: number;
   choice: Choice;
@@ -22,13 +21,13 @@ interface Props {
   onRenew(): void;
 }
 
-const BARS_HEIGHT = 88;
+const BARS_HEIGHT = 96;
 const QR_SIZE = 116;
 
 const Bars = memo(LinearBarcode);
 const Square = memo(QrCode);
 
-export function TokenCard({ token, secondsLeft = 0, choice, means, onRenew }: Props): ReactElement {
+export function TokenPanel({ token, secondsLeft = 0, choice, means, onRenew }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -40,7 +39,7 @@ export function TokenCard({ token, secondsLeft = 0, choice, means, onRenew }: Pr
   ];
 
   return (
-    <Card flush testID="till-code">
+    <>
       <View style={styles.paper}>
         <View style={styles.bars}>
           {token ? (
@@ -82,12 +81,19 @@ export function TokenCard({ token, secondsLeft = 0, choice, means, onRenew }: Pr
           </View>
         </View>
       </View>
-    </Card>
+    </>
   );
 }
 
 const useStyles = themedStyles(({ colors, tones }) => ({
-  paper: { paddingTop: space.md, paddingBottom: space.sm, gap: space.xs, backgroundColor: colors.paper },
+  paper: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+    gap: space.xs,
+    backgroundColor: colors.paper,
+  },
   bars: { height: BARS_HEIGHT, justifyContent: 'center' },
   digits: { color: colors.ink, fontVariant: ['tabular-nums'], letterSpacing: 1, paddingHorizontal: space.sm },
   details: {
@@ -95,8 +101,10 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     flexWrap: 'wrap',
     justifyContent: 'center',
     gap: space.sm,
-    padding: space.sm,
-    backgroundColor: tones.neutral.soft,
+    paddingVertical: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    backgroundColor: colors.surface,
   },
   qr: {
     width: QR_SIZE,
@@ -109,6 +117,6 @@ const useStyles = themedStyles(({ colors, tones }) => ({
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: 140, justifyContent: 'space-between', paddingLeft: space.xs, paddingTop: space.xs },
   countdown: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   time: { flex: 1, gap: space.xs },
-  track: { flexDirection: 'row', height: space.xs, borderRadius: radius.pill, backgroundColor: colors.surface },
+  track: { flexDirection: 'row', height: space.xs, borderRadius: radius.pill, backgroundColor: tones.neutral.soft },
   left: { borderRadius: radius.pill, backgroundColor: tones.primary.solid },
 }));
