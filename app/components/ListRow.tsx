@@ -37,7 +37,9 @@ export function ListRow({ title, subtitle, icon, tone, trailing, children, onPre
   return (
     <Touchable {...aria} onPress={() => onPress()} style={style}>
       {content}
-      <Icon name="chevron-right" />
+      <View style={styles.chevron}>
+        <Icon name="chevron-right" />
+      </View>
     </Touchable>
   );
 }
@@ -52,5 +54,6 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingVertical: space.sm + space.xs,
     backgroundColor: colors.surface,
   },
+  chevron: { marginHorizontal: -space.sm },
   ruled: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
 }));

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useTheme } from '../contexts/themeContext';
 import { useSessionStage } from '../hooks/useSessionStage';
 import { KeptFresh } from './KeptFresh';
-import { LINKING } from './linking';
+import { linkingFor } from './linking';
 import { PushToasts } from './PushToasts';
 import { StackNavigator } from './StackNavigator';
 
@@ -18,6 +18,7 @@ export function AppNavigation({ initialState, onReady }: Props): ReactElement {
   const { t } = useTranslation();
   const { dark, colors, tones } = useTheme();
   const stage = useSessionStage();
+  const linking = useMemo(() => linkingFor(stage), [stage]);
 
   const theme = useMemo(() => {
     const { page: background, surface: card, text, border } = colors;
@@ -32,7 +33,7 @@ export function AppNavigation({ initialState, onReady }: Props): ReactElement {
   return (
     <NavigationContainer
       theme={theme}
-      linking={LINKING}
+      linking={linking}
       initialState={initialState}
       onReady={onReady}
       documentTitle={{ formatter: options => (options?.title && options.title !== appName ? `${options.title} · ${appName}` : appName) }}

@@ -1,4 +1,5 @@
 import type { LinkingOptions, PathConfigMap } from '@react-navigation/native';
+import type { SessionStage } from '../hooks/useSessionStage';
 import type { StackRoutes } from './routes';
 
 const screens: Required<PathConfigMap<StackRoutes>> = {
@@ -29,5 +30,8 @@ const screens: Required<PathConfigMap<StackRoutes>> = {
   DeleteAccount: 'profile/delete',
 };
 
-/** A screen opened by its URL has the tabs behind it, so that Back leads somewhere. */
-export const LINKING: LinkingOptions<StackRoutes> = { prefixes: ['cabas://'], config: { initialRouteName: 'Tabs', screens } };
+/** A screen opened by its URL has another behind it, so that Back leads somewhere. */
+export const linkingFor = (stage: SessionStage): LinkingOptions<StackRoutes> => ({
+  prefixes: ['cabas://'],
+  config: { initialRouteName: stage === 'welcome' ? 'Welcome' : 'Tabs', screens },
+});

@@ -10,7 +10,9 @@ export const SCREENS: { [Name in keyof Routes]: ScreenEntry<ScreenProps<Name>> }
   Home: eagerScreen(HomeScreen, { title: 'common.appName' }),
   Welcome: eagerScreen(WelcomeScreen, { title: 'common.appName', guests: true }),
   SignIn: lazyScreen(() => import('../screens/SignInScreen').then(m => m.SignInScreen), { title: 'common.signIn', guests: true }),
-  Onboarding: lazyScreen(() => import('../screens/OnboardingScreen').then(m => m.OnboardingScreen), { title: 'account.onboarding.title' }),
+  Onboarding: lazyScreen(() => import('../screens/AccountSetupScreen').then(m => m.AccountSetupScreen), {
+    title: 'account.onboarding.title',
+  }),
   Profile: lazyScreen(() => import('../screens/ProfileScreen').then(m => m.ProfileScreen), { title: 'account.profile.title' }),
   Password: lazyScreen(() => import('../screens/PasswordScreen').then(m => m.PasswordScreen), { title: 'account.password.title' }),
   DeleteAccount: lazyScreen(() => import('../screens/DeleteAccountScreen').then(m => m.DeleteAccountScreen), {

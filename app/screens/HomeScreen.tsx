@@ -60,7 +60,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement | 
           icon="redeem"
           tone="saving"
           last
-          title={t('home.deals')}
+          title={t('deals.title')}
           subtitle={t('home.dealsHint')}
           onPress={() => navigation.navigate('Deals')}
         />

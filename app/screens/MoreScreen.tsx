@@ -9,12 +9,12 @@ import { useAccount } from '../hooks/useAccount';
 import type { ScreenProps } from '../navigation/routes';
 
 const MENU = [
-  { route: 'Kitty', label: 'account.more.kitty', icon: 'savings', tone: 'saving' },
-  { route: 'Deals', label: 'account.more.deals', icon: 'redeem', tone: 'saving' },
-  { route: 'BankCards', label: 'account.more.bankCards', icon: 'credit-card', tone: 'success' },
-  { route: 'Plans', label: 'account.more.plans', icon: 'event-repeat', tone: 'success' },
-  { route: 'Catalogues', label: 'account.more.catalogues', icon: 'menu-book', tone: 'primary', guests: true },
-  { route: 'StoreFinder', label: 'account.more.stores', icon: 'storefront', tone: 'primary', guests: true },
+  { route: 'Kitty', label: 'kitty.title', icon: 'savings', tone: 'saving' },
+  { route: 'Deals', label: 'deals.title', icon: 'redeem', tone: 'saving' },
+  { route: 'BankCards', label: 'pay.cards.title', icon: 'credit-card', tone: 'success' },
+  { route: 'Plans', label: 'pay.plans.title', icon: 'event-repeat', tone: 'success' },
+  { route: 'Catalogues', label: 'catalogues.title', icon: 'menu-book', tone: 'primary', guests: true },
+  { route: 'StoreFinder', label: 'stores.title', icon: 'storefront', tone: 'primary', guests: true },
   { route: 'Profile', label: 'account.profile.title', icon: 'person', tone: 'neutral' },
 ] as const;
 
@@ -39,7 +39,7 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactElement {
       </Card>
       {!account && (
         <Card>
-          <AppText variant="strong">{t('account.more.guestTitle')}</AppText>
+          <AppText variant="strong">{t('account.guestTitle')}</AppText>
           <AppText variant="small" tone="muted">
             {t('common.guest.hint')}
           </AppText>

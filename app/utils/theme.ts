@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, type TextStyle } from 'react-native';
 import { BRAND_COLOR } from './brandMark';
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
@@ -7,6 +7,9 @@ export const size = { target: 44, control: 48, header: 56, tabBar: 60, page: 640
 
 /** A phone scales text by itself. A browser scales only what is sized in rem, which react-native-web passes through. */
 const scalable = (points: number): number => (Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points);
+
+/** A length that grows with the text size, for a box that is sized to hold text. */
+export const withText = (points: number): number => (Platform.OS === 'web' ? scalable(points) : points * PixelRatio.getFontScale());
 
 const face = (points: number, leading: number, fontWeight: TextStyle['fontWeight']): TextStyle => ({
   fontSize: scalable(points),

@@ -58,15 +58,7 @@ export const accountEn = {
     badCardNumber: 'Check the number: it has 13 digits.',
     finish: 'Finish',
   },
-  more: {
-    guestTitle: 'You are browsing as a guest',
-    kitty: 'Kitty',
-    deals: 'Deals',
-    bankCards: 'Payment methods',
-    plans: 'Instalment plans',
-    catalogues: 'Catalogues',
-    stores: 'Store finder',
-  },
+  guestTitle: 'You are browsing as a guest',
   profile: {
     title: 'Profile and settings',
     card: 'Loyalty card {{number}}',

@@ -14,6 +14,5 @@ export const homeEn = {
   chooseStore: 'Choose your store',
   chooseStoreHint: 'See its hours and catalogues here.',
   yourStore: 'Your store',
-  deals: 'Deals',
   dealsHint: 'Shop online and get cashback in your kitty.',
 };

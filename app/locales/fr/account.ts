@@ -60,15 +60,7 @@ export const accountFr: typeof accountEn = {
     badCardNumber: 'Vérifiez le numéro : il compte 13 chiffres.',
     finish: 'Terminer',
   },
-  more: {
-    guestTitle: 'Vous naviguez sans compte',
-    kitty: 'Cagnotte',
-    deals: 'Bons plans',
-    bankCards: 'Moyens de paiement',
-    plans: 'Échéanciers',
-    catalogues: 'Catalogues',
-    stores: 'Trouver un magasin',
-  },
+  guestTitle: 'Vous naviguez sans compte',
   profile: {
     title: 'Profil et réglages',
     card: 'Carte de fidélité {{number}}',

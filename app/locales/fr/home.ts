@@ -16,6 +16,5 @@ export const homeFr: typeof homeEn = {
   chooseStore: 'Choisissez votre magasin',
   chooseStoreHint: 'Retrouvez ici ses horaires et ses catalogues.',
   yourStore: 'Votre magasin',
-  deals: 'Bons plans',
   dealsHint: 'Achetez en ligne et gagnez du cashback dans votre cagnotte.',
 };

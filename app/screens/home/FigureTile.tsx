@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
-import { space, type Tone } from '../../utils/theme';
+import { space, withText, type Tone } from '../../utils/theme';
 
 /** In place of a figure that has not come yet: a zero would be a lie. */
 export const NOT_KNOWN = '–';
@@ -26,7 +26,7 @@ export function FigureTile({ figure, caption, icon, tone, onPress }: Props): Rea
         <AppText variant="title" tone={tone}>
           {figure ?? NOT_KNOWN}
         </AppText>
-        <IconTile name={icon} tone={tone} size={32} />
+        <IconTile name={icon} tone={tone} size={28} />
       </View>
       <AppText variant="small" tone="muted">
         {caption}
@@ -36,7 +36,7 @@ export function FigureTile({ figure, caption, icon, tone, onPress }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  // Side by side at equal widths, until a figure needs more than its half.
-  tile: { flexGrow: 1, minWidth: '46%', maxWidth: '100%', gap: space.xs },
-  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.xs },
+  // Side by side, until large text needs a whole row for each.
+  tile: { flexGrow: 1, flexShrink: 1, flexBasis: withText(130), gap: space.xs },
+  top: { flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'center', justifyContent: 'space-between', gap: space.xs },
 });

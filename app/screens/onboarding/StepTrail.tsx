@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { useAnnouncement } from '../../contexts/announcements';
 import { themedStyles, useTheme } from '../../contexts/themeContext';
-import { radius, space } from '../../utils/theme';
+import { radius, space, withText } from '../../utils/theme';
 
 const STEPS = [1, 2, 3];
 
@@ -49,13 +49,13 @@ const useStyles = themedStyles(({ colors, tones }) => ({
   trail: { gap: space.xs },
   circles: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
   circle: {
-    minWidth: 32,
-    minHeight: 32,
+    width: withText(32),
+    height: withText(32),
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: tones.neutral.soft,
   },
-  line: { width: space.xxl, height: 2, backgroundColor: colors.border },
+  line: { flexShrink: 1, width: space.xxl, height: 2, backgroundColor: colors.border },
   lineDone: { backgroundColor: tones.success.solid },
 }));

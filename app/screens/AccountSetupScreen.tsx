@@ -11,7 +11,7 @@ import { CardStep } from './onboarding/CardStep';
 import { PushStep } from './onboarding/PushStep';
 import { StoreStep } from './onboarding/StoreStep';
 
-export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
+export function AccountSetupScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const onboarding = useOnboarding();
