@@ -25,7 +25,7 @@ export const mountRoutes = (api: Api, services: Services): void => {
   mountBookRoutes(api, services.money);
   mountWalletRoutes(api, services);
   mountBasketRoutes(api, services.baskets, services.priceLists);
-  mountEventRoutes(api, services.platform.events);
+  mountEventRoutes(api, services.platform.events, services.sessions);
   mountImportRoutes(api, services.imports);
   mountOfferRoutes(api, services);
   mountProductRoutes(api, services.reference);

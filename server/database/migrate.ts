@@ -5,6 +5,13 @@ import { MIGRATIONS } from './migrations';
 
 const asMigration = ([name, text]: [string, string]): [string, Migration] => [name, { up: db => sql.raw(text).execute(db).then() }];
 
+const checkReachable = async (db: Database): Promise<void> => {
+  const client = await db.engine.pool.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`The database of DATABASE_URL cannot be opened: ${error.message || error.code}`);
+  });
+  client.release();
+};
+
 const refuseNewerDatabase = async (db: Database): Promise<void> => {
   const { rows: made } = await sql`select 1 from pg_class where oid = to_regclass('kysely_migration')`.execute(db.kysely);
   if (made.length === 0) return;
@@ -19,6 +26,7 @@ const refuseNewerDatabase = async (db: Database): Promise<void> => {
 
 /** Brings the schema up to date in one transaction. Processes that start together take turns. */
 export const migrate = async (db: Database): Promise<void> => {
+  await checkReachable(db);
   await refuseNewerDatabase(db);
   const provider = { getMigrations: async () => Object.fromEntries(Object.entries(MIGRATIONS).map(asMigration)) };
   const { error } = await new Migrator({ db: db.kysely, provider }).migrateToLatest();

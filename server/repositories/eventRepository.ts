@@ -11,8 +11,8 @@ export const insertEvent = statement<[userId: string, seq: number, createdAt: Da
   'insert into events (user_id, seq, created_at, happening) values ($1, $2, $3, $4)'
 );
 
-export const eventsAfter = statement<[userId: string, seq: number], EventRow>(
-  'select seq, created_at, happening from events where user_id = $1 and seq > $2 order by seq limit 100'
+export const eventsFrom = statement<[userId: string, seq: number], EventRow>(
+  'select seq, created_at, happening from events where user_id = $1 and seq >= $2 order by seq limit 100'
 );
 
 export const latestEvents = statement<[userId: string], EventRow>(

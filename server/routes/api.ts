@@ -23,9 +23,6 @@ type Answer<Key extends RouteKey> = RouteAnswer<Key> | (Record<string, never> ex
 
 export type Handler<Key extends RouteKey> = (call: Call<Key>) => Answer<Key> | Promise<Answer<Key>>;
 
-/** A token that was never issued cannot be told from one that has expired and been forgotten. */
-const INVALID_CODE_REFUSALS = ['unknown_code', 'code_expired'];
-
 /** Mounts handlers on the route table, which decides each one's path, role and validation. Only the demo mounts demo routes. */
 export class Api {
   readonly mounted = new Set<RouteKey>();
@@ -67,7 +64,7 @@ export class Api {
     try {
       return await answer();
     } catch (error) {
-      if (error instanceof Refusal && INVALID_CODE_REFUSALS.includes(error.code)) await tills.noteInvalidCode(request.till as Till);
+      if (error instanceof Refusal && error.code === 'unknown_code') await tills.noteInvalidCode(request.till as Till);
       throw error;
     }
   }

@@ -1,10 +1,16 @@
+import type { SessionService } from '../services/accounts/sessionService';
 import type { EventService } from '../services/events/eventService';
+import { signedOut } from '../utils/refusal';
 import type { Api } from './api';
+import { bearerOf } from './gate';
 
-export const mountEventRoutes = (api: Api, events: EventService): void => {
-  api.handle('GET /events', ({ userId, query, reply }) => {
+export const mountEventRoutes = (api: Api, events: EventService, sessions: SessionService): void => {
+  api.handle('GET /events', async ({ userId, query, request, reply }) => {
     const gone = new AbortController();
     reply.raw.once('close', () => gone.abort());
-    return events.poll(userId, query.after, query.waitSeconds, gone.signal);
+    const page = await events.poll(userId, query.after, query.waitSeconds, gone.signal);
+    // The phone may have been signed out while it waited.
+    if (page.items.length > 0 && !(await sessions.userIdOf(bearerOf(request)))) throw signedOut();
+    return page;
   });
 };

@@ -6,7 +6,7 @@ import type { SessionService } from '../services/accounts/sessionService';
 import type { DemoClock } from '../services/demo/demoClock';
 import type { Installation } from '../services/installation';
 import type { Till, TillKeyService } from '../services/tills/tillKeyService';
-import { unauthorised, unavailable } from '../utils/refusal';
+import { overloaded, signedOut, unauthorised } from '../utils/refusal';
 import { sha256 } from '../utils/secrets';
 
 declare module 'fastify' {
@@ -46,18 +46,13 @@ export class Gate {
   async admit(request: FastifyRequest, role: Role): Promise<void> {
     const { installation, demoClock } = this.services;
     // The admin is let in, since metrics matter most when the server is overloaded.
-    if (installation.queued >= this.maxQueued && role !== 'admin') {
-      throw unavailable('overloaded', 'The server is busy; try again shortly', { retryAfterSeconds: 1 });
-    }
+    if (installation.queued >= this.maxQueued && role !== 'admin') throw overloaded();
     if (demoClock) await demoClock.sync();
     if (role === 'guest') return;
     const bearer = bearerOf(request);
-    if (!bearer || !(await this.opens(request, role, bearer))) {
-      throw unauthorised(
-        'unauthorised',
-        role === 'shopper' ? 'Sign in again' : `This route needs a valid ${role === 'till' ? 'till' : 'admin'} key`
-      );
-    }
+    if (bearer && (await this.opens(request, role, bearer))) return;
+    if (role === 'shopper') throw signedOut();
+    throw unauthorised('unauthorised', `This route needs a valid ${role === 'till' ? 'till' : 'admin'} key`);
   }
 
   private async opens(request: FastifyRequest, role: Role, bearer: string): Promise<unknown> {

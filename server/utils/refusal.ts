@@ -27,5 +27,8 @@ export const tooLarge = withStatus(413);
 export const tooOften = withStatus(429);
 export const unavailable = withStatus(503);
 
+export const overloaded = (): Refusal => unavailable('overloaded', 'The server is busy; try again shortly', { retryAfterSeconds: 1 });
+export const signedOut = (): Refusal => unauthorised('unauthorised', 'Sign in again');
+
 /** Something that the operator must put right. The command prints its message and no stack. */
 export class OperatorError extends Error {}

@@ -163,7 +163,7 @@ describe('deleting an account', () => {
     expect((await shopper.send('GET /account')).status).toBe(401);
     const present = (code: string) =>
       shop.till.send('PUT /till/sales/:ref', { params: { ref: randomUUID() }, body: { code, lines: TICKET } });
-    expect([(await present(token)).body.code, (await present(cardNumber)).body.code]).toEqual(['code_expired', 'unknown_code']);
+    expect([(await present(token)).body.code, (await present(cardNumber)).body.code]).toEqual(['unknown_code', 'unknown_code']);
     expect((await bystander.shopper.call('GET /receipts')).items).toHaveLength(1);
   });
 

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Language, ShopperAccount } from '@loyalty/core/api/accounts';
-import { hash, verify } from '@node-rs/argon2';
 import { claimEmail, findUser, insertUser, updateUser, userIdOfEmail, type UserRow } from '../../repositories/accountRepository';
 import { badRequest, type Refusal, unavailable } from '../../utils/refusal';
-import { randomSecret } from '../../utils/secrets';
 import type { Mail, Mailer } from '../mail/mailer';
 import type { Platform } from '../platform';
 import { codeMail, NEW_PASSWORD_MAIL, NEW_PHONE_MAIL } from './accountMails';
 import { accountView } from './accountView';
+import { Passwords } from './passwords';
 import type { SessionService } from './sessionService';
 import { SignInGuards } from './signInGuards';
 
@@ -21,13 +20,9 @@ export interface SignUp {
 
 const wrongPassword = (): Refusal => badRequest('wrong_password', 'The e-mail address or the password is wrong');
 
-/** Keyboards differ in how they encode an accent. */
-const normalised = (password: string): string => password.normalize('NFKC');
-
 export class SignInService {
   private readonly guards: SignInGuards;
-  /** Checked when an address has no password, so that the answer takes as long as for one that has. */
-  private readonly decoyHash = hash(randomSecret());
+  private readonly passwords = new Passwords();
 
   constructor(
     private readonly platform: Platform,
@@ -52,7 +47,7 @@ export class SignInService {
   /** For an address that is known to be the caller's. Makes the account if it is new; a password replaces the old one. */
   async withProvenAddress({ email, password, language }: SignUp): Promise<SignedIn> {
     const { db, clock } = this.platform;
-    const passwordHash = password && (await hash(normalised(password)));
+    const passwordHash = password && (await this.passwords.hash(password));
     const newId = randomUUID();
     const userId = await db.transaction(async tx => {
       if (!(await claimEmail(tx, email, newId))) return (await userIdOfEmail(tx, email)) as string;
@@ -72,7 +67,7 @@ export class SignInService {
     const { db } = this.platform;
     await this.guards.countPasswordTry(email);
     const checked = await findUser(db, (await userIdOfEmail(db, email)) ?? randomUUID());
-    const matches = await verify(checked?.passwordHash ?? (await this.decoyHash), normalised(password));
+    const matches = await this.passwords.matches(checked?.passwordHash, password);
     if (!checked || !matches) throw wrongPassword();
 
     const signedIn = await db.forShopper(checked.userId, async tx => {

@@ -2,7 +2,7 @@ import type { Happening, ShopperEvent } from '@loyalty/core/api/events';
 import type { Database } from '../../database/database';
 import { SharedReads } from '../../database/sharedReads';
 import type { ShopperTransaction } from '../../database/transaction';
-import { deleteEventsUpTo, type EventRow, eventsAfter, insertEvent, latestEvents } from '../../repositories/eventRepository';
+import { deleteEventsUpTo, type EventRow, eventsFrom, insertEvent, latestEvents } from '../../repositories/eventRepository';
 import { type Clock, SECOND_MS } from '../../utils/clock';
 import type { Log } from '../../utils/log';
 import { type Notice, noticeText } from './notices';
@@ -51,7 +51,7 @@ export class EventService {
 
   /** Waits until the shopper has events after `after`, the time is up, or `signal` says that the phone has gone. */
   async poll(userId: string, after: number | undefined, waitSeconds: number, signal: AbortSignal): Promise<EventPage> {
-    if (after === undefined) return pageOf((await this.db.run(latestEvents(userId))).reverse(), 0);
+    if (after === undefined) return this.latest(userId);
 
     let timeIsUp = waitSeconds === 0;
     let wake = (): void => {};
@@ -66,7 +66,10 @@ export class EventService {
       for (;;) {
         // Armed before the read, so that an event committed during it is not slept through.
         const woken = new Promise<void>(resolve => (wake = resolve));
-        const rows = await this.reads.add(eventsAfter(userId, after));
+        const found = await this.reads.add(eventsFrom(userId, after));
+        // A phone that is ahead of a restored database would otherwise miss events until their numbers caught up.
+        if (after > 0 && found.length === 0) return { items: [], next: (await this.latest(userId)).next };
+        const rows = found.filter(row => row.seq > after);
         if (rows.length === 0 && !timeIsUp && !this.closing) await woken;
         if (rows.length > 0 || timeIsUp || this.closing) return pageOf(rows, after);
       }
@@ -80,5 +83,9 @@ export class EventService {
   endPolls(): void {
     this.closing = true;
     this.wakeups.wakeAll();
+  }
+
+  private async latest(userId: string): Promise<EventPage> {
+    return pageOf((await this.db.run(latestEvents(userId))).reverse(), 0);
   }
 }

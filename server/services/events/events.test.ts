@@ -49,6 +49,22 @@ test('only the latest events are kept, and they come in order', async () => {
   expect((await poll(shopper)).next).toBe('250');
 });
 
+test('a phone that is ahead of the database is put back', async () => {
+  const shopper = await server.newShopper();
+  await tell(shopper, { topic: 'credit_blocked' });
+  expect(await poll(shopper, 40)).toEqual({ items: [], next: '1' });
+});
+
+test('a phone that was signed out while it waited is told nothing', async () => {
+  const lost = await server.newShopper();
+  const owner = await server.newShopper({ email: lost.email });
+  const waitingPoll = lost.send('GET /events', { query: { after: 0 } });
+  await waiting(1);
+  await owner.call('POST /auth/logout-others');
+  await tell(owner, { topic: 'payment', amountCents: 100 });
+  expect((await waitingPoll).status).toBe(401);
+});
+
 test('a phone that hangs up stops being waited for', async () => {
   const shopper = await server.newShopper();
   const hangUp = new AbortController();
