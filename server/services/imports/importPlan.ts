@@ -2,6 +2,7 @@ import type { Changes, Rejection, Stage } from '../../repositories/imports/stage
 import type { Platform } from '../platform';
 import type { ReferenceData } from '../reference/referenceData';
 import type { Cell } from './cells/cell';
+import type { Header } from './file/header';
 
 export type Row = Record<string, unknown>;
 
@@ -14,6 +15,8 @@ export interface ImportPlan<Values extends Row = Row> {
   storedAs?: Record<string, string>;
   /** Columns that `finish` fills in, so that they are written even when the file lacks them. */
   derived?: string[];
+  /** Throws a `FileFault`. */
+  checkHeader?(header: Header): void;
   /** Rules that span the cells of a row. Throws a `CellFault` that names a column. */
   finish?(row: Values): Row;
   /** The table in which a numeric `code` finds its lost leading zeros. */

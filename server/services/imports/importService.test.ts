@@ -64,7 +64,8 @@ describe('files as back offices save them', () => {
     ['a missing column', 'Title\nean;label\n', /Line 2, category: The column is missing/],
     ['a column named twice', 'ean,label,category,LABEL\n', /Two columns/],
     ['an unclosed quotation mark', 'ean,label,category\n\n30000001,"Pizza,x\n30000014,Tea,x\n', /Line 3: A quotation mark/],
-    ['one that the next row closes', 'ean,label,category\n30000001,"Pizza,x\n30000014,"Tea",x\n', /Line 2: A quotation mark/],
+    ['an endless row', `ean,label,category\n\n${','.repeat(2_000_000)}`, /Line 3: .*longer than 1 MB/],
+    ['a quotation mark that the next row closes', 'ean,label,category\n30000001,"Pizza,x\n30000014,"Tea",x\n', /Line 2: A quotation mark/],
   ])('refuses %s, even when asked to skip rows', async (_, file, cause) => {
     const { status, body } = await load('products', file, { skipInvalid: true });
     expect([status, body.message]).toEqual([400, expect.stringMatching(cause)]);
@@ -73,6 +74,11 @@ describe('files as back offices save them', () => {
   it('does not take the euros of a price that a bare decimal comma split', async () => {
     const [a, b] = await newProducts(2);
     expect(placesOf(await load('prices', `ean,price,note\n${a},2,49,\n${b},2.49,,extra`))).toEqual(['2 price', '3 ']);
+  });
+
+  it("does not give one store's prices to the whole group because its column has another name", async () => {
+    const [ean] = await newProducts(1);
+    expect(placesOf(await load('prices', `Code magasin;ean;price\nB;${ean};1`))).toEqual(['1 store']);
   });
 
   it('refuses a whole file in which one date is month first', async () => {

@@ -63,6 +63,8 @@ const ignoredColumns = ({ titles, places }: Header): string[] => {
 };
 
 export class ImportService {
+  private lastTurn: Promise<unknown> = Promise.resolve();
+
   constructor(private readonly context: ImportContext) {}
 
   /** Reads and checks the whole file, then applies it in one transaction. It is in force in every process when this resolves. */
@@ -73,16 +75,18 @@ export class ImportService {
       const plan = await PLANS[kind](this.context);
       const wanted = Object.entries(plan.columns).map(([name, cell]) => ({ name, required: cell.blank === undefined }));
       const { header, read } = await openCsv(text, wanted);
+      plan.checkHeader?.(header);
       const readRow = rowReader(plan, header);
       const faults = new FaultList();
       const checked = (spool = await Spool.open(fieldsOf(plan, header)));
 
+      let records = 0;
       await read(
         (cells, line) => {
-          if (isBlank(cells)) return;
-          if (checked.rows + faults.rows >= LIMITS.importRows) {
+          if (++records > LIMITS.importRows) {
             throw tooLarge('too_many_rows', `A file may hold ${LIMITS.importRows.toLocaleString('en')} rows. Split it`);
           }
+          if (isBlank(cells)) return;
           const row = readRow(cells, line);
           if (Array.isArray(row)) faults.add({ rows: 1, errors: row });
           else checked.add(line, row);
@@ -91,7 +95,7 @@ export class ImportService {
       );
 
       const total = checked.rows + faults.rows;
-      const { added, changed } = await this.apply(plan, checked, faults, options);
+      const { added, changed } = await this.inTurn(() => this.apply(plan, checked, faults, options));
       const rows = total - faults.rows;
       return {
         rows,
@@ -109,6 +113,11 @@ export class ImportService {
       await text.return(undefined);
       await spool?.close();
     }
+  }
+
+  /** The database would make imports take turns too, but each would hold a connection while it waited. */
+  private inTurn(work: () => Promise<Changes>): Promise<Changes> {
+    return (this.lastTurn = this.lastTurn.then(work, work));
   }
 
   private async apply(plan: ImportPlan, spool: Spool, faults: FaultList, options: ImportOptions): Promise<Changes> {

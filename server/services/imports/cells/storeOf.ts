@@ -1,10 +1,22 @@
 import type { StoreRecord } from '../../../database/tables/reference';
 import type { StoreBook } from '../../reference/storeBook';
-import { CellFault, quoted } from '../faults';
+import { CellFault, FileFault, quoted } from '../faults';
+import { foldName, type Header } from '../file/header';
 import { remembered, type Cell } from './cell';
 import { ownCode } from './codes';
 
 const loosely = (code: string): string => code.replace(/^0+(?=\d+$)/, '').toLowerCase();
+
+/** Without its store column a row holds for the whole group, so one under another name must not pass for an extra column. */
+export const checkStoreColumn = ({ line, titles, places }: Header): void => {
+  const lookalike = !places.has('store') && titles.find(title => /store|shop|magasin/.test(foldName(title)));
+  if (!lookalike) return;
+  throw FileFault.at(
+    line,
+    'store',
+    `If ${quoted(lookalike)} holds store codes, name it "store". If the rows are for every store, remove it`
+  );
+};
 
 /** A loaded store's code. One that lost its leading zeros or its case is taken if only one store fits. */
 export const storeOf = (stores: StoreBook, field: 'id' | 'code'): Cell<string> => {

@@ -13,8 +13,8 @@ export interface WantedColumn {
 
 export interface Header {
   line: number;
-  /** Where its line starts in the text. */
-  offset: number;
+  /** Where the rows under it start in the text. */
+  end: number;
   separator: string;
   titles: string[];
   /** The place of each wanted column that the file has. */
@@ -52,17 +52,17 @@ const placesOf = (titles: string[], line: number, wanted: WantedColumn[]): Map<s
 export const findHeader = (start: string, wanted: WantedColumn[]): Header => {
   const required = wanted.filter(column => column.required).map(column => column.name);
   let closest = { line: 1, missing: required };
-  let offset = 0;
+  let end = 0;
   for (const [index, text] of start.split(/(?<=\n|\r(?!\n))/, TITLE_LINES).entries()) {
     const line = index + 1;
+    end += text.length;
     for (const separator of SEPARATORS) {
       const titles = titlesOf(text, separator);
       const folded = new Set(titles.map(foldName));
       const missing = required.filter(name => !folded.has(foldName(name)));
-      if (missing.length === 0) return { line, offset, separator, titles, places: placesOf(titles, line, wanted) };
+      if (missing.length === 0) return { line, end, separator, titles, places: placesOf(titles, line, wanted) };
       if (missing.length < closest.missing.length) closest = { line, missing };
     }
-    offset += text.length;
   }
   const message = `The column is missing. The header needs ${required.join(', ')}, separated by commas, semicolons or tabs`;
   throw new FileFault(closest.missing.map(column => ({ line: closest.line, column, message })));

@@ -1,16 +1,39 @@
-import { finished } from 'node:stream/promises';
-import { parse } from 'csv-parse';
+import { Parser } from 'csv-parse';
 import { FileFault } from '../faults';
 import { CSV_DIALECT, findHeader, type Header, type WantedColumn } from './header';
 
 const HEADER_SEARCH_CHARS = 64 * 1024;
-const LONGEST_ROW_BYTES = 1024 * 1024;
+const LONGEST_ROW_CHARS = 1024 * 1024;
 const LINE_BREAKS = /\r\n|\r|\n/g;
 
 export interface CsvReader {
   header: Header;
   /** Hands over each record under the header, and waits for `afterSlice` before it reads on. */
   read(onRecord: (cells: string[], line: number) => void, afterSlice: () => Promise<void>): Promise<void>;
+}
+
+const lineBreaksIn = (cell: string): number => (cell.includes('\n') || cell.includes('\r') ? cell.split(LINE_BREAKS).length - 1 : 0);
+
+/** Notes the line on which each record starts. The parser's `info` option would cost an object per record, and gives the last line. */
+class RecordParser extends Parser {
+  readonly records: { cells: string[]; line: number }[] = [];
+  private linesInRecords = 0;
+
+  constructor(private readonly header: Header) {
+    super({ ...CSV_DIALECT, delimiter: header.separator, skip_empty_lines: true });
+  }
+
+  get nextLine(): number {
+    return this.header.line + 1 + this.linesInRecords + this.info.empty_lines;
+  }
+
+  override push(cells: string[] | null): boolean {
+    if (!cells) return super.push(null);
+    this.records.push({ cells, line: this.nextLine });
+    this.linesInRecords++;
+    for (const cell of cells) this.linesInRecords += lineBreaksIn(cell);
+    return true;
+  }
 }
 
 const readStart = async (text: AsyncIterator<string>): Promise<string> => {
@@ -29,7 +52,7 @@ const readStart = async (text: AsyncIterator<string>): Promise<string> => {
 
 /** A quotation mark that opens a cell and is not closed takes in the rows below it, up to the next one. */
 const swallowsRows = (cell: string, { separator, titles }: Header): boolean =>
-  cell.startsWith('"') && cell.split(separator).length >= titles.length;
+  cell.startsWith('"') && lineBreaksIn(cell) > 0 && cell.split(separator).length >= titles.length;
 
 const unclosedQuote = (line: number): FileFault =>
   FileFault.at(line, '', 'A quotation mark on this line is never closed, or the row is longer than 1 MB');
@@ -39,41 +62,31 @@ export const openCsv = async (text: AsyncGenerator<string>, wanted: WantedColumn
   const header = findHeader(start, wanted);
 
   const read: CsvReader['read'] = async (onRecord, afterSlice) => {
-    const parser = parse({ ...CSV_DIALECT, delimiter: header.separator, max_record_size: LONGEST_ROW_BYTES });
-    let records: string[][] = [];
-    parser.on('data', (cells: string[]) => records.push(cells));
-    const wellFormed = finished(parser).then(
-      () => true,
-      () => false
-    );
-
-    // Lines are counted here: the parser's own count costs an object per record.
-    let nextLine = header.line;
-    const handOver = async (): Promise<void> => {
-      const parsed = records;
-      records = [];
-      for (const cells of parsed) {
-        const line = nextLine++;
-        for (const cell of cells) {
-          if (!cell.includes('\n') && !cell.includes('\r')) continue;
-          if (swallowsRows(cell, header)) throw unclosedQuote(line);
-          nextLine += cell.match(LINE_BREAKS)?.length ?? 0;
-        }
-        if (line > header.line) onRecord(cells, line);
+    const parser = new RecordParser(header);
+    // Its errors are read from `errored`, once the rows above the fault have been handed over.
+    parser.on('error', () => {}).resume();
+    const handOver = (): Promise<void> => {
+      for (const { cells, line } of parser.records.splice(0)) {
+        if (cells.some(cell => swallowsRows(cell, header))) throw unclosedQuote(line);
+        onRecord(cells, line);
       }
-      await afterSlice();
+      if (parser.errored) throw unclosedQuote(parser.nextLine);
+      return afterSlice();
     };
 
-    parser.write(start.slice(header.offset));
-    for await (const slice of text) {
-      await handOver();
-      if (parser.destroyed) break;
+    let unfinishedChars = 0;
+    const feed = (slice: string): Promise<void> => {
+      const { nextLine } = parser;
       parser.write(slice);
-    }
-    parser.end();
-    const complete = await wellFormed;
+      unfinishedChars = parser.nextLine === nextLine ? unfinishedChars + slice.length : 0;
+      if (unfinishedChars > LONGEST_ROW_CHARS) throw unclosedQuote(nextLine);
+      return handOver();
+    };
+
+    await feed(start.slice(header.end));
+    for await (const slice of text) await feed(slice);
+    await new Promise(resolve => parser.end(resolve));
     await handOver();
-    if (!complete) throw unclosedQuote(nextLine);
   };
 
   return { header, read };

@@ -5,7 +5,7 @@ import { optional } from '../cells/cell';
 import { identifier, ownCode } from '../cells/codes';
 import { calendarDay, checkPeriod } from '../cells/dates';
 import { amount, percent } from '../cells/numbers';
-import { storeOf } from '../cells/storeOf';
+import { checkStoreColumn, storeOf } from '../cells/storeOf';
 import { httpsLink, listOf, oneOf, pictureLink, words } from '../cells/words';
 import { CellFault } from '../faults';
 import { importPlan, type PlanMaker } from '../importPlan';
@@ -51,6 +51,7 @@ export const cataloguesPlan: PlanMaker = async ({ reference }) =>
     },
     key: ['code'],
     codesIn: 'catalogues',
+    checkHeader: checkStoreColumn,
     storedAs: { store: 'store_id' },
     finish: row => {
       checkPeriod(row);

@@ -9,7 +9,7 @@ import { optional, type Cell } from '../cells/cell';
 import { ownCode, productCode } from '../cells/codes';
 import { calendarDay, checkPeriod } from '../cells/dates';
 import { amount, amountAboveZero, degrees, percent, wholeNumber, wholePercent } from '../cells/numbers';
-import { storeOf } from '../cells/storeOf';
+import { checkStoreColumn, storeOf } from '../cells/storeOf';
 import { weekHours } from '../cells/weekHours';
 import { listOf, oneOf, pictureLink, service, timeZone, words, yesOrNo } from '../cells/words';
 import { CellFault, quoted } from '../faults';
@@ -81,6 +81,7 @@ export const pricesPlan: PlanMaker = async ({ reference }) => {
   return importPlan({
     columns: { store: optional(storeOf(await reference.stores(), 'code'), EVERY_STORE), ean: knownProduct, price: amount },
     key: ['store', 'ean'],
+    checkHeader: checkStoreColumn,
     storedAs: { store: 'store_code', price: 'price_cents' },
     apply: stage => mergeAndStamp(stage, 'prices', async () => (await stagedStoreCodes(stage.queries)).map(pricesPart)),
   });
