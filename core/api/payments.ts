@@ -1,6 +1,17 @@
 import { z } from 'zod';
 import { DEFER_DAYS } from '../limits';
-import { centsSchema, cursorQuery, daySchema, doneSchema, idParams, idSchema, instantSchema, listOf, textSchema } from './common';
+import {
+  amountSchema,
+  centsSchema,
+  cursorQuery,
+  daySchema,
+  doneSchema,
+  idParams,
+  idSchema,
+  instantSchema,
+  listOf,
+  textSchema,
+} from './common';
 import type { RouteTable } from './route';
 
 export const payModeSchema = z.enum(['immediate', 'deferred', 'instalments4', 'at_till']);
@@ -118,7 +129,13 @@ export const paymentRoutes = {
     role: 'shopper',
     summary: 'Pays what is overdue or, if nothing is, all that remains; 402 if declined, 409 `attempt_in_flight`',
     params: idParams,
-    body: z.object({ opId: idSchema.optional(), paymentMethodId: idSchema.optional() }).prefault({}),
+    body: z
+      .object({
+        opId: idSchema.optional(),
+        paymentMethodId: idSchema.optional(),
+        amountCents: amountSchema.optional().describe('What the shopper was shown; 409 `quote_changed` if another amount would be taken'),
+      })
+      .prefault({}),
     response: cardPaymentSchema,
   },
 } as const satisfies RouteTable;

@@ -54,7 +54,7 @@ export async function payNow(
   money: Money,
   userId: string,
   id: string,
-  request: { opId?: string; paymentMethodId?: string }
+  request: { opId?: string; paymentMethodId?: string; amountCents?: number }
 ): Promise<CardPayment> {
   const requestId = request.opId ?? randomUUID();
   const resultIn = ({ state }: Sale): boolean | undefined => state.payment!.payNows?.find(([opId]) => opId === requestId)?.[1];
@@ -71,9 +71,12 @@ export async function payNow(
     const overdue = parts.filter(part => isOverdue(part, today));
     const paying = overdue.length > 0 ? overdue : parts.filter(isUnpaid);
     if (paying.length === 0) throw conflict('nothing_to_pay', 'Nothing is left to pay');
+    const amountCents = outstandingOf(paying);
+    if ((request.amountCents ?? amountCents) !== amountCents)
+      throw conflict('quote_changed', `${amountCents} cents would now be taken`, { amountCents });
     providerOf(money);
     const { providerToken } = usableCard(cards, request.paymentMethodId ?? cardId, today);
-    const charge = { kind: 'charge', providerToken, amountCents: outstandingOf(paying) } as const;
+    const charge = { kind: 'charge', providerToken, amountCents } as const;
     const call = startCall(money, sale, { purpose: 'pay_now', ...charge, parts: paying.map(part => part.index), requestId });
     saveSale(money, tx, sale);
     return { sale, calls: [call] };

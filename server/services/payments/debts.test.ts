@@ -94,6 +94,7 @@ describe('four instalments', () => {
     for (let tap = 0; tap < 2; tap++)
       expect((await payNow(buyer, id, request)).body).toMatchObject({ overdueCents: 0, outstandingCents: 2000 });
     expect((await buyer.send('POST /payments/token', { body: deferred(5) })).status).toBe(200);
+    await expectRefusal(payNow(buyer, id, { amountCents: 1000 }), 409, 'quote_changed', { amountCents: 2000 });
     expect((await payNow(buyer, id)).body).toMatchObject({ status: 'captured' });
     await expectRefusal(payNow(buyer, id), 409, 'nothing_to_pay');
     expect(await buyer.card.book()).toEqual([1000, 1000, 2000]);
