@@ -32,7 +32,7 @@ class Batch extends pg.Query {
     private readonly values: (Buffer | string | null)[][],
     private readonly done: Done
   ) {
-    super({ text: '' });
+    super('');
   }
 
   override submit = (connection: pg.Connection): void => {
