@@ -1,12 +1,13 @@
+import { join } from 'node:path';
+import { runCommand } from '../../testing/commandProcess';
 import { useTestServer } from '../../testing/testServer';
-import { loadProvider } from './loadProvider';
 import { HOLD_MS, LocalProvider } from './localProvider';
 import { type ContractFixture, PROVIDER_CONTRACT } from './providerContract';
 
 const server = useTestServer();
 
-const fixtureOf = (provider = new LocalProvider(server.db, server.services.platform.clock)): ContractFixture => ({
-  provider,
+const fixtureOf = (): ContractFixture => ({
+  provider: new LocalProvider(server.db, server.services.platform.clock),
   cardToken: 'local_good',
   decliningToken: 'another_providers',
   lapseHolds: async () => void (await server.advance(HOLD_MS / 1000)),
@@ -16,22 +17,16 @@ describe('the local provider', () => {
   it.each(Object.entries(PROVIDER_CONTRACT))('%s', (_name, check) => check(fixtureOf()));
 });
 
-describe('the contract', () => {
-  it('fails an adapter that ignores idempotency keys', async () => {
-    const fixture = fixtureOf();
-    const authorise = fixture.provider.authorise.bind(fixture.provider);
-    fixture.provider.authorise = request => authorise({ ...request, key: crypto.randomUUID() });
-    const results = await Promise.allSettled(
-      Object.values(PROVIDER_CONTRACT)
-        .slice(0, 5)
-        .map(check => check(fixture))
-    );
-    expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'rejected', 'rejected', 'rejected']);
-  });
-});
+describe('loyalty check-provider', () => {
+  const adapter = join(__dirname, 'testing/memoryAdapter.mjs');
+  const check = (path: string, env = {}) =>
+    runCommand(['check-provider', path, '--card-token', 'tok_good', '--declining-token', 'tok_declined'], env);
 
-describe('an adapter module', () => {
-  it('is refused by name when it is missing', async () => {
-    await expect(loadProvider('no/such/adapter.mjs')).rejects.toThrow('no/such/adapter.mjs could not be loaded');
+  it('passes a sound adapter, fails one that ignores idempotency keys, and names one that is missing', async () => {
+    const [sound, forgetful, missing] = await Promise.all([check(adapter), check(adapter, { FORGETFUL: 'yes' }), check('no/adapter.mjs')]);
+    expect(sound.status).toBe(0);
+    expect(sound.output.match(/^ok /gm)).toHaveLength(Object.keys(PROVIDER_CONTRACT).length);
+    expect(forgetful).toEqual({ status: 1, output: expect.stringContaining('FAILED  a key charges once') });
+    expect(missing).toEqual({ status: 1, output: expect.stringContaining('no/adapter.mjs could not be loaded') });
   });
 });

@@ -69,6 +69,21 @@ describe('a refund', () => {
     expect(await buyer.card.book()).toEqual([3000, 1000, -1000]);
   });
 
+  it('takes off the receipt’s PDF, which only its owner could attach', async () => {
+    const [buyer, other] = [await shop.newBuyer(), await shop.newBuyer()];
+    const params = await buyer.buy([line(COFFEE)]);
+    const upload = async (owner: typeof buyer) => {
+      const body = new FormData();
+      body.append('file', new Blob(['%PDF-1.4\n%%EOF\n'], { type: 'application/pdf' }), 'receipt.pdf');
+      return { pdfUrl: (await owner.send('POST /media', { body })).body.url };
+    };
+    await expectRefusal(buyer.send('PATCH /receipts/:id', { params, body: await upload(other) }), 404, 'media_not_found');
+    const body = await upload(buyer);
+    expect(await buyer.call('PATCH /receipts/:id', { params, body })).toMatchObject(body);
+    await shop.refund(params.id, one(COFFEE));
+    expect(await buyer.call('GET /receipts/:id', { params })).toMatchObject({ pdfUrl: null, refunds: [{ cardCents: 1000 }] });
+  });
+
   it('stays owed, and shows in the audit, while the provider refuses it', async () => {
     const buyer = await shop.newBuyer();
     const { id } = await buyer.buy([line(COFFEE)]);
