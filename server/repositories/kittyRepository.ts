@@ -3,7 +3,7 @@ import type { KittyEntry } from '@loyalty/core/api/kitty';
 import { statement } from '../database/statement';
 import type { KittyEntriesTable } from '../database/tables/money';
 import type { ShopperTransaction } from '../database/transaction';
-import { PAGE_ROWS } from '../utils/paging';
+import { PAGE_LIMIT } from '../utils/paging';
 
 export type KittyEntryRow = Omit<KittyEntriesTable, 'userId'>;
 export type NewKittyEntry = Omit<KittyEntryRow, 'id' | 'status'>;
@@ -26,7 +26,7 @@ const updateCashback = statement<[userId: string, sourceId: string, status: Stat
 
 export const kittyPage = statement<[userId: string, beforeAt: string, beforeId: string], KittyEntryRow>(`
   select ${COLUMNS} from kitty_entries where user_id = $1 and (created_at, id) < ($2, $3)
-  order by created_at desc, id desc limit ${PAGE_ROWS}`);
+  order by created_at desc, id desc ${PAGE_LIMIT}`);
 
 const count = (tx: ShopperTransaction, status: Status, cents: number): void =>
   tx.addToKitty(status === 'confirmed' ? cents : 0, status === 'pending' ? cents : 0);

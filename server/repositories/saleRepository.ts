@@ -1,6 +1,6 @@
 import { type Call, statement } from '../database/statement';
 import type { SaleState, SaleStatus } from '../database/tables/money';
-import { PAGE_ROWS } from '../utils/paging';
+import { PAGE_LIMIT, PAGE_ROWS } from '../utils/paging';
 
 export interface SaleHead {
   userId: string;
@@ -29,7 +29,7 @@ type Before = [userId: string, beforeAt: string, beforeId: string];
 
 const HEAD = 'user_id, id, store_id, status, state';
 const UNSETTLED = '(outstanding_cents > 0 or ask_at is not null)';
-const NEWEST = `and paid_at is not null and (paid_at, id) < ($2, $3) order by paid_at desc, id desc limit ${PAGE_ROWS}`;
+const NEWEST = `and paid_at is not null and (paid_at, id) < ($2, $3) order by paid_at desc, id desc ${PAGE_LIMIT}`;
 const UPDATE = 'update sales set status = $3, paid_at = $4, ask_at = $5, debit_at = $6, outstanding_cents = $7, state = $8';
 
 export const saleOf = statement<[userId: string, id: string], SaleRow>(`select ${HEAD}, quote from sales where user_id = $1 and id = $2`);

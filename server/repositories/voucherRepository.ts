@@ -1,7 +1,7 @@
 import type { Voucher } from '@loyalty/core/api/kitty';
 import type { Day } from '@loyalty/core/calendar';
 import { statement } from '../database/statement';
-import { PAGE_ROWS } from '../utils/paging';
+import { PAGE_LIMIT } from '../utils/paging';
 
 /** `$2` is today in every statement that uses this. A voucher needs no job to expire. */
 const VOUCHERS = `
@@ -16,7 +16,7 @@ export const voucherPage = statement<
   Voucher & { createdAt: Date }
 >(`
   select id, label, value_cents, expires_at, created_at, status from (${VOUCHERS}) as own
-  where status = coalesce($3, status) and (created_at, id) < ($4, $5) order by created_at desc, id desc limit ${PAGE_ROWS}`);
+  where status = coalesce($3, status) and (created_at, id) < ($4, $5) order by created_at desc, id desc ${PAGE_LIMIT}`);
 
 /** With no sale, the vouchers are available again. */
 export const assignVouchers = statement<[userId: string, ids: string[], saleId: string | null]>(

@@ -10,6 +10,12 @@ export interface Page<Item> {
 /** Ask for this many rows: the extra one tells `toPage` that there is a next page. */
 export const PAGE_ROWS = LIMITS.pageSize + 1;
 
+/**
+ * The SQL limit of one shopper's page. Shown the number, PostgreSQL expects an average shopper to have fewer rows than that, and
+ * reads and sorts them all. With the number hidden, it walks the index and stops.
+ */
+export const PAGE_LIMIT = `limit (select ${PAGE_ROWS})`;
+
 /** The sort key that `toPage` put in a cursor. Clients can send anything, so `shape` checks it before SQL sees it. */
 export const readCursor = <Key>(cursor: string | undefined, shape: z.ZodType<Key>): Key | undefined => {
   if (cursor === undefined) return undefined;

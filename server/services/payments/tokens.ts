@@ -26,7 +26,7 @@ export function killTokens(tx: ShopperTransaction, tokenChoice?: string): number
 
 export async function issueToken(money: Money, userId: string, asked: Choice): Promise<{ token: string; expiresInMs: number }> {
   const { db, clock } = money;
-  const [[shopper], cards] = await db.together(standingOf(userId), bankCardsOf(userId));
+  const [[shopper], cards] = await Promise.all([db.read(standingOf(userId)), db.read(bankCardsOf(userId))]);
   if (!shopper) throw unauthorised('unauthorised', 'Sign in again');
   const choice = await checkChoice(money, db, shopper, cards, asked);
   const choiceText = JSON.stringify(choice);

@@ -26,12 +26,12 @@ export async function identifyCode({ db }: Money, scanned: string): Promise<Pres
   const code = recogniseShopperCode(scanned);
   if (!code) throw unknownCode();
   if (code.kind === 'loyalty') {
-    const holder = await db.one(holderOfCard(code.code));
+    const [holder] = await db.read(holderOfCard(code.code));
     if (!holder) throw unknownCode();
     return { kind: code.kind, code: code.code, userId: holder.userId };
   }
   const hash = sha256(code.code);
-  const row = await db.one(tillCodeOf(hash));
+  const [row] = await db.read(tillCodeOf(hash));
   return { kind: code.kind, code: code.code, userId: row?.userId, digest: hash.toString('base64url', 0, 12), row };
 }
 

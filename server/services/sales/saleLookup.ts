@@ -31,7 +31,7 @@ export const isShopperGone = (error: unknown): boolean => error instanceof Refus
 
 /** Undefined for a reference that was never seen, null for one that is closed without a sale. */
 export const lookUpShopper = async (money: Money, saleId: string): Promise<string | null | undefined> =>
-  (await money.db.one(saleLookupOf(receiptNumberOf(saleId), saleId)))?.userId;
+  (await money.db.read(saleLookupOf(receiptNumberOf(saleId), saleId)))[0]?.userId;
 
 /** Runs `work` for the sale's shopper. Deleting an account moves its sales, so a remembered shopper may be gone. */
 export async function withShopperOfSale<Result>(
