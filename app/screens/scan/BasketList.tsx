@@ -1,22 +1,18 @@
 import type { OfferOutcome, Totals, TotalsLine } from '@loyalty/core/api/totals';
-import type { ScannedLine } from '@loyalty/core/basket/lines';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, type NativeScrollEvent } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { useBasket, useSelfScan } from '../../hooks/useBasket';
 import { BasketRow } from './BasketRow';
 
-interface Row {
-  line: TotalsLine;
-  scanned?: ScannedLine;
-}
+/** No row is shorter. */
+const ROW_HEIGHT = 86;
+/** The header, the strip, the smallest scan area, the footer and the tab bar. */
+const AROUND_THE_LIST = 340;
 
-// FlashList would otherwise hold the old first row in place, and hide the new one above it.
-const NO_ANCHOR = { disabled: true };
-const keyOf = (row: Row): string => row.line.id;
 const outcomesOn = (line: TotalsLine, outcomes: OfferOutcome[]): OfferOutcome[] => outcomes.filter(each => each.eans.includes(line.ean));
 
 const UnpricedRows = memo(function UnpricedRows(): ReactElement[] | undefined {
@@ -48,50 +44,52 @@ function NoLines(): ReactElement | null {
   return waiting ? null : <EmptyState icon="shopping-basket" title={t('scan.basket.empty')} hint={t('scan.basket.emptyHint')} />;
 }
 
-/** The latest scan is on top, right under the camera. Changing a quantity moves nothing. */
+/**
+ * The latest scan is on top, right under the camera, and changing a quantity moves nothing. Only a screenful of rows is drawn
+ * until the shopper scrolls. A recycling list would redraw every cell for each new first row, and read them out of order.
+ */
 export function BasketList({ totals, onEdit }: { totals: Totals; onEdit(lineId: string): void }): ReactElement {
-  const list = useRef<FlashListRef<Row>>(null);
+  const list = useRef<ScrollView>(null);
+  const offset = useRef(0);
   const lines = useBasket(state => state.lines);
   const scanOrder = useBasket(state => state.scanOrder);
-
-  const rows = useMemo(() => {
-    const scanned = new Map(lines.map(line => [line.id, line]));
-    const places = new Map(scanOrder.map((id, place) => [id, place]));
-    const placeOf = (row: Row): number => places.get(row.line.id) ?? -1;
-    return totals.lines
-      .map((line): Row => ({ line, scanned: scanned.get(line.id) }))
-      .reverse()
-      .sort((a, b) => placeOf(b) - placeOf(a));
-  }, [totals, lines, scanOrder]);
+  const screenful = Math.max(4, Math.ceil((useWindowDimensions().height - AROUND_THE_LIST) / ROW_HEIGHT) + 1);
+  const [scrolled, setScrolled] = useState({ scanOrder, rows: 0 });
+  const count = screenful + (scrolled.scanOrder === scanOrder ? scrolled.rows : 0);
 
   useEffect(() => {
-    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToOffset({ offset: 0, animated: false });
+    if (offset.current > 0) list.current?.scrollTo({ y: 0, animated: false });
   }, [scanOrder]);
 
-  const renderRow = useCallback(
-    ({ item: { line, scanned } }: { item: Row }) => (
-      <BasketRow
-        line={line}
-        outcomes={outcomesOn(line, totals.offers)}
-        isLabel={Boolean(scanned?.labelCode)}
-        minAge={scanned?.minAge}
-        onEdit={onEdit}
-      />
-    ),
-    [totals, onEdit]
-  );
+  const onScroll = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }: { nativeEvent: NativeScrollEvent }): void => {
+    offset.current = contentOffset.y;
+    const nearEnd = contentOffset.y > 0 && contentOffset.y + 3 * layoutMeasurement.height > contentSize.height;
+    if (nearEnd && count < totals.lines.length) setScrolled({ scanOrder, rows: count + screenful });
+  };
+
+  const places = new Map(scanOrder.map((id, place) => [id, place]));
+  const newestFirst = [...totals.lines].reverse().sort((a, b) => (places.get(b.id) ?? -1) - (places.get(a.id) ?? -1));
 
   return (
-    <FlashList
+    <ScrollView
       ref={list}
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={keyOf}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_ANCHOR}
-      ListHeaderComponent={UnpricedRows}
-      ListEmptyComponent={NoLines}
-    />
+      onScroll={onScroll}
+      scrollEventThrottle={50}
+      style={styles.list}
+    >
+      <UnpricedRows />
+      {lines.length === 0 && <NoLines />}
+      {newestFirst.slice(0, count).map(line => {
+        const { labelCode, minAge } = lines.find(each => each.id === line.id) ?? {};
+        const outcomes = outcomesOn(line, totals.offers);
+        return (
+          <BasketRow key={line.id} line={line} outcomes={outcomes} isLabel={labelCode !== undefined} minAge={minAge} onEdit={onEdit} />
+        );
+      })}
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

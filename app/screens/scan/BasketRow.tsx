@@ -88,7 +88,7 @@ const useStyles = themedStyles(({ colors }) => ({
   row: {
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    gap: 2,
+    gap: space.xs,
     backgroundColor: colors.surface,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,

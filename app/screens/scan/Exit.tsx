@@ -2,71 +2,81 @@ import type { SelfScanBasket } from '@loyalty/core/api/baskets';
 import type { Choice } from '@loyalty/core/api/payments';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Dialog } from '../../components/Dialog';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { OfflineNote } from '../../components/OfflineNote';
 import { Screen } from '../../components/Screen';
 import { TotalsBlock } from '../../components/totals/TotalsBlock';
-import { useErrorText, useFormat } from '../../contexts/wordingContext';
+import { useFormat } from '../../contexts/wordingContext';
 import { useConfirm, useExitWatch, useReopen } from '../../hooks/useBasketExit';
 import { useTotalsWithChoice } from '../../hooks/useBasketTotals';
 import { usePayChoice } from '../../hooks/usePayChoice';
+import { space } from '../../utils/theme';
 import { ChoicePicker } from '../pay/ChoicePicker';
+import { ChoiceSummary } from '../pay/ChoiceSummary';
 import { DeclinedPanel } from '../pay/DeclinedPanel';
 import { ExitCodeCard } from './ExitCodeCard';
 import { ExitStatus } from './ExitStatus';
-import { StatusStrip } from './StatusStrip';
+import { ReopenAction } from './ReopenAction';
 import { TripNotices } from './TripNotices';
 
 /** A finished basket. The shopper confirms and the till scans, in either order. */
 export function Exit({ basket }: { basket: SelfScanBasket }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const errorText = useErrorText();
   const { choice, setChoice, means } = usePayChoice(basket.choice);
   const totals = useTotalsWithChoice(basket, choice, means);
   const { expiresAt, expired } = useExitWatch();
   const confirm = useConfirm();
   const reopen = useReopen();
-  const [changing, setChanging] = useState(false);
-  const [askingToReopen, setAskingToReopen] = useState(false);
+  const [picking, setPicking] = useState(false);
+
+  const charging = basket.till === 'pending';
+  const code = charging || expired ? undefined : basket.exitCode;
+  const choosing = code !== undefined && (picking || !basket.confirmed);
+  const error = confirm.error ?? reopen.error;
 
   const send = (wanted: Choice): void => {
     reopen.reset();
+    confirm.mutate({ choice: wanted, totals }, { onSuccess: sent => sent && setPicking(false) });
+  };
+  const retry = (wanted: Choice): void => {
     setChoice(wanted);
-    confirm.mutate({ choice: wanted, totals }, { onSuccess: sent => setChanging(!sent) });
+    setPicking(true);
+    send(wanted);
   };
   const reopenNow = (): void => {
-    setAskingToReopen(false);
     confirm.reset();
     reopen.mutate();
   };
+  const stopPicking = (): void => {
+    if (basket.confirmed && basket.choice) setChoice(basket.choice);
+    setPicking(false);
+  };
 
-  if (basket.till === 'declined' && !basket.confirmed && !changing) {
-    const retry = (wanted: Choice): void => {
-      setChanging(true);
-      send(wanted);
-    };
-    return <DeclinedPanel reason={basket.declined} choice={choice} means={means} onRetry={retry} />;
-  }
-
-  const charging = basket.till === 'pending';
-  const code = charging || (expired && !basket.till) ? undefined : basket.exitCode;
-  const choosing = code !== undefined && (changing || !basket.confirmed);
-  const error = confirm.error ?? reopen.error;
-  const reopenButton = (
-    <Button
-      variant={code ? 'plain' : 'outline'}
-      label={t('scan.exit.reopen')}
-      busy={reopen.isPending}
-      onPress={() => (basket.confirmed || basket.till ? setAskingToReopen(true) : reopenNow())}
-    />
-  );
   const footer = !charging && (
     <>
-      {error && <Banner tone="danger" text={errorText(error)} />}
+      {error && <ErrorBanner error={error} />}
+      {code ? (
+        <View style={styles.choice}>
+          <ChoiceSummary choice={choosing ? choice : (basket.choice ?? choice)} means={means} style={styles.summary} />
+          {picking ? (
+            <Button compact variant="plain" label={t('scan.exit.showCode')} onPress={stopPicking} />
+          ) : (
+            <Button
+              compact
+              variant="plain"
+              label={t('scan.exit.changeShort')}
+              aria-label={t('scan.exit.change')}
+              onPress={() => setPicking(true)}
+            />
+          )}
+        </View>
+      ) : (
+        <Button variant="outline" label={t('scan.exit.reopen')} busy={reopen.isPending} onPress={reopenNow} />
+      )}
       {choosing && (
         <Button
           tone="success"
@@ -76,34 +86,34 @@ export function Exit({ basket }: { basket: SelfScanBasket }): ReactElement {
           onPress={() => send(choice)}
         />
       )}
-      {code && !choosing && <Button variant="outline" label={t('scan.exit.change')} onPress={() => setChanging(true)} />}
-      {reopenButton}
     </>
   );
 
+  const declined = basket.till === 'declined' && !picking && !error;
   return (
     <>
-      <StatusStrip />
+      {code && <ReopenAction ask={basket.confirmed || basket.till !== undefined} onReopen={reopenNow} />}
       <TripNotices />
-      <Screen footer={footer}>
-        {expired && !basket.till ? <Banner tone="danger" text={t('scan.exit.expired')} /> : <ExitStatus basket={basket} />}
-        {choosing && <OfflineNote text={t('scan.exit.offline')} />}
-        {code && <ExitCodeCard code={code} expiresAt={expired ? undefined : expiresAt} />}
-        <Card>
-          <TotalsBlock totals={choosing ? totals : basket} />
-        </Card>
-        {choosing && <ChoicePicker choice={choice} onChange={setChoice} means={means} amountCents={totals.dueCents} />}
-      </Screen>
-      <Dialog
-        visible={askingToReopen}
-        title={t('scan.exit.reopenTitle')}
-        text={t('scan.exit.reopenText')}
-        actions={[
-          { label: t('scan.exit.reopen'), onPress: reopenNow },
-          { label: t('common.cancel'), onPress: () => setAskingToReopen(false) },
-        ]}
-        onClose={() => setAskingToReopen(false)}
-      />
+      {declined ? (
+        <DeclinedPanel reason={basket.declined} choice={choice} means={means} onRetry={retry} />
+      ) : (
+        // A new key scrolls back to the top, where the code or the choices now are.
+        <Screen key={String(picking) + String(choosing)} footer={footer}>
+          {choosing && <OfflineNote text={t('scan.exit.offline')} />}
+          {!(picking && code) && (
+            <ExitStatus basket={basket} code={code ? <ExitCodeCard code={code} expiresAt={expiresAt} /> : undefined} />
+          )}
+          <Card>
+            <TotalsBlock totals={choosing ? totals : basket} />
+          </Card>
+          {choosing && <ChoicePicker choice={choice} onChange={setChoice} means={means} amountCents={totals.dueCents} />}
+        </Screen>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  choice: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginTop: -space.sm },
+  summary: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+});

@@ -17,13 +17,8 @@ export function ExitCodeCard({ code, expiresAt }: { code: string; expiresAt?: nu
   useBrightScreen();
   return (
     <Card style={styles.card}>
-      <View style={styles.facts}>
+      <View style={styles.badge}>
         <Badge tone="saving" label={t('scan.exit.notPaid')} />
-        {expiresAt !== undefined && (
-          <AppText variant="small" tone="muted">
-            {t('scan.exit.validUntil', { time: time(new Date(expiresAt).toISOString()) })}
-          </AppText>
-        )}
       </View>
       <View style={styles.paper}>
         <QrCode value={code} label={t('scan.exit.code')} maxSize={208} />
@@ -31,12 +26,17 @@ export function ExitCodeCard({ code, expiresAt }: { code: string; expiresAt?: nu
       <AppText variant="caption" tone="muted" centered selectable testID="exit-code">
         {code.replace(/(.{4})(?=..)/g, '$1 ')}
       </AppText>
+      {expiresAt !== undefined && (
+        <AppText variant="small" tone="muted" centered>
+          {t('scan.exit.validUntil', { time: time(new Date(expiresAt).toISOString()) })}
+        </AppText>
+      )}
     </Card>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  card: { gap: space.sm },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  card: { gap: space.xs, paddingTop: space.sm },
+  badge: { alignSelf: 'center', maxWidth: '100%' },
   paper: { width: 208, maxWidth: '100%', alignSelf: 'center', borderRadius: radius.md, overflow: 'hidden', backgroundColor: colors.paper },
 }));

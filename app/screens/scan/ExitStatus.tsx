@@ -3,24 +3,33 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 
-/** Where things stand between the phone, the till and the staff. */
-export function ExitStatus({ basket: { till, confirmed, checks, exitCode } }: { basket: SelfScanBasket }): ReactElement {
+/** Where things stand between the phone, the till and the staff. `code` goes right under the first banner, to stay in view. */
+export function ExitStatus({ basket, code }: { basket: SelfScanBasket; code?: ReactElement }): ReactElement {
   const { t } = useTranslation();
+  const { till, confirmed, checks, exitCode } = basket;
   if (till === 'pending') return <Banner busy title={t('scan.exit.pendingTitle')} text={t('scan.exit.pending')} />;
   if (!exitCode) return <Banner icon="point-of-sale" title={t('scan.exit.atTill')} text={t('scan.exit.atTillHint')} />;
+  if (!code) return <Banner tone="danger" text={t('scan.exit.expired')} />;
 
   const staff = checks.length > 0 && (
     <Banner tone="saving" icon="badge" title={t('scan.exit.staffTitle')} text={checks.map(check => t(`scan.exit.${check}`)).join(' ')} />
   );
-  let step = <Banner icon="point-of-sale" title={t('scan.exit.confirmTitle')} />;
-  if (confirmed)
-    step = <Banner busy title={t('scan.exit.waitingTitle')} text={t(till ? 'scan.exit.waitingScanned' : 'scan.exit.waiting')} />;
-  else if (till) step = <Banner icon="point-of-sale" title={t('scan.exit.scannedTitle')} text={t('scan.exit.scanned')} />;
+  const step = confirmed ? (
+    <Banner busy title={t('scan.exit.waitingTitle')} text={t(till ? 'scan.exit.waitingScanned' : 'scan.exit.waiting')} />
+  ) : (
+    <Banner
+      icon="point-of-sale"
+      title={t(till ? 'scan.exit.scannedTitle' : 'scan.exit.confirmTitle')}
+      text={till && t('scan.exit.scanned')}
+    />
+  );
+  const staffFirst = Boolean(staff && confirmed && till);
 
   return (
     <>
-      {!(staff && confirmed && till) && step}
-      {staff}
+      {staffFirst ? staff : step}
+      {code}
+      {!staffFirst && staff}
     </>
   );
 }

@@ -24,7 +24,7 @@ export const ScanArea = memo(function ScanArea({ camera, typing, paused }: Props
   const { t } = useTranslation();
   const styles = useStyles();
   const inView = useInView();
-  const onRead = useCameraScans();
+  const onRead = useCameraScans(paused);
   const height = Math.min(200, Math.max(112, useWindowDimensions().height * 0.22));
   const denied = camera.permission === 'denied';
 
@@ -42,7 +42,7 @@ export const ScanArea = memo(function ScanArea({ camera, typing, paused }: Props
   return (
     <View style={{ height }}>
       <CodeCamera
-        active={camera.permission === 'granted' && inView && !paused}
+        active={camera.permission === 'granted' && inView}
         symbologies={PRODUCT_SYMBOLOGIES}
         onRead={onRead}
         hint={t('scan.camera.hint')}

@@ -34,7 +34,11 @@ export const StatusStrip = memo(function StatusStrip(): ReactElement {
   return (
     <View style={styles.strip}>
       {store && <StoreName {...store} />}
-      {!online && <Unsent />}
+      {!online && (
+        <View>
+          <Unsent />
+        </View>
+      )}
       <AppText variant="small" tone="muted">
         {t('scan.items', { count })}
       </AppText>
@@ -48,9 +52,10 @@ const useStyles = themedStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: space.sm,
     paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
     backgroundColor: colors.surface,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,

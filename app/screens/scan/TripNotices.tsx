@@ -57,7 +57,13 @@ export function TripNotices({ children }: { children?: ReactNode }): ReactElemen
   if (!children && !refusals && !changes && !openRefusal && !unsaved) return null;
 
   return (
-    <ScrollView tabIndex={0} style={styles.notices} contentContainerStyle={styles.content}>
+    <ScrollView
+      role="region"
+      aria-label={t('scan.notices.title')}
+      tabIndex={0}
+      style={styles.notices}
+      contentContainerStyle={styles.content}
+    >
       {children}
       {openRefusal && <OpenRefusal refusal={openRefusal} />}
       {refusals && <Refusals refusals={refusals} />}

@@ -1,0 +1,148 @@
+import { makeScaleLabel } from '@loyalty/core/barcodes/scaleLabel';
+import type { Page } from '@playwright/test';
+import { stockShop, type TestShop } from '../scripts/support/stockShop';
+import { expectAccessible } from './support/accessibility';
+import { decodeScreenshot } from './support/decodeScreenshot';
+import type { DemoServer } from './support/demoServer';
+import { expect, test } from './support/fixtures';
+import { packPicture } from './support/packPicture';
+import { openAs, readyForOffline } from './support/signIn';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const total = (page: Page) => page.getByTestId('basket-total');
+
+const typeCode = async (page: Page, code: string) => {
+  await page.getByLabel('Barcode number').fill(code);
+  await button(page, 'Add').click();
+};
+
+const startScanning = async (page: Page, server: DemoServer, shop: TestShop) => {
+  const shopper = await server.newShopper({ favouriteStoreId: shop.store.id });
+  const card = { providerToken: `local_${shopper.id}`, last4: '4242', brand: 'Visa', expMonth: 12, expYear: 2099 };
+  await shopper.call('POST /payment-methods', { body: card });
+  await openAs(page, shopper, '/scan');
+  const priceList = page.waitForResponse(/price-list/);
+  await button(page, 'Start scanning').click();
+  await (await priceList).finished();
+  return shopper;
+};
+
+test.describe('with the camera denied', () => {
+  test.use({ permissions: [] });
+
+  test('check 11: Camera denied, and check 8: Unknown item', async ({ page, server }) => {
+    const shop = await stockShop(server);
+    const shopper = await startScanning(page, server, shop);
+    await button(page, 'Open settings').click();
+    await expect(page.getByRole('dialog')).toContainText('set Camera to Allow');
+    await button(page, 'Done').click();
+
+    await typeCode(page, shop.milk.ean.replace(/(.)(.{6})/, '$1 $2 '));
+    await expect(total(page)).toHaveText('€2.00');
+    await typeCode(page, shop.unknownEan);
+    await expect(page.getByText('Item not found — ask a staff member')).toBeVisible();
+    await expect(page.getByTestId('basket-row')).toHaveCount(1);
+    await expect(total(page)).toHaveText('€2.00');
+    await expect.poll(async () => (await shopper.call('GET /baskets/current')).lines).toMatchObject([{ ean: shop.milk.ean, qty: 1 }]);
+    await expectAccessible(page);
+
+    await button(page, `Remove ${shop.milk.label}`).click();
+    await expect(total(page)).toHaveText('€0.00');
+    await button(page, 'Undo').click();
+    await expect(total(page)).toHaveText('€2.00');
+  });
+
+  test('a store without self-scan says so, and links to the finder', async ({ page, server }) => {
+    const { store } = await stockShop(server, { selfScan: false });
+    await openAs(page, await server.newShopper({ favouriteStoreId: store.id }), '/scan');
+    await expect(page.getByText(`${store.name} has no self-scan`)).toBeVisible();
+    await button(page, 'Find a store with self-scan').click();
+    await expect(page).toHaveURL(/stores\?service=self-scan/);
+  });
+
+  test.describe('on a server of its own', () => {
+    test.use({ ownServer: true });
+
+    test('check 7: Self-scan total, then a staff check, a decline and paying at the till', async ({ page, server }) => {
+      const shop = await stockShop(server);
+      const columns = 'code,title,eans,discountType,value,category,validFrom,validTo';
+      await server.importCsv('offers', `${columns}\nMILK,Milk deal,${shop.milk.ean},amount,0.50,Boissons,2020-01-01,2099-01-01`);
+      await startScanning(page, server, shop);
+      await typeCode(page, shop.milk.ean);
+      await typeCode(page, shop.wine.ean);
+      await button(page, `One more ${shop.milk.label}`).click();
+      await expect(total(page)).toHaveText('€11.00');
+      await button(page, /Activate.*Milk deal/).click();
+      await expect(total(page)).toHaveText('€10.50');
+
+      await server.importCsv('prices', `store,ean,price\n${shop.store.code},${shop.wine.ean},6`);
+      await button(page, 'Finish').click();
+      await expect(page.getByText(`${shop.wine.label}: €6.00, not €7.00`)).toBeVisible();
+      await button(page, 'Confirm €9.50').click();
+      await expect(page.getByText('Waiting for the till')).toBeVisible();
+      await expect(page.getByText('A member of staff will check your basket')).toBeVisible();
+
+      const till = await server.newTill(shop.store.id);
+      const params = { ref: 'trip' };
+      const staff = { id: 'Anna', cleared: ['age' as const] };
+      await till.call('PUT /till/sales/:ref', { params, body: { code: await page.getByTestId('exit-code').innerText() } });
+      await server.admin('PUT /demo/provider', { body: { behaviour: 'decline' } });
+      const declined = till.call('POST /till/sales/:ref/commit', { params, body: { dueCents: 950, tender: 'phone', staff } });
+      await expect(declined).rejects.toMatchObject({ status: 402 });
+      await button(page, 'Pay at the till').click();
+      await expect(button(page, 'Change payment')).toBeVisible();
+      await till.call('POST /till/sales/:ref/commit', { params, body: { dueCents: 950, tender: 'external', staff } });
+      await expect(page.getByTestId('paid-amount')).toHaveText('€9.50');
+    });
+  });
+});
+
+test.describe('with the camera', () => {
+  test.use({ permissions: ['camera'] });
+
+  test('a trip survives lost signal and a reload, and its exit code pays once', async ({ page, context, camera, server }) => {
+    const shop = await stockShop(server);
+    await startScanning(page, server, shop);
+    const present = async (ean: string, expected: string, qrText?: string) => {
+      await camera.show(await packPicture(ean, qrText));
+      await expect(total(page)).toHaveText(expected);
+      camera.clear();
+    };
+    await present(shop.milk.ean, '€2.00', 'https://recipes.example/rice-pudding');
+    await readyForOffline(page);
+
+    await context.setOffline(true);
+    await present(shop.rice.ean, '€3.50');
+    await expect(page.getByText('1 scan not sent')).toBeVisible();
+    await page.goto('/');
+    await button(page, 'Resume').click();
+    await present(makeScaleLabel(shop.apples.ean, 2750), '€9.00');
+    await button(page, 'Finish').click();
+    await expect(page.getByText('2 scans were not sent')).toBeVisible();
+    await expectAccessible(page);
+
+    await context.setOffline(false);
+    await expect(page.getByText('Finish needs a connection')).toBeHidden();
+    await button(page, 'Finish').click();
+    await expect(page.getByText('Not paid yet', { exact: true })).toBeVisible();
+    await expectAccessible(page);
+    await button(page, 'Confirm €9.00').click();
+    await expect(page.getByText('Waiting for the till')).toBeVisible();
+    const code = await decodeScreenshot(page, 'QR_CODE');
+
+    const till = await server.newTill(shop.store.id);
+    const sale = await till.call('PUT /till/sales/:ref', { params: { ref: 'first' }, body: { code } });
+    expect(sale.lines.map(line => [line.qty, line.totalCents])).toEqual([
+      [1, 200],
+      [1, 150],
+      [1, 550],
+    ]);
+    await till.call('POST /till/sales/:ref/commit', { params: { ref: 'first' }, body: { dueCents: 900, tender: 'phone' } });
+    await expect(page.getByRole('heading', { name: 'Paid' })).toBeVisible();
+    await expect(page.getByTestId('paid-amount')).toHaveText('€9.00');
+    await expect(till.call('PUT /till/sales/:ref', { params: { ref: 'second' }, body: { code } })).rejects.toMatchObject({ status: 409 });
+
+    await button(page, 'Done').click();
+    await expect(button(page, 'Start scanning')).toBeVisible();
+  });
+});
