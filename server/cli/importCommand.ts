@@ -49,6 +49,8 @@ const send = async (kind: ImportKind, path: string, query: ImportOptions): Promi
   const headers = {
     authorization: `Bearer ${adminKey}`,
     'content-type': 'text/csv',
+    // Otherwise the server hangs up after an early refusal, and the next write fails before that refusal is read.
+    connection: 'keep-alive',
     ...(stats.isFile() && { 'content-length': stats.size }),
   };
   const request = (origin.startsWith('https') ? httpsRequest : httpRequest)(origin + url, { method, headers, agent: false });
