@@ -13,7 +13,7 @@ import { themedStyles } from '../contexts/themeContext';
 import { useBrightScreen } from '../hooks/useBrightScreen';
 import type { ShownCard } from '../hooks/useOtherCards';
 import type { ScreenProps } from '../navigation/routes';
-import { radius, size, space } from '../utils/theme';
+import { size, space } from '../utils/theme';
 import { CardFacts } from './cards/CardFacts';
 import { WithCard } from './cards/WithCard';
 
@@ -34,7 +34,7 @@ function FullCard({ card }: { card: ShownCard }): ReactElement {
 
   const { format, number } = card;
   const label = t('wallet.barcode', { retailer: card.retailer, format: t(`wallet.formats.${format}`), number });
-  const room = Math.min(width, size.page) - 2 * space.md;
+  const room = Math.min(width, size.page);
   const rest = (
     <>
       <CardFacts card={card} />
@@ -103,7 +103,8 @@ function CardActions({ card }: { card: ShownCard }): ReactElement {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  paper: { paddingVertical: space.xl, borderRadius: radius.md, backgroundColor: colors.paper },
+  // Edge to edge, so that nothing dark lies on a scanner's line.
+  paper: { marginTop: -space.md, marginHorizontal: -space.md, paddingVertical: space.xl, backgroundColor: colors.paper },
   row: { flexDirection: 'row' },
   strip: { flexDirection: 'row', paddingHorizontal: space.sm, backgroundColor: colors.paper },
   beside: { flexGrow: 1, paddingVertical: space.md, paddingHorizontal: space.sm, gap: space.md },
