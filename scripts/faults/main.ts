@@ -7,8 +7,8 @@ const { values } = parseArgs({ options: { long: { type: 'boolean' }, seed: { typ
 const seed = Number(values.seed);
 
 const STORMS: StormPlan[] = [
-  { database: 'postgres', seed, ...(values.long ? { kills: 101, sales: 20_001 } : { kills: 5, sales: 500 }) },
-  { database: 'embedded', seed, ...(values.long ? { kills: 30, sales: 2000 } : { kills: 3, sales: 100 }) },
+  { database: 'postgres', seed, ...(values.long ? { kills: 105, sales: 21_000 } : { kills: 5, sales: 500 }) },
+  { database: 'embedded', seed, ...(values.long ? { kills: 32, sales: 3000 } : { kills: 3, sales: 150 }) },
 ];
 
 const weather = async (name: string, plan: StormPlan, problemsShown: number): Promise<string[]> => {

@@ -17,8 +17,8 @@ import { findProblems } from './verdict';
 export interface StormPlan {
   database: 'postgres' | 'embedded';
   seed: number;
-  /** The storm goes on until it has had at least this many of each. */
   kills: number;
+  /** At least this many are paid, spread evenly between the kills. */
   sales: number;
   /** Another build of the command to run. */
   command?: string;
@@ -45,14 +45,13 @@ const DAY_SECONDS = 86_400;
 
 /** One round: a spell of provider trouble, a jump that brings instalments due, and a kill that falls somewhere in them. */
 const strike = async (fleet: Fleet, admin: ApiCaller, adminKey: string, random: () => number): Promise<void> => {
-  await sleep(200 + random() * 800);
   await admin('PUT /demo/provider', { body: { behaviour: SPELLS[Math.floor(random() * SPELLS.length)] as ProviderBehaviour } });
   await sleep(random() * 150);
   await admin('PUT /demo/provider', { body: { behaviour: 'approve', latencyMs: Math.floor(random() * 20) } });
   // Sent once: the kill may cut it short, and the scheduler has to catch up.
   const jump = apiCaller(fleet.anyUrl(), adminKey)('POST /demo/clock', { body: { advanceSeconds: DAY_SECONDS } });
   void jump.catch(() => undefined);
-  await sleep(100 + random() * 500);
+  await sleep(random() * 400);
   await fleet.killOne();
 };
 
@@ -87,8 +86,11 @@ export const runStorm = async (plan: StormPlan): Promise<StormOutcome> => {
       while (!isOver) await trip(till, customers[Math.floor(random() * customers.length)] as Customer, storeId, records, random);
     };
     const keepStriking = async (): Promise<void> => {
-      while (!isOver && (fleet.kills < plan.kills || countOf('paid') < plan.sales)) {
-        if (Date.now() > deadline) throw new Error('The storm ran out of time');
+      while (!isOver && fleet.kills < plan.kills) {
+        while (!isOver && countOf('paid') < ((fleet.kills + 1) * plan.sales) / plan.kills) {
+          if (Date.now() > deadline) throw new Error('The storm ran out of time');
+          await sleep(50);
+        }
         await strike(fleet, admin, ADMIN_KEY, random);
         if (postgres && fleet.kills % KILLS_PER_DATABASE_CRASH === 0) {
           postgres.crashAndRestart();
