@@ -49,7 +49,8 @@ const lockShoppers = async () => {
   await client.query('begin; update users set language = language');
   return () => client.end();
 };
-const LOCK_WAITS = "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+const LOCK_WAITS = `select from pg_stat_activity
+  where datname = current_database() and application_name = 'loyalty' and state = 'active' and query like '%for no key update%'`;
 const someoneWaitsForLock = () => until(async () => (await querying(database.env.DATABASE_URL, LOCK_WAITS)).length > 0);
 const patch = () => as(token).send('PATCH /account', { body: { language: 'fr' } });
 
