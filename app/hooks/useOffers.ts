@@ -35,7 +35,7 @@ export function useTicketOffers(): TicketOffer[] {
     () =>
       (data ?? [])
         .filter(({ offer, state, running }) => running || (offer.activatedAt && state !== 'used'))
-        .map(({ offer, state }) => ({ ...offer, state })),
+        .map(({ offer, state }) => (state === offer.state ? offer : { ...offer, state })),
     [data]
   );
 }

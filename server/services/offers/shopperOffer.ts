@@ -14,12 +14,13 @@ export function knownOffer(book: OfferBook, offerId: string): Offer {
 export const byOfferId = (rows: readonly ActivationRow[]): Map<string, ActivationRow> => new Map(rows.map(row => [row.offerId, row]));
 
 export const shopperOffer = (offer: Offer, activation: ActivationRow | undefined, today: Day): ShopperOffer => ({
-  ...offer,
   state: offerStateOf(offer, activation?.uses, today),
   savedCents: activation?.savedCents ?? 0,
   uses: activation?.uses ?? 0,
   activatedAt: activation?.activatedAt.toISOString() ?? null,
   usedAt: activation?.usedAt?.toISOString() ?? null,
+  // Last, because V8 is far slower at adding fields after a spread, and the list does this for every offer.
+  ...offer,
 });
 
 /** Where a walk through the shoppers, in the order of their ids, begins. */
