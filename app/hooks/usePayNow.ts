@@ -3,13 +3,15 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useServices } from '../contexts/servicesContext';
 import { isPassing } from '../utils/apiError';
+import { payableNow } from '../utils/payChoice';
 import { useRefresh } from './useApi';
 import { usePhoneLock } from './usePhoneLock';
 
 const TIMEOUT_MS = 20_000;
 
 /** Pays a debt with the card given, once the phone's lock has been passed. */
-export const usePayNow = ({ id, outstandingCents }: CardPayment, onDone: () => void): UseMutationResult<void, Error, string> => {
+export const usePayNow = (payment: CardPayment, onDone: () => void): UseMutationResult<void, Error, string> => {
+  const { id, outstandingCents } = payment;
   const { api, newId, toasts, i18n } = useServices();
   const unlock = usePhoneLock();
   const refresh = useRefresh();
@@ -26,7 +28,7 @@ export const usePayNow = ({ id, outstandingCents }: CardPayment, onDone: () => v
   return useMutation({
     async mutationFn(paymentMethodId: string) {
       if (!(await unlock())) return;
-      const body = { opId: (opId.current ??= newId()), paymentMethodId };
+      const body = { opId: (opId.current ??= newId()), paymentMethodId, amountCents: payableNow(payment) };
       const { inFlight } = await api.call('POST /payments/:id/pay-now', { params: { id }, body }, { timeoutMs: TIMEOUT_MS });
       if (!inFlight) toasts.show({ tone: 'success', text: i18n.t('pay.plans.paid') });
       onDone();

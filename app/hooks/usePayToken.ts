@@ -28,13 +28,15 @@ export const usePayToken = (choice: Choice | undefined, round: number): PayToken
     if (!order || locked) return;
     let stop: (() => void) | undefined;
     let wanted = true;
+    let patience: ReturnType<typeof setTimeout> | undefined;
     const show = (state: PayToken): void => void (wanted && setLatest({ order, state }));
 
     const begin = async (): Promise<void> => {
       show({ status: 'unlocking' });
       if (!(await unlock())) return setLockedRound(order.round);
       show(FETCHING);
-      await Promise.race([offers.flush(), new Promise(resolve => setTimeout(resolve, ACTIVATIONS_WAIT_MS))]);
+      await Promise.race([offers.flush(), new Promise(resolve => (patience = setTimeout(resolve, ACTIVATIONS_WAIT_MS)))]);
+      clearTimeout(patience);
       if (wanted) stop = payments.tokens.start(order.choice, show);
     };
     const timer = setTimeout(begin, dragged ? SETTLE_MS : 0);

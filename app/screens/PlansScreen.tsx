@@ -23,7 +23,7 @@ export function PlansScreen(): ReactElement {
   const [payingId, setPayingId] = useState<string>();
   const payments = useApiPages('GET /payments', shown === 'open' ? { query: { open: 'true' } } : {});
   const credit = useApiQuery('GET /payments/credit').data;
-  const paying = payments.items.find(payment => payment.id === payingId);
+  const paying = payments.items.find(payment => payment.id === payingId && payment.outstandingCents > 0);
 
   const header = (
     <>

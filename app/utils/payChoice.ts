@@ -1,5 +1,5 @@
 import type { Voucher } from '@loyalty/core/api/kitty';
-import type { BankCard, Choice } from '@loyalty/core/api/payments';
+import type { BankCard, CardPayment, Choice } from '@loyalty/core/api/payments';
 
 /** What a shopper has to pay with. */
 export interface PayMeans {
@@ -41,3 +41,6 @@ export const cardName = ({ brand, last4 }: Pick<BankCard, 'brand' | 'last4'>): s
 
 export const cardExpiry = ({ expMonth, expYear }: Pick<BankCard, 'expMonth' | 'expYear'>): string =>
   `${String(expMonth).padStart(2, '0')}/${String(expYear).slice(2)}`;
+
+/** What "Pay now" takes: what is overdue or, if nothing is, all that remains. */
+export const payableNow = ({ overdueCents, outstandingCents }: CardPayment): number => overdueCents || outstandingCents;

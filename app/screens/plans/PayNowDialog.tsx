@@ -9,7 +9,7 @@ import { useErrorText, useFormat } from '../../contexts/wordingContext';
 import { useApiQuery } from '../../hooks/useApi';
 import { usePayNow } from '../../hooks/usePayNow';
 import { isUnreachable } from '../../utils/apiError';
-import { cardFor } from '../../utils/payChoice';
+import { cardFor, payableNow } from '../../utils/payChoice';
 import { space } from '../../utils/theme';
 import { CardOptions } from '../pay/CardOptions';
 
@@ -22,7 +22,7 @@ export function PayNowDialog({ payment, onClose }: { payment: CardPayment; onClo
   const [chosenId, setChosenId] = useState(payment.paymentMethodId);
   const paying = usePayNow(payment, onClose);
   const card = cardFor(cards, chosenId);
-  const amount = format.money(payment.overdueCents || payment.outstandingCents);
+  const amount = format.money(payableNow(payment));
 
   const addCard = (): void => {
     onClose();
