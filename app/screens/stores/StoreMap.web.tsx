@@ -1,3 +1,4 @@
+import type { Store } from '@loyalty/core/api/stores';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
