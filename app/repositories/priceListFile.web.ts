@@ -2,8 +2,19 @@ import type { PriceListKeeper } from './priceListKeeper';
 
 const CACHE = 'price-list';
 const ENTRY = '/price-list.txt';
+const SLICE_LENGTH = 256 * 1024;
+
+/** Encoding megabytes at once would hold the screen. The list is ASCII, so it can be cut anywhere. */
+const blobOf = async (text: string): Promise<Blob> => {
+  const slices: Blob[] = [];
+  for (let start = 0; start < text.length; start += SLICE_LENGTH) {
+    await new Promise(resolve => setTimeout(resolve));
+    slices.push(new Blob([text.slice(start, start + SLICE_LENGTH)]));
+  }
+  return new Blob(slices);
+};
 
 export const createPriceListFile = (): PriceListKeeper => ({
   read: async () => (await (await caches.open(CACHE)).match(ENTRY))?.text(),
-  write: async text => (await caches.open(CACHE)).put(ENTRY, new Response(text)),
+  write: async text => (await caches.open(CACHE)).put(ENTRY, new Response(await blobOf(text))),
 });

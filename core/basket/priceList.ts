@@ -8,7 +8,8 @@ import type { ShelfPrices, ShelfProduct } from './lines';
  *     ean  cents  label  [kg  minAge  maxBenefitPct  recalled]
  *
  * Cells that hold their default are blank, and dropped from the end of a row. The phone searches the text as it is, so
- * loading a list of any size costs it no parsing.
+ * loading a list of any size costs it no parsing. Labels are percent-encoded outside printable ASCII: one accent would
+ * double the whole text's memory, and make receiving and saving it several times slower.
  */
 const HEADER = 'prices\t';
 
@@ -16,14 +17,14 @@ export const priceListHeader = (templates: ScaleTemplates): string => `${HEADER}
 
 export const priceListRow = ({ ean, priceCents, label, unit, minAge, maxBenefitPct, recalled }: ShelfProduct): string => {
   const rare = [unit === 'kg' ? 'k' : '', minAge || '', maxBenefitPct === 100 ? '' : maxBenefitPct, recalled ? 'r' : ''];
-  return `${ean}\t${priceCents}\t${label.replace(/[\t\n]/g, ' ')}${`\t${rare.join('\t')}`.trimEnd()}\n`;
+  return `${ean}\t${priceCents}\t${label.replace(/[^ -$&-~]+/g, encodeURIComponent)}${`\t${rare.join('\t')}`.trimEnd()}\n`;
 };
 
 const productOf = (row: string): ShelfProduct => {
   const [ean = '', cents, label = '', kg, minAge, maxBenefitPct, recalled] = row.split('\t');
   return {
     ean,
-    label,
+    label: decodeURIComponent(label),
     priceCents: Number(cents),
     unit: kg ? 'kg' : 'each',
     minAge: Number(minAge ?? 0),

@@ -53,8 +53,6 @@ export const createPriceLists = (api: ApiClient, keeper: PriceListKeeper): Price
     if (status === 304) return;
     if (!hold(storeId, String(headers.etag), data)) throw new Error('Not the price list that is wanted');
     onLoaded();
-    // Decoding the list and encoding it again are each a long task, so the screen gets a turn between them.
-    await new Promise(resolve => setTimeout(resolve));
     // With no room to save it, the list still serves from memory.
     await keeper.write(`${storeId}\t${headers.etag}\n${data}`).catch(() => undefined);
   };

@@ -92,7 +92,8 @@ export function createSelfScan(dependencies: Dependencies): SelfScan {
     if (!trip || statusOf(trip) !== 'open') return;
     void priceLists.load(trip.store.id, () => {
       const { trip: now } = state();
-      if (now) trips.change(now.id, () => ({ ...now, templates: priceLists.of(now.store.id)?.templates ?? now.templates }));
+      const templates = now && priceLists.of(now.store.id)?.templates;
+      if (templates && templates.join() !== now.templates.join()) trips.set({ trip: { ...now, templates } });
       void priceScans(false);
     });
   }
