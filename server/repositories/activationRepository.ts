@@ -47,10 +47,11 @@ export const addTicket = statement<[userId: string, ...TicketColumns, now: Date]
     kitty_cents = held.kitty_cents + ticket.kitty_cents
   from ${TICKET} where held.user_id = $1 and held.offer_id = ticket.offer_id`);
 
+/** A ticket that gave nothing may be older than the activation, so it never takes away the time of one that gave something. */
 export const removeTicket = statement<[userId: string, ...TicketColumns]>(`
   update offer_activations held set
-    ticket_times = trim_array(held.ticket_times, 1),
+    ticket_times = trim_array(held.ticket_times, (cardinality(held.ticket_times) > held.uses - ${GAVE})::integer),
     uses = held.uses - ${GAVE},
     discount_cents = held.discount_cents - ticket.discount_cents,
     kitty_cents = held.kitty_cents - ticket.kitty_cents
-  from ${TICKET} where held.user_id = $1 and held.offer_id = ticket.offer_id and cardinality(held.ticket_times) > 0`);
+  from ${TICKET} where held.user_id = $1 and held.offer_id = ticket.offer_id and held.uses >= ${GAVE}`);

@@ -67,6 +67,19 @@ test('maxVisits counts paid visits, and a void gives one back', async () => {
   expect([(await shop.buy(shopper, MILK)).totalCents, (await shop.buy(shopper, MILK)).totalCents]).toEqual([150, 200]);
 });
 
+test('voiding a sale from before the offer was activated again leaves its later use alone', async () => {
+  const { shopper, ids } = await shopperWith({ code: 'AGAIN', eans: `${FORMULA}|${MILK}` });
+  const gaveNothing = await shop.buy(shopper, FORMULA);
+  await shopper.call('DELETE /offers/:id/activate', { params: { id: ids[0] } });
+  await activate(shopper, ids[0]);
+  const used = await shop.buy(shopper, MILK);
+
+  await gaveNothing.cancel();
+  expect(await offerOf(shopper, ids[0])).toMatchObject({ state: 'used', usedAt: expect.any(String) });
+  await used.cancel();
+  expect(await offerOf(shopper, ids[0])).toMatchObject({ state: 'activated', usedAt: null });
+});
+
 test('of two tills that race for an offer, one gets it', async () => {
   const { shopper, ids } = await shopperWith({ code: 'RACE' });
   const quotes = [await shop.quote(shopper.cardNumber, [MILK]), await shop.quote(shopper.cardNumber, [MILK], await server.newTill('S1'))];
@@ -105,7 +118,13 @@ test('the till and the phone agree, whatever is activated and in whatever order 
     { discountType: 'kitty', value: '0.70' },
   ];
   const ids = await shop.publish(
-    ...Array.from({ length: 9 }, (_, n) => ({ code: `AGREE-${n}`, eans: `${goods[n % 4]}|${goods[(n + 1) % 4]}`, ...terms[n % 3], maxUnits: 1 + (n % 4), to: n % 2 }))
+    ...Array.from({ length: 9 }, (_, n) => ({
+      code: `AGREE-${n}`,
+      eans: `${goods[n % 4]}|${goods[(n + 1) % 4]}`,
+      ...terms[n % 3],
+      maxUnits: 1 + (n % 4),
+      to: n % 2,
+    }))
   );
   const carts = fc.array(fc.constantFrom(...goods), { minLength: 1, maxLength: 10 });
   // The two sides name their lines differently, and list them as they were scanned.
@@ -119,7 +138,9 @@ test('the till and the phone agree, whatever is activated and in whatever order 
     fc.asyncProperty(fc.subarray(ids), carts, async (chosen, cart) => {
       const shopper = await server.newShopper();
       await activate(shopper, ...chosen);
-      const products = await Promise.all(cart.map(ean => shopper.call('GET /stores/:id/products/:ean', { params: { id: shop.storeId, ean } })));
+      const products = await Promise.all(
+        cart.map(ean => shopper.call('GET /stores/:id/products/:ean', { params: { id: shop.storeId, ean } }))
+      );
       const phone = priceTicket({
         items: products.map(product => ({ ...product, id: product.ean, qty: 1, unitCents: product.priceCents })),
         offers: (await shopper.call('GET /offers')).items,
