@@ -2,7 +2,7 @@ import { AccountService } from '../services/accounts/accountService';
 import { SessionService } from '../services/accounts/sessionService';
 import type { ShopperHooks } from '../services/accounts/shopperHooks';
 import { SignInService } from '../services/accounts/signInService';
-import { createBasketService } from '../services/baskets/basketService';
+import { createBasketKeeper } from '../services/baskets/basketKeeper';
 import { createPriceLists } from '../services/baskets/priceLists';
 import { CatalogueService } from '../services/catalogues/catalogueService';
 import { DealService } from '../services/deals/dealService';
@@ -53,7 +53,7 @@ const compose = async (platform: Platform, mailer: Mailer) => {
     jobs,
     reference,
     imports,
-    baskets: createBasketService(money),
+    baskets: createBasketKeeper(money),
     priceLists: createPriceLists(reference, platform.settings.scaleTemplates),
     offerList: new OfferListService(platform, reference),
     activations: new ActivationService(platform, reference),

@@ -1,8 +1,8 @@
 import { statement } from '../database/statement';
-import type { BasketRow } from '../database/tables/baskets';
+import type { StoredBasket } from '../database/tables/baskets';
 
 export const updateExitBasket = statement<
-  [userId: string, id: string, status: BasketRow['status'], editedAt: Date, lines: string, spotCheck: boolean, exit: string | null]
+  [userId: string, id: string, status: StoredBasket['status'], editedAt: Date, lines: string, spotCheck: boolean, exit: string | null]
 >(`
   update baskets set status = $3, edited_at = $4, lines = $5, spot_check = $6, exit = $7, version = version + 1
   where user_id = $1 and id = $2`);

@@ -1,17 +1,17 @@
 import { statement } from '../database/statement';
-import type { BasketRow } from '../database/tables/baskets';
+import type { StoredBasket } from '../database/tables/baskets';
 
 const SELECT = 'select user_id, id, store_id, status, version, created_at, edited_at, lines, edit_log, spot_check, exit from baskets';
 const LIVE = `status in ('open', 'awaiting_payment')`;
 
-export const basketById = statement<[userId: string, id: string], BasketRow>(`${SELECT} where user_id = $1 and id = $2`);
+export const basketById = statement<[userId: string, id: string], StoredBasket>(`${SELECT} where user_id = $1 and id = $2`);
 
-export const liveBasket = statement<[userId: string], BasketRow>(`${SELECT} where user_id = $1 and ${LIVE}`);
+export const liveBasket = statement<[userId: string], StoredBasket>(`${SELECT} where user_id = $1 and ${LIVE}`);
 
 /** A scan does not take the shopper's lock, so whoever changes a basket in a transaction reads it with one of these two. */
-export const lockBasket = statement<[userId: string, id: string], BasketRow>(`${SELECT} where user_id = $1 and id = $2 for update`);
+export const lockBasket = statement<[userId: string, id: string], StoredBasket>(`${SELECT} where user_id = $1 and id = $2 for update`);
 
-export const lockLiveBasket = statement<[userId: string], BasketRow>(`${SELECT} where user_id = $1 and ${LIVE} for update`);
+export const lockLiveBasket = statement<[userId: string], StoredBasket>(`${SELECT} where user_id = $1 and ${LIVE} for update`);
 
 export const cardStatusOf = statement<[userId: string], { cardStatus: string | null }>('select card_status from users where user_id = $1');
 

@@ -1,10 +1,10 @@
 import { Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
-import type { BasketService } from '../services/baskets/basketService';
+import type { BasketKeeper } from '../services/baskets/basketKeeper';
 import type { PriceLists } from '../services/baskets/priceLists';
 import type { Api } from './api';
 
-export const mountBasketRoutes = (api: Api, baskets: BasketService, priceLists: PriceLists): void => {
+export const mountBasketRoutes = (api: Api, baskets: BasketKeeper, priceLists: PriceLists): void => {
   api.handle('GET /stores/:id/price-list', async ({ params, request, reply }) => {
     const { gzipped, etag } = await priceLists.of(params.id);
     reply.headers({ etag, 'cache-control': 'private, no-cache', vary: 'accept-encoding' });

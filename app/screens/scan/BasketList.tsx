@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { useBasket, useSelfScan } from '../../hooks/useBasket';
-import { BasketRow } from './BasketRow';
+import { ScannedRow } from './ScannedRow';
 
 /** No row is shorter. */
 const ROW_HEIGHT = 86;
@@ -85,7 +85,7 @@ export function BasketList({ totals, onEdit }: { totals: Totals; onEdit(lineId: 
         const { labelCode, minAge } = lines.find(each => each.id === line.id) ?? {};
         const outcomes = outcomesOn(line, totals.offers);
         return (
-          <BasketRow key={line.id} line={line} outcomes={outcomes} isLabel={labelCode !== undefined} minAge={minAge} onEdit={onEdit} />
+          <ScannedRow key={line.id} line={line} outcomes={outcomes} isLabel={labelCode !== undefined} minAge={minAge} onEdit={onEdit} />
         );
       })}
     </ScrollView>

@@ -10,13 +10,13 @@ import { useAnnouncement } from '../../contexts/announcements';
 import { useTheme } from '../../contexts/themeContext';
 import { useFormat } from '../../contexts/wordingContext';
 import { useBasket, useSelfScan } from '../../hooks/useBasket';
-import type { ScanResult } from '../../state/basket/tripStore';
+import type { LastScan } from '../../state/basket/tripStore';
 import { radius, size, space, type Tone } from '../../utils/theme';
 import { useRefusalText } from './useRefusalText';
 
 const ADDED_SHOWN_MS = 4000;
 
-const LOOKS: Record<ScanResult['kind'], { tone: Tone; icon?: IconName }> = {
+const LOOKS: Record<LastScan['kind'], { tone: Tone; icon?: IconName }> = {
   looking: { tone: 'primary' },
   added: { tone: 'success', icon: 'check-circle' },
   refused: { tone: 'danger', icon: 'error' },
@@ -34,7 +34,7 @@ export const ScanResultBar = memo(function ScanResultBar(): ReactElement {
   const { dismiss, undoRemoval } = useSelfScan();
   const result = useBasket(state => state.result);
 
-  const textOf = (shown: ScanResult): string => {
+  const textOf = (shown: LastScan): string => {
     if (shown.kind === 'refused') return refusalText(shown.code, shown.label);
     if (!('line' in shown)) return t(`scan.result.${shown.kind}`);
     const { label, qty, unitCents } = shown.line;

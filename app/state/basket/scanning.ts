@@ -8,7 +8,7 @@ import type { PriceLists } from '../../services/basket/priceLists';
 import { pricesOf, statusOf, type Trip } from '../../services/basket/trip';
 import type { Haptics } from '../../services/device/haptics';
 import type { NetworkStatus } from '../../services/network/networkStatus';
-import type { ScanResult, TripStore } from './tripStore';
+import type { LastScan, TripStore } from './tripStore';
 
 /** What the shopper does to an open basket. Each shows at once, and is sent when it can be. */
 export interface Scanning {
@@ -66,7 +66,7 @@ export function createScanning({ trips, priceLists, network, haptics, newId, sen
     return outcome;
   }
 
-  function show(result: ScanResult): void {
+  function show(result: LastScan): void {
     const scanned = result.kind === 'added' && result.line.id;
     trips.set({ result, ...(scanned && { scanOrder: [...state().scanOrder.filter(id => id !== scanned), scanned] }) });
     if (result.kind === 'refused') haptics.refused();

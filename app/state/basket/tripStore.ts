@@ -5,7 +5,7 @@ import type { ApiError } from '../../utils/apiError';
 import type { SessionStorage } from '../session';
 
 /** What the last scan or removal did. */
-export type ScanResult =
+export type LastScan =
   | { kind: 'looking' | 'unpriced' | 'reopened' }
   | { kind: 'added' | 'removed'; line: ScannedLine }
   | { kind: 'refused'; code: string; label?: string };
@@ -21,7 +21,7 @@ export interface BasketState extends Saved {
   lines: readonly ScannedLine[];
   /** The ids of the lines scanned since the app opened, the latest last. */
   scanOrder: readonly string[];
-  result?: ScanResult;
+  result?: LastScan;
   /** Why the server will not open this trip's basket. */
   openRefusal?: ApiError;
   /** The phone's storage refused the last write. */

@@ -20,7 +20,7 @@ export interface BasketExit {
   ageCleared?: boolean;
 }
 
-export interface BasketRow {
+export interface StoredBasket {
   userId: string;
   id: string;
   storeId: string;
@@ -38,8 +38,8 @@ export interface BasketRow {
 }
 
 export interface BasketTables {
-  baskets: Omit<BasketRow, 'lines' | 'exit'> & {
-    lines: ColumnType<BasketRow['lines'], string, string>;
-    exit: ColumnType<BasketRow['exit'], string | null, string | null>;
+  baskets: Omit<StoredBasket, 'lines' | 'exit'> & {
+    lines: ColumnType<StoredBasket['lines'], string, string>;
+    exit: ColumnType<StoredBasket['exit'], string | null, string | null>;
   };
 }

@@ -1,6 +1,6 @@
 import type { CommitRequest, TillLine } from '@loyalty/core/api/till';
 import { linesAtFinish, type ScannedLine } from '@loyalty/core/basket/lines';
-import type { BasketExit, BasketRow } from '../../database/tables/baskets';
+import type { BasketExit, StoredBasket } from '../../database/tables/baskets';
 import type { ShopperTransaction } from '../../database/transaction';
 import { lockLiveBasket } from '../../repositories/basketRepository';
 import { conflict, notFound } from '../../utils/refusal';
@@ -14,16 +14,16 @@ import { EXIT_MS, hasLapsed, saveBasket, voidClaimingSale } from './exitBasket';
 
 type Claimed = Pick<BasketExit, 'till' | 'ageCleared'> & Required<Pick<BasketExit, 'claim'>>;
 
-export const freezeLines = ({ settings }: Money, { lines }: BasketRow, shelf: Shelf): ReturnType<typeof linesAtFinish> =>
+export const freezeLines = ({ settings }: Money, { lines }: StoredBasket, shelf: Shelf): ReturnType<typeof linesAtFinish> =>
   linesAtFinish(lines, { find: ean => shelf.product(ean), templates: settings.scaleTemplates });
 
 export const newExit = (money: Money): BasketExit => ({ day: todayOf(money), endsAt: nowMs(money) + EXIT_MS });
 
-const holds = (money: Money, sale: Sale, { exit }: BasketRow): boolean =>
+const holds = (money: Money, sale: Sale, { exit }: StoredBasket): boolean =>
   exit?.claim?.saleId === sale.id && exit.claim.endsAt > nowMs(money);
 
 /** Takes the basket from any other sale that may be displaced, and answers with this sale's claim on it. */
-async function claim(money: Money, tx: ShopperTransaction, sale: Sale, basket: BasketRow, takeOver: boolean): Promise<Claimed> {
+async function claim(money: Money, tx: ShopperTransaction, sale: Sale, basket: StoredBasket, takeOver: boolean): Promise<Claimed> {
   if (basket.storeId !== sale.storeId) throw conflict('wrong_store', 'This basket was filled in another store');
   const now = nowMs(money);
   const earlier = basket.exit?.claim;
@@ -43,7 +43,13 @@ async function claim(money: Money, tx: ShopperTransaction, sale: Sale, basket: B
   };
 }
 
-export async function claimExitCode(money: Money, tx: ShopperTransaction, sale: Sale, code: string, takeOver: boolean): Promise<BasketRow> {
+export async function claimExitCode(
+  money: Money,
+  tx: ShopperTransaction,
+  sale: Sale,
+  code: string,
+  takeOver: boolean
+): Promise<StoredBasket> {
   const basket = await tx.one(lockLiveBasket(sale.userId));
   if (!basket?.exit || basket.exit.code !== code || hasLapsed(money, basket)) throw codeExpired();
   if (holds(money, sale, basket)) return basket;
@@ -61,7 +67,7 @@ export async function takeLiveBasket(
   sale: Sale,
   shelf: Shelf,
   takeOver: boolean
-): Promise<BasketRow> {
+): Promise<StoredBasket> {
   const basket = await tx.one(lockLiveBasket(sale.userId));
   if (!basket) throw notFound('basket_not_found', 'This shopper has no basket');
   if (holds(money, sale, basket) && !basket.exit!.code) return basket;
@@ -81,7 +87,13 @@ export async function takeLiveBasket(
 }
 
 /** Replaces the basket's lines with what staff found in it. The shopper's confirmation stands unless the total is now higher. */
-export function correctBasket(money: Money, tx: ShopperTransaction, basket: BasketRow, tillLines: readonly TillLine[], shelf: Shelf): void {
+export function correctBasket(
+  money: Money,
+  tx: ShopperTransaction,
+  basket: StoredBasket,
+  tillLines: readonly TillLine[],
+  shelf: Shelf
+): void {
   const merged = new Map<string, ScannedLine>();
   for (const line of resolveTillLines(tillLines, shelf, money.settings.scaleTemplates, basket.lines)) {
     merged.set(line.id, { ...line, qty: line.qty + (merged.get(line.id)?.qty ?? 0) });
@@ -93,7 +105,7 @@ export function clearChecks(
   money: Money,
   tx: ShopperTransaction,
   sale: Sale,
-  basket: BasketRow,
+  basket: StoredBasket,
   staff: NonNullable<CommitRequest['staff']>
 ): void {
   const checks = openChecksOf(basket).filter(check => staff.cleared.includes(check));

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import type { SelfScanBasket } from '@loyalty/core/api/baskets';
 import type { Choice } from '@loyalty/core/api/payments';
 import { makeExitCode } from '@loyalty/core/barcodes/shopperCodes';
-import type { BasketRow } from '../../database/tables/baskets';
+import type { StoredBasket } from '../../database/tables/baskets';
 import type { ShopperTransaction } from '../../database/transaction';
 import { bankCardsOf } from '../../repositories/bankCardRepository';
 import { basketById, lockBasket } from '../../repositories/basketRepository';
@@ -21,14 +21,14 @@ import { openChecksOf } from '../sales/saleView';
 import { freezeLines, newExit } from './basketAtTill';
 import { claimingSaleOf, exitEndsAt, hasLapsed, isConfirmedFor, openAgain, salePending, saveBasket } from './exitBasket';
 
-type Step = (tx: ShopperTransaction, basket: BasketRow, pricer: Pricer) => void | Promise<void>;
+type Step = (tx: ShopperTransaction, basket: StoredBasket, pricer: Pricer) => void | Promise<void>;
 
 /** The basket decides when its code dies. The look-up row lasts longer, so that a till can say "expired" and not "unknown". */
 const EXIT_LOOKUP_MS = DAY_MS;
 
 const basketClosed = (): Refusal => conflict('basket_closed', 'This basket has been paid or abandoned');
 
-async function answerFor(money: Money, tx: ShopperTransaction, basket: BasketRow, pricer: Pricer): Promise<SelfScanBasket> {
+async function answerFor(money: Money, tx: ShopperTransaction, basket: StoredBasket, pricer: Pricer): Promise<SelfScanBasket> {
   const { exit, status } = basket;
   const sale = await claimingSaleOf(tx, basket);
   // From the commit on, the sale holds the offers and the kitty, so pricing the basket again would leave them out.
@@ -48,14 +48,14 @@ async function answerFor(money: Money, tx: ShopperTransaction, basket: BasketRow
   };
 }
 
-async function findBasket({ db }: Money, userId: string, id: string): Promise<BasketRow> {
+async function findBasket({ db }: Money, userId: string, id: string): Promise<StoredBasket> {
   const basket = await db.one(basketById(userId, id));
   if (!basket) throw notFound('basket_not_found', 'There is no such basket');
   return basket;
 }
 
 /** Does one step on a basket under the lock, and answers with the basket. An exit that has run out is undone first. */
-async function onBasket(money: Money, { userId, id, storeId }: BasketRow, step?: Step): Promise<SelfScanBasket> {
+async function onBasket(money: Money, { userId, id, storeId }: StoredBasket, step?: Step): Promise<SelfScanBasket> {
   const books = await priceBooksOf(money, storeId);
   return money.db.forShopper(userId, [lockBasket(userId, id), offerUsesOf(userId)], async (tx, [[row], uses]) => {
     const basket = row!;
@@ -67,7 +67,7 @@ async function onBasket(money: Money, { userId, id, storeId }: BasketRow, step?:
 }
 
 /** A basket that is no longer open, as the phone shows it. */
-export const readExitBasket = (money: Money, basket: BasketRow): Promise<SelfScanBasket> => onBasket(money, basket);
+export const readExitBasket = (money: Money, basket: StoredBasket): Promise<SelfScanBasket> => onBasket(money, basket);
 
 /** Freezes the prices and gives the exit code. Finishing again answers with the same code. */
 export async function finishBasket(money: Money, userId: string, id: string): Promise<SelfScanBasket> {

@@ -1,5 +1,5 @@
 import type { Totals } from '@loyalty/core/api/totals';
-import type { BasketExit, BasketRow } from '../../database/tables/baskets';
+import type { BasketExit, StoredBasket } from '../../database/tables/baskets';
 import type { ShopperTransaction } from '../../database/transaction';
 import { updateExitBasket } from '../../repositories/basketExitRepository';
 import { lockBasket } from '../../repositories/basketRepository';
@@ -17,36 +17,41 @@ export const salePending = (): Refusal => conflict('sale_pending', 'A payment is
 /** A till that has the basket keeps it to the end of its claim, even past the 30 minutes. */
 export const exitEndsAt = ({ endsAt, claim }: BasketExit): number => Math.max(endsAt, claim?.endsAt ?? 0);
 
-export const hasLapsed = (platform: Platform, { status, exit }: BasketRow): boolean =>
+export const hasLapsed = (platform: Platform, { status, exit }: StoredBasket): boolean =>
   status === 'awaiting_payment' && exit!.till !== 'pending' && exitEndsAt(exit!) <= nowMs(platform);
 
-export function isConfirmedFor({ exit }: BasketRow, { totalCents, dueCents }: Totals): boolean {
+export function isConfirmedFor({ exit }: StoredBasket, { totalCents, dueCents }: Totals): boolean {
   return exit?.confirmed !== undefined && totalCents <= exit.confirmed.totalCents && dueCents <= exit.confirmed.dueCents;
 }
 
 /** An open or pending sale always holds its basket: whatever takes the basket away voids the sale. */
-export const basketOfSale = async (tx: ShopperTransaction, { userId, state }: Sale): Promise<BasketRow | undefined> =>
+export const basketOfSale = async (tx: ShopperTransaction, { userId, state }: Sale): Promise<StoredBasket | undefined> =>
   state.basketId ? tx.one(lockBasket(userId, state.basketId)) : undefined;
 
-export function saveBasket({ events }: Platform, tx: ShopperTransaction, basket: BasketRow, changes: Partial<BasketRow>): void {
+export function saveBasket({ events }: Platform, tx: ShopperTransaction, basket: StoredBasket, changes: Partial<StoredBasket>): void {
   const { userId, id, status, editedAt, lines, spotCheck, exit } = Object.assign(basket, changes, { version: basket.version + 1 });
   tx.write(updateExitBasket(userId, id, status, editedAt, JSON.stringify(lines), spotCheck, exit && JSON.stringify(exit)));
   events.record(tx, { kind: 'basket', basketId: id });
 }
 
-export async function claimingSaleOf(tx: ShopperTransaction, { userId, exit }: BasketRow): Promise<Sale | undefined> {
+export async function claimingSaleOf(tx: ShopperTransaction, { userId, exit }: StoredBasket): Promise<Sale | undefined> {
   const row = exit?.claim && (await tx.one(saleOf(userId, exit.claim.saleId)));
   return row && saleFrom(row);
 }
 
-export async function voidClaimingSale(platform: Platform, tx: ShopperTransaction, basket: BasketRow): Promise<void> {
+export async function voidClaimingSale(platform: Platform, tx: ShopperTransaction, basket: StoredBasket): Promise<void> {
   const sale = await claimingSaleOf(tx, basket);
   if (sale?.status === 'pending') throw salePending();
   if (sale) saveSale(platform, tx, { ...sale, status: 'voided', state: { ...sale.state, declined: undefined, lostBasket: true } });
 }
 
 /** Kills the exit code and the confirmation, and voids the sale that had the basket. */
-export async function openAgain(platform: Platform, tx: ShopperTransaction, basket: BasketRow, editedAt = basket.editedAt): Promise<void> {
+export async function openAgain(
+  platform: Platform,
+  tx: ShopperTransaction,
+  basket: StoredBasket,
+  editedAt = basket.editedAt
+): Promise<void> {
   await voidClaimingSale(platform, tx, basket);
   saveBasket(platform, tx, basket, { status: 'open', exit: null, editedAt });
 }

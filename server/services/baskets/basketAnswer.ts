@@ -1,9 +1,9 @@
 import type { BasketLine, SelfScanBasket } from '@loyalty/core/api/baskets';
 import type { Totals } from '@loyalty/core/api/totals';
-import type { BasketRow } from '../../database/tables/baskets';
+import type { StoredBasket } from '../../database/tables/baskets';
 
 /** A basket as its routes answer, but for what belongs to its exit. `totals` are those of the row's lines. */
-export const basketAnswer = (row: BasketRow, totals: Totals): SelfScanBasket => {
+export const basketAnswer = (row: StoredBasket, totals: Totals): SelfScanBasket => {
   const special = new Map(
     row.lines.filter(line => line.maxBenefitPct !== 100 || line.minAge || line.labelCode).map(line => [line.id, line])
   );

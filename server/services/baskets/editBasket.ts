@@ -2,7 +2,7 @@ import type { BasketEdit } from '@loyalty/core/api/baskets';
 import { applyEdit, type EditRefusalCode } from '@loyalty/core/basket/edits';
 import type { ScannedLine, ShelfPrices } from '@loyalty/core/basket/lines';
 import { LIMITS } from '@loyalty/core/limits';
-import type { BasketRow } from '../../database/tables/baskets';
+import type { StoredBasket } from '../../database/tables/baskets';
 import { loggedResult, logKeyOf, withLogged } from './editLog';
 
 type RefusalCode = EditRefusalCode | 'basket_finished' | 'basket_closed';
@@ -27,7 +27,7 @@ const MESSAGES: Record<RefusalCode, string> = {
 
 export const refusalOf = (code: RefusalCode, label?: string): EditRefusal => ({ code, message: MESSAGES[code], ...(label && { label }) });
 
-export const notOpenRefusal = ({ status }: BasketRow): EditRefusal =>
+export const notOpenRefusal = ({ status }: StoredBasket): EditRefusal =>
   refusalOf(status === 'awaiting_payment' ? 'basket_finished' : 'basket_closed');
 
 export interface EditedBasket {
@@ -42,7 +42,7 @@ export interface EditedBasket {
  * Applies edits in order. A queue's refusals are logged too: sent again after a lost answer, an edit that was refused must
  * not succeed because of one that came after it.
  */
-export const editBasket = (row: BasketRow, edits: readonly BasketEdit[], prices: ShelfPrices, logRefusals: boolean): EditedBasket => {
+export const editBasket = (row: StoredBasket, edits: readonly BasketEdit[], prices: ShelfPrices, logRefusals: boolean): EditedBasket => {
   let { lines, editLog } = row;
   const refusals = edits.map(edit => {
     const key = logKeyOf(edit.opId);

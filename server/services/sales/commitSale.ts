@@ -5,7 +5,7 @@ import { sumOf } from '@loyalty/core/money';
 import type { ProviderCall, SalePayment } from '../../database/tables/money';
 import type { ShopperTransaction } from '../../database/transaction';
 import { type BankCardRow, bankCardsOf } from '../../repositories/bankCardRepository';
-import type { BasketRow } from '../../database/tables/baskets';
+import type { StoredBasket } from '../../database/tables/baskets';
 import { saleOf, unsettledSalesOf } from '../../repositories/saleRepository';
 import { conflict, declined, Refusal } from '../../utils/refusal';
 import { clearChecks } from '../basketExit/basketAtTill';
@@ -38,7 +38,7 @@ const declinedFor = (reason: DeclineReason): Refusal => declined('declined', DEC
 function obstacleTo(
   money: Money,
   sale: Sale,
-  basket: BasketRow | undefined,
+  basket: StoredBasket | undefined,
   choice: Choice | undefined,
   request: CommitRequest
 ): Refusal | undefined {
@@ -89,7 +89,7 @@ async function takePayment(
   money: Money,
   tx: ShopperTransaction,
   sale: Sale,
-  basket: BasketRow | undefined,
+  basket: StoredBasket | undefined,
   tender: CommitRequest['tender'],
   cards: readonly BankCardRow[]
 ): Promise<ProviderCall[]> {

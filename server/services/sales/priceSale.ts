@@ -3,7 +3,7 @@ import type { Day } from '@loyalty/core/calendar';
 import { priceTicket } from '@loyalty/core/pricing/priceTicket';
 import type { Queries } from '../../database/queries';
 import type { Quote } from '../../database/tables/money';
-import type { BasketRow } from '../../database/tables/baskets';
+import type { StoredBasket } from '../../database/tables/baskets';
 import type { ShopperStanding } from '../../repositories/tillCodeRepository';
 import { vouchersById } from '../../repositories/voucherRepository';
 import { offersForTicket, type OfferUsesRow } from '../offers/offersAtCheckout';
@@ -35,7 +35,7 @@ export const spendableCentsOf = ({ kittyBalanceCents, checkout }: ShopperStandin
   Math.max(0, kittyBalanceCents - (checkout.heldCents ?? 0));
 
 /** A token shown at the till speaks for the shopper before an earlier confirmation does. A blocked card has no say. */
-export const choiceOf = (shopper: ShopperStanding, sale: Sale | undefined, basket: BasketRow | undefined): Choice | undefined =>
+export const choiceOf = (shopper: ShopperStanding, sale: Sale | undefined, basket: StoredBasket | undefined): Choice | undefined =>
   shopper.cardStatus === 'blocked' ? undefined : (sale?.state.grant?.choice ?? basket?.exit?.choice);
 
 export async function priceItems(
@@ -66,11 +66,11 @@ export async function priceItems(
 }
 
 /** A finished basket at its frozen prices and offer dates. */
-export const priceBasket = (money: Money, pricer: Pricer, basket: BasketRow, sale?: Sale): Promise<Quote> =>
+export const priceBasket = (money: Money, pricer: Pricer, basket: StoredBasket, sale?: Sale): Promise<Quote> =>
   priceItems(money, pricer, saleItemsOf(basket.lines, pricer.shelf), choiceOf(pricer.shopper, sale, basket), basket.exit?.day);
 
 /** An open sale as it stands now: its prices stay, but its offers, vouchers and kitty may have gone elsewhere. */
-export const repriceSale = (money: Money, pricer: Pricer, sale: Sale, basket: BasketRow | undefined): Promise<Quote> =>
+export const repriceSale = (money: Money, pricer: Pricer, sale: Sale, basket: StoredBasket | undefined): Promise<Quote> =>
   basket
     ? priceBasket(money, pricer, basket, sale)
     : priceItems(money, pricer, quotedItems(sale.quote), choiceOf(pricer.shopper, sale, undefined));

@@ -1,6 +1,6 @@
 import type { QuoteRequest, TillSale } from '@loyalty/core/api/till';
 import type { ShopperTransaction } from '../../database/transaction';
-import type { BasketRow } from '../../database/tables/baskets';
+import type { StoredBasket } from '../../database/tables/baskets';
 import { saleOf } from '../../repositories/saleRepository';
 import { badRequest, conflict } from '../../utils/refusal';
 import { sha256 } from '../../utils/secrets';
@@ -26,7 +26,7 @@ async function present(
   presented: PresentedCode | undefined,
   request: QuoteRequest,
   shelf: Shelf
-): Promise<BasketRow | undefined> {
+): Promise<StoredBasket | undefined> {
   if (presented?.kind === 'exit') return claimExitCode(money, tx, sale, presented.code, request.takeOver === true);
   if (presented?.kind === 'token') claimToken(money, tx, sale, presented);
   if (presented?.kind === 'loyalty') {

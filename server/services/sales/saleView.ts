@@ -3,7 +3,7 @@ import type { Happening } from '@loyalty/core/api/events';
 import type { PayMode } from '@loyalty/core/api/payments';
 import type { TillSale } from '@loyalty/core/api/till';
 import type { ShopperTransaction } from '../../database/transaction';
-import type { BasketRow } from '../../database/tables/baskets';
+import type { StoredBasket } from '../../database/tables/baskets';
 import type { Platform } from '../platform';
 import { hasReceipt, type Sale } from './sale';
 import { receiptNumberOf } from './saleLookup';
@@ -11,14 +11,14 @@ import { receiptNumberOf } from './saleLookup';
 type SaleNews = Extract<Happening, { kind: 'sale' }>['status'];
 
 /** The checks that still need a member of staff. A sale rung up by a cashier has none. */
-export function openChecksOf(basket: BasketRow | undefined): StaffCheck[] {
+export function openChecksOf(basket: StoredBasket | undefined): StaffCheck[] {
   const checks: StaffCheck[] = [];
   if (!basket?.exit?.ageCleared && basket?.lines.some(line => line.minAge)) checks.push('age');
   if (basket?.spotCheck) checks.push('rescan');
   return checks;
 }
 
-export function tillSaleOf(sale: Sale, basket?: BasketRow): TillSale {
+export function tillSaleOf(sale: Sale, basket?: StoredBasket): TillSale {
   const { id, status, state } = sale;
   const mode: PayMode | undefined = state.commit?.mode ?? (state.grant ?? (basket?.exit?.confirmed && basket.exit))?.choice?.mode;
   const receipt = hasReceipt(sale);

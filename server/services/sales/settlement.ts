@@ -3,7 +3,7 @@ import type { KittyEntry } from '@loyalty/core/api/kitty';
 import { type Day, monthOf } from '@loyalty/core/calendar';
 import type { SaleState } from '../../database/tables/money';
 import type { ShopperTransaction } from '../../database/transaction';
-import type { BasketRow } from '../../database/tables/baskets';
+import type { StoredBasket } from '../../database/tables/baskets';
 import { addKittyEntry } from '../../repositories/kittyRepository';
 import { assignVouchers } from '../../repositories/voucherRepository';
 import { shifted } from '../../utils/clock';
@@ -71,7 +71,13 @@ export function release(tx: ShopperTransaction, sale: Sale): void {
 }
 
 /** Leaves an open sale waiting for a fresh token, a new confirmation or the till's own tender. */
-export function declineSale(money: Money, tx: ShopperTransaction, sale: Sale, basket: BasketRow | undefined, reason: DeclineReason): void {
+export function declineSale(
+  money: Money,
+  tx: ShopperTransaction,
+  sale: Sale,
+  basket: StoredBasket | undefined,
+  reason: DeclineReason
+): void {
   sale.state.declined = reason;
   if (basket?.exit) saveBasket(money, tx, basket, { exit: { ...basket.exit, till: 'declined' } });
   tellPhone(money, tx, sale, 'declined');
@@ -82,7 +88,7 @@ export async function settleSale(
   money: Money,
   tx: ShopperTransaction,
   sale: Sale,
-  basket: BasketRow | undefined,
+  basket: StoredBasket | undefined,
   habits?: readonly HabitsRow[]
 ): Promise<void> {
   const { totals, facts } = sale.quote;

@@ -4,7 +4,7 @@ import { ticketItemsOf, type ShelfPrices } from '@loyalty/core/basket/lines';
 import { dayOf } from '@loyalty/core/calendar';
 import { priceTicket } from '@loyalty/core/pricing/priceTicket';
 import { LRUCache } from 'lru-cache';
-import type { BasketRow } from '../../database/tables/baskets';
+import type { StoredBasket } from '../../database/tables/baskets';
 import {
   abandonOpenBasket,
   basketById,
@@ -27,7 +27,7 @@ import { editBasket, notOpenRefusal, type EditRefusal } from './editBasket';
 const REMEMBERED_LINES = 200_000;
 const REMEMBERED_MS = 10 * 60_000;
 
-export interface BasketService {
+export interface BasketKeeper {
   open(userId: string, storeId: string): Promise<SelfScanBasket>;
   /** Without an id, the live basket. */
   get(userId: string, id?: string): Promise<SelfScanBasket>;
@@ -38,14 +38,14 @@ export interface BasketService {
 
 /** A basket, and what its prices depend on. */
 interface Reading {
-  row: BasketRow;
+  row: StoredBasket;
   uses: Parameters<typeof offersForTicket>[2];
   cardStatus?: string | null;
 }
 
 type Edited = Reading & { refusals: (EditRefusal | undefined)[] };
 
-const found = (row: BasketRow | undefined): BasketRow => {
+const found = (row: StoredBasket | undefined): StoredBasket => {
   if (!row) throw notFound('basket_not_found', 'There is no such basket');
   return row;
 };
@@ -53,10 +53,10 @@ const found = (row: BasketRow | undefined): BasketRow => {
 const toError = ({ code, message, ...details }: EditRefusal): Error =>
   (/not_found|invalid/.test(code) ? notFound : conflict)(code, message, details);
 
-export const createBasketService = (money: Money): BasketService => {
+export const createBasketKeeper = (money: Money): BasketKeeper => {
   const { db, clock, settings, events, reference } = money;
   // Each shopper's open basket as this process last saw it. It is only ever a guess: the write checks its version.
-  const lastSeen = new LRUCache<string, BasketRow>({
+  const lastSeen = new LRUCache<string, StoredBasket>({
     maxSize: REMEMBERED_LINES,
     sizeCalculation: row => row.lines.length + 10,
     ttl: REMEMBERED_MS,
@@ -71,7 +71,7 @@ export const createBasketService = (money: Money): BasketService => {
     return basketAnswer(row, priceTicket({ items: ticketItemsOf(row.lines), offers, earnPct: blocked ? 0 : settings.earnPct }).totals);
   };
 
-  const applyTo = async (row: BasketRow, edits: BasketEdit[], logRefusals: boolean) => {
+  const applyTo = async (row: StoredBasket, edits: BasketEdit[], logRefusals: boolean) => {
     const shelf = await reference.shelf(row.storeId);
     const prices: ShelfPrices = { find: ean => shelf?.product(ean), templates: settings.scaleTemplates };
     const { lines, editLog, refusals } = editBasket(row, edits, prices, logRefusals);
@@ -99,7 +99,7 @@ export const createBasketService = (money: Money): BasketService => {
       return { ...edited, uses, cardStatus: tx.shopper.cardStatus };
     });
 
-  const get: BasketService['get'] = async (userId, id) => {
+  const get: BasketKeeper['get'] = async (userId, id) => {
     const [[row], uses, [card]] = await db.together(
       id ? basketById(userId, id) : liveBasket(userId),
       offerUsesOf(userId),

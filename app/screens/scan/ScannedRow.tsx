@@ -82,7 +82,7 @@ function Row({ line, outcomes, isLabel, minAge, onEdit }: Props): ReactElement {
 }
 
 /** Pricing makes every line anew, so rows are compared by what they show. */
-export const BasketRow = memo(Row, (a, b) => a.onEdit === b.onEdit && JSON.stringify(a) === JSON.stringify(b));
+export const ScannedRow = memo(Row, (a, b) => a.onEdit === b.onEdit && JSON.stringify(a) === JSON.stringify(b));
 
 const useStyles = themedStyles(({ colors }) => ({
   row: {
