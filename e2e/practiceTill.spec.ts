@@ -67,7 +67,7 @@ test.describe('with the provider’s switch', () => {
     await expect(notice).toContainText('Refund done');
     await expect(total).toHaveText(euros(plain.priceCents));
 
-    await press(server.setup.tills[0].name);
+    await press(server.setup.tills[0]!.name);
     await press('Next customer');
     await phone.getByRole('button', { name: 'Done' }).click();
     await phone.getByRole('button', { name: 'Pay with my phone' }).click();
@@ -106,13 +106,13 @@ test('a self-scan basket is taken over by the second till, checked by named staf
   const confirm = (cents: number) => shopper.call('POST /baskets/:id/confirm', { params, body: { mode: 'immediate', totalCents: cents } });
   await page.goto('/till');
 
-  await press(server.setup.tills[0].name);
+  await press(server.setup.tills[0]!.name);
   await wedge(exitCode!);
   await expect(notice).toContainText('Waiting for the shopper to confirm');
   await confirm(totalCents);
   await expect(notice).toHaveText('The shopper pays by phone, now.');
 
-  await press(server.setup.tills[1].name);
+  await press(server.setup.tills[1]!.name);
   await wedge(exitCode!);
   await press('Take the basket over');
   await press(`One more: ${plain.label}`);
@@ -125,7 +125,7 @@ test('a self-scan basket is taken over by the second till, checked by named staf
   await press('Take payment by phone');
   await expect(notice).toContainText('Paid.');
   await expect(notice).toContainText('Checked by Nadia');
-  await press(server.setup.tills[0].name);
+  await press(server.setup.tills[0]!.name);
   await expect(notice).toContainText('This sale is void');
 });
 
@@ -137,7 +137,7 @@ test('with a dead phone, the basket is fetched by loyalty number and paid in cas
   await shopper.call('POST /baskets/:id/lines', { params, body: { opId: randomUUID(), code: plain.ean, qty: 3 } });
   await page.goto('/till');
 
-  await press(server.setup.tills[0].name);
+  await press(server.setup.tills[0]!.name);
   await wedge(shopper.cardNumber);
   await press('Fetch their basket');
   await expect(total).toHaveText(euros(3 * plain.priceCents));

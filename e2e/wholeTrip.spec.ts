@@ -53,7 +53,7 @@ test('a whole shopping trip, from a new account to the receipt, which a restart 
   });
 
   await test.step('the till reads the code from the screen, and the offer comes off', async () => {
-    const till = createTillClient({ baseUrl: server.url, key: server.setup.tills[0].key });
+    const till = createTillClient({ baseUrl: server.url, key: server.setup.tills[0]!.key });
     const quote = await till.quote('trip', { code: await scanToken(page), lines: [{ code: COFFEE, qty: 2 }] });
     expect(quote).toMatchObject({ value: { subtotalCents: 1_600, discountCents: 200, dueCents: 1_400 } });
     expect(await till.commit('trip', { dueCents: 1_400, tender: 'phone' })).toMatchObject({ value: { status: 'paid' } });

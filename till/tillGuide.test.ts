@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { addDays } from '@loyalty/core/calendar';
-import { useTestServer } from '../server/testing/testServer';
+import { TestServer } from '../server/testing/testServer';
 import { createTillClient } from './client/tillClient';
 
-const server = useTestServer();
+const server = new TestServer();
+beforeAll(() => server.start(), 120_000);
+afterAll(() => server.stop());
+
 const guide = readFileSync(join(__dirname, '../docs/till-guide.md'), 'utf8');
 const examples = (language: string) => [...guide.matchAll(new RegExp(`\`\`\`${language}\n(.*?)\`\`\``, 'gs'))].map(match => match[1]);
 

@@ -27,7 +27,7 @@ export const scanToken = async (page: Page) => {
 
 /** One sale of a single everyday product at the till's own price. */
 export const saleOf = (server: DemoServer, unitCents: number) => {
-  const till = createTillClient({ baseUrl: server.url, key: server.setup.tills[0].key });
+  const till = createTillClient({ baseUrl: server.url, key: server.setup.tills[0]!.key });
   const ref = randomUUID();
   const { ean } = server.setup.products.find(each => each.unit === 'each' && !each.minAge && !each.recalled && each.maxBenefitPct === 100)!;
   let dueCents = unitCents;

@@ -9,8 +9,9 @@ import { LinearBarcode } from '../../components/symbols/LinearBarcode';
 import { QrCode } from '../../components/symbols/QrCode';
 import { themedStyles, useTheme } from '../../contexts/themeContext';
 import { groupInFours } from '../../utils/cardEntry';
-import { cardFor, cardName, TOKEN_SECONDS, type PayMeans } from '../../utils/payChoice';
+import { TOKEN_SECONDS, type PayMeans } from '../../utils/payChoice';
 import { radius, space } from '../../utils/theme';
+import { ChoiceSummary } from './ChoiceSummary';
 
 interface Props {
   /** Absent while the one for this choice is on its way. The panel keeps its size, so that nothing moves under the thumb. */
@@ -31,12 +32,6 @@ export function TokenPanel({ token, secondsLeft = 0, choice, means, onRenew }: P
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const card = choice.mode !== 'at_till' && cardFor(means.cards, choice.paymentMethodId);
-  const when = [t(`pay.choice.${choice.mode}`), choice.deferDays && t('pay.choice.days', { count: choice.deferDays })];
-  const savings = [
-    choice.useKitty && t('kitty.title'),
-    choice.voucherIds && t('pay.choice.withVouchers', { count: choice.voucherIds.length }),
-  ];
 
   return (
     <>
@@ -55,19 +50,7 @@ export function TokenPanel({ token, secondsLeft = 0, choice, means, onRenew }: P
       <View style={styles.details}>
         <View style={styles.qr}>{token && <Square value={token} label={t('pay.code.qr')} maxSize={QR_SIZE} />}</View>
         <View style={styles.summary}>
-          <View>
-            <AppText variant="strong">{when.filter(Boolean).join(', ')}</AppText>
-            {card && (
-              <AppText variant="small" tone="muted">
-                {cardName(card)}
-              </AppText>
-            )}
-            {savings.some(Boolean) && (
-              <AppText variant="label" tone="saving">
-                {savings.filter(Boolean).join(' + ')}
-              </AppText>
-            )}
-          </View>
+          <ChoiceSummary choice={choice} means={means} />
           <View style={styles.countdown}>
             <View style={styles.time}>
               <AppText variant="small" tone="muted" role="timer">
