@@ -2,7 +2,7 @@ import type { Kysely } from 'kysely';
 import { notFound } from '../utils/refusal';
 import { type Engine, lenderOf } from './engine';
 import { kyselyOn, type Lender, LentQueries, type Queries } from './queries';
-import { SharedReads } from './sharedReads';
+import { SharedTrips } from './sharedTrips';
 import type { Call, RowsOf } from './statement';
 import type { Tables } from './tables';
 import { lockShopper, ShopperTransaction, transact, Transaction } from './transaction';
@@ -14,7 +14,7 @@ export class Database extends LentQueries {
   /** Reads of cached tables, safe inside `forShopper`. */
   readonly aside: Queries;
   readonly embedded: boolean;
-  private readonly sharedReads = new SharedReads(this);
+  private readonly sharedReads = new SharedTrips(this);
   private readonly withClient: Lender;
   private readonly pooledKysely: Kysely<Tables>;
 

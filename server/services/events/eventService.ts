@@ -1,6 +1,6 @@
 import type { Happening, ShopperEvent } from '@loyalty/core/api/events';
 import type { Database } from '../../database/database';
-import { SharedReads } from '../../database/sharedReads';
+import { SharedTrips } from '../../database/sharedTrips';
 import type { ShopperTransaction } from '../../database/transaction';
 import { deleteEventsUpTo, type EventRow, eventsFrom, insertEvent, latestEvents } from '../../repositories/eventRepository';
 import { type Clock, SECOND_MS } from '../../utils/clock';
@@ -24,7 +24,7 @@ const pageOf = (rows: EventRow[], after: number): EventPage => ({
 export class EventService {
   readonly wakeups: Wakeups;
   /** Apart from the database's own, so that every poll waking at once is not taken for an overload. */
-  private readonly reads: SharedReads;
+  private readonly reads: SharedTrips;
   private closing = false;
 
   constructor(
@@ -32,7 +32,7 @@ export class EventService {
     private readonly clock: Clock,
     log: Log
   ) {
-    this.reads = new SharedReads(db);
+    this.reads = new SharedTrips(db);
     this.wakeups = new Wakeups(db, log);
   }
 

@@ -45,7 +45,7 @@ export async function issueToken(money: Money, userId: string, asked: Choice): P
 
   for (;;) {
     const token = makePaymentToken(randomBytes);
-    const isNew = await db.one(insertTillCode(sha256(token), userId, shifted(clock.now(), TOKEN_MS), epoch, choiceText));
+    const [isNew] = await money.lookups.add(insertTillCode(sha256(token), userId, shifted(clock.now(), TOKEN_MS), epoch, choiceText));
     if (isNew) return { token, expiresInMs: TOKEN_MS };
   }
 }

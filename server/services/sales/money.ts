@@ -1,5 +1,6 @@
 import { type Day, dayOf } from '@loyalty/core/calendar';
 import { LRUCache } from 'lru-cache';
+import { SharedTrips } from '../../database/sharedTrips';
 import { conflict } from '../../utils/refusal';
 import type { Platform } from '../platform';
 import { loadProvider } from '../provider/loadProvider';
@@ -14,6 +15,8 @@ export interface Money extends Platform {
   readonly reference: ReferenceData;
   /** Absent while phone payment is off. */
   readonly provider: PaymentProvider | undefined;
+  /** Writes look-up rows, which come before a shopper's transaction and are harmless if nothing follows. */
+  readonly lookups: SharedTrips;
   /** The shopper of each sale that this process has just quoted, which saves its commit a look-up. */
   readonly recentSales: LRUCache<string, string>;
 }
@@ -21,7 +24,13 @@ export interface Money extends Platform {
 export async function openMoney(platform: Platform, reference: ReferenceData): Promise<Money> {
   const name = platform.settings.paymentProvider;
   const provider = name === 'local' ? new LocalProvider(platform.db, platform.clock) : name ? await loadProvider(name) : undefined;
-  return { ...platform, reference, provider, recentSales: new LRUCache({ max: REMEMBERED_SALES }) };
+  return {
+    ...platform,
+    reference,
+    provider,
+    lookups: new SharedTrips(platform.db, 'inserts'),
+    recentSales: new LRUCache({ max: REMEMBERED_SALES }),
+  };
 }
 
 export const todayOf = ({ clock, settings }: Platform): Day => dayOf(clock.now(), settings.timeZone);

@@ -64,7 +64,8 @@ const supersede = (money: Money, till: Till, saleId: string, userId: string): Pr
 export async function bindSale(money: Money, till: Till, saleId: string, userId: string | null): Promise<string | null> {
   if (userId && money.recentSales.get(saleId) === userId) return userId;
   const number = receiptNumberOf(saleId);
-  if (await money.db.one(insertSaleLookup(number, saleId, userId))) return userId;
+  const [isNew] = await money.lookups.add(insertSaleLookup(number, saleId, userId));
+  if (isNew) return userId;
   for (;;) {
     const bound = (await lookUpShopper(money, saleId)) ?? null;
     if (bound === userId || bound === null || !(await supersede(money, till, saleId, bound))) return bound;
