@@ -28,7 +28,7 @@ export const CodeEntry = ({ onCode, readPhone }: Props): ReactElement => {
         <input
           ref={field}
           aria-label="Scan or type a code"
-          placeholder="Scan or type a code, then Enter"
+          placeholder="Scan or type a code"
           autoComplete="off"
           value={text}
           onChange={event => setText(event.target.value)}

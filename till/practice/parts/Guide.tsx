@@ -11,7 +11,7 @@ export const Guide = ({ shopper }: { shopper: PracticeSetup['shopper'] }): React
     </li>
     <li>
       <p>
-        <strong>Activate an offer</strong>, then tap “Pay with my phone” on Home.
+        <strong>Activate an offer</strong>, then tap “Pay with my phone”.
       </p>
     </li>
     <li>

@@ -35,7 +35,7 @@ export const RefundForm = ({ till, receipt, onAgain }: Props): ReactElement => {
             <div>
               {line.label}
               <small>
-                {line.returnableQty} of {line.qty} can be returned
+                {line.returnableQty - (reply?.ok ? (returned[line.id] ?? 0) : 0)} of {line.qty} can be returned
               </small>
             </div>
             <Stepper

@@ -28,7 +28,8 @@ export const Ticket = ({ rows, sale, editable, onQuantity }: Props): ReactElemen
               <small>{row.grams ? kilos(row.grams) : `${row.qty} × ${euros(row.unitCents)}`}</small>
               {row.offers?.map(offer => (
                 <small key={offer.offerId} className="saved">
-                  {offer.title}: {offer.discountCents > 0 ? euros(-offer.discountCents) : `${euros(offer.kittyCents)} to the kitty`}
+                  {offer.title === row.label ? 'Offer' : offer.title}:{' '}
+                  {offer.discountCents > 0 ? euros(-offer.discountCents) : `${euros(offer.kittyCents)} to the kitty`}
                 </small>
               ))}
             </div>

@@ -39,15 +39,25 @@
   container-type: inline-size;
 }
 
-.guide,
 .controls {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(240px, 1fr));
   gap: 16px;
 }
 
+.guide {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px 16px;
+}
+
+.guide li:first-child {
+  flex-basis: 400px;
+}
+
 .guide li {
   display: flex;
+  flex: 1 1 210px;
   gap: 8px;
   counter-increment: step;
 }

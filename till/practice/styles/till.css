@@ -93,7 +93,7 @@ select {
 
 .keys,
 .lines {
-  flex: 1 1 120px;
+  flex: 1 1 160px;
   overflow: auto;
   contain: size;
 }
