@@ -55,7 +55,7 @@ test('check 12: Store finder filter', async ({ page, context, server }) => {
     );
     return rows.sort((a, b) => a.top - b.top).map(row => row.name);
   };
-  await openAsGuest(page, 'Store finder');
+  await openAsGuest(page, 'Stores');
   await expect.poll(async () => (await listed())[0]).toBe(here.name);
   await button(page, 'Self-scan').click();
   await expect.poll(listed).toEqual(expected.map(store => store.name));

@@ -52,7 +52,7 @@ test('check 9: Offline wallet', async ({ page, context, server }) => {
     body: { code: shopper.cardNumber, lines: [{ code: product.ean, qty: 2 }] },
   });
   await till.call('POST /till/sales/:ref/commit', { params, body: { dueCents, tender: 'external' } });
-  await shopper.call('POST /cards', { body: { retailer: 'Bookshop', number: '0036000291452', format: 'qr' } });
+  await shopper.call('POST /cards', { body: { retailer: 'Bookshop', number: 'CINE-2041-77', format: 'qr' } });
   await shopper.call('POST /payment-methods', {
     body: { providerToken: `local_${shopper.id}`, last4: '4242', brand: 'visa', expMonth: 12, expYear: 2099 },
   });
@@ -69,7 +69,7 @@ test('check 9: Offline wallet', async ({ page, context, server }) => {
   await expect(page.getByText(product.label, { exact: true })).toBeVisible();
   await button(page, 'Back').click();
   await page.getByRole('tab', { name: 'Other cards' }).click();
-  expect(await decodeScreenshot(await openCard(page, 'Bookshop'), 'QR_CODE')).toBe('0036000291452');
+  expect(await decodeScreenshot(await openCard(page, 'Bookshop'), 'QR_CODE')).toBe('CINE-2041-77');
 
   await page.goto('/pay');
   await expect(page.getByText('Payment needs a connection')).toBeVisible();
