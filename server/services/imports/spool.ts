@@ -4,7 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { StagedField, StagedType } from '../../repositories/imports/stage';
 
-const BATCH_CHARS = 256 * 1024;
+/** Small enough that a batch's strings die young; larger ones are promoted, and the heap grows until a full collection. */
+const BATCH_CHARS = 64 * 1024;
 
 const quote = (text: string): string => (text.includes('"') || text.includes('\\') ? `"${text.replace(/["\\]/g, '\\$&')}"` : `"${text}"`);
 
