@@ -15,7 +15,10 @@ async function uploadedBytes(request: FastifyRequest): Promise<Buffer> {
   try {
     const file = await request.file();
     if (!file) throw noFile;
-    return await file.toBuffer();
+    const bytes = await file.toBuffer();
+    // `toBuffer` misses a cut that comes after its last chunk, and would hand over the shortened file.
+    if (file.file.truncated) throw new request.server.multipartErrors.RequestFileTooLargeError();
+    return bytes;
   } catch (error) {
     // The parser reports a broken form as a plain error, which would pass for a fault of ours.
     throw (error as { statusCode?: number }).statusCode === 413 ? error : noFile;
