@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { withCheckDigit } from '@loyalty/core/barcodes/gtin';
 import { makeScaleLabel } from '@loyalty/core/barcodes/scaleLabel';
 import type { Page } from '@playwright/test';
 import { stockShop, type TestShop } from '../scripts/support/stockShop';
@@ -58,6 +60,57 @@ test.describe('with the camera denied', () => {
     await expect(page.getByText(`${store.name} has no self-scan`)).toBeVisible();
     await button(page, 'Find a store with self-scan').click();
     await expect(page).toHaveURL(/stores\?service=self-scan/);
+  });
+
+  test('a long basket from another phone scrolls to its first line, a recall blocks Finish, and Reopen kills the code', async ({
+    page,
+    server,
+  }) => {
+    const shop = await stockShop(server);
+    const [email, cardNumber] = [`${randomUUID()}@example.test`, withCheckDigit(`28${shop.milk.ean.slice(2, 12)}`)];
+    await server.importCsv('cards', `number,email,balance\n${cardNumber},${email},5`);
+    const shopper = await server.newShopper({ email, cardNumber });
+    const { id } = await shopper.call('POST /baskets', { body: { storeId: shop.store.id } });
+    const codes = [shop.milk.ean, shop.rice.ean, ...Array.from({ length: 58 }, () => makeScaleLabel(shop.apples.ean, 500))];
+    const edits = codes.map(code => ({ op: 'add' as const, opId: randomUUID(), code }));
+    await shopper.call('POST /baskets/:id/edits', { params: { id }, body: { edits } });
+    await server.importCsv('products', `ean,label,category,recalled\n${shop.rice.ean},${shop.rice.label},Boissons,yes`);
+
+    await openAs(page, shopper, '/scan');
+    await button(page, 'Finish').click();
+    await expect(page.getByText(`${shop.rice.label} has been recalled`)).toBeVisible();
+    const rows = page.getByTestId('basket-row');
+    await expect
+      .poll(
+        () =>
+          rows
+            .last()
+            .scrollIntoViewIfNeeded()
+            .then(() => rows.count()),
+        { intervals: [100] }
+      )
+      .toBe(60);
+    await button(page, `Remove ${shop.rice.label}`).click();
+    await button(page, `Quantity of ${shop.milk.label}: 1`).click();
+    const quantity = page.getByRole('textbox', { name: 'Quantity' });
+    await quantity.fill('100');
+    await button(page, 'Save').click();
+    await expect(page.getByText('Enter a number from 1 to 99.')).toBeVisible();
+    await quantity.fill('12');
+    await button(page, 'Save').click();
+    await expect(total(page)).toHaveText('€82.00');
+
+    await button(page, 'Finish').click();
+    const code = await page.getByTestId('exit-code').innerText();
+    await button(page, 'Change payment').click();
+    await page.getByRole('checkbox', { name: /Use my kitty/ }).click();
+    await button(page, 'Confirm €77.00').click();
+    await expect(page.getByText('Waiting for the till')).toBeVisible();
+    await button(page, 'Reopen basket').click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Reopen basket' }).click();
+    await expect(page.getByText('Your basket is open again')).toBeVisible();
+    const till = await server.newTill(shop.store.id);
+    await expect(till.call('PUT /till/sales/:ref', { params: { ref: 'late' }, body: { code } })).rejects.toMatchObject({ status: 409 });
   });
 
   test.describe('on a server of its own', () => {

@@ -14,7 +14,7 @@ export function CameraFeed({ symbologies, torch, onRead, onReady, onFailed }: Ca
       enableTorch={torch}
       barcodeScannerSettings={{ barcodeTypes: symbologies }}
       // On Android `data` is a display value, which may lack the separators of a GS1 code.
-      onBarcodeScanned={({ raw, data, type }) => onRead(raw ?? data, type)}
+      onBarcodeScanned={({ raw, data, type }) => onRead(raw ?? data, type, performance.now())}
       onCameraReady={() => onReady({ hasTorch: true })}
       onMountError={onFailed}
     />

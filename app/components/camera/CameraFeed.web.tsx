@@ -3,6 +3,8 @@ import type { CameraFeedProps } from './cameraProps';
 import type { DecodedCode, FrameRequest } from './decodePicture';
 
 const PAUSE_BETWEEN_FRAMES_MS = 80;
+/** A stall counts for no more than this, or a pack that never left the view would seem to have been shown twice. */
+const LONGEST_FRAME_MS = 700;
 const FILL: CSSProperties = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
 
 const stop = (stream: MediaStream): void => stream.getTracks().forEach(track => track.stop());
@@ -42,6 +44,8 @@ export function CameraFeed({ symbologies, torch, onRead, onReady, onFailed }: Ca
 
   useEffect(() => {
     const decoder = new Worker('/decoder.js');
+    let lastFrameAt = performance.now();
+    let atMs = lastFrameAt;
     let timer: ReturnType<typeof setTimeout>;
     let wanted = true;
 
@@ -56,7 +60,9 @@ export function CameraFeed({ symbologies, torch, onRead, onReady, onFailed }: Ca
     };
     decoder.onmessage = ({ data }: MessageEvent<DecodedCode[]>) => {
       sendSoon();
-      for (const { code, symbology } of data) read(code, symbology);
+      atMs += Math.min(performance.now() - lastFrameAt, LONGEST_FRAME_MS);
+      lastFrameAt = performance.now();
+      for (const { code, symbology } of data) read(code, symbology, atMs);
     };
     decoder.onerror = event => {
       event.preventDefault();

@@ -7,8 +7,8 @@ export interface CameraFeedProps {
   /** Keep its identity steady: a new list restarts the camera. */
   symbologies: Symbology[];
   torch: boolean;
-  /** Called for every frame in which a code is read, so many times for one code. */
-  onRead: (code: string, symbology: string) => void;
+  /** Called for every frame in which a code is read, so many times for one code. `atMs` is on a clock that never goes back. */
+  onRead: (code: string, symbology: string, atMs: number) => void;
   onReady: (facts: { hasTorch: boolean }) => void;
   onFailed: () => void;
 }

@@ -39,5 +39,8 @@ const withOneEan = (found: ReadResult[]): ReadResult[] => {
 /** The web build's decoder. The caller has told `prepareZXingModule` where its WebAssembly is. */
 export const decodePicture = async (picture: ImageData | Uint8Array, symbologies: Symbology[]): Promise<DecodedCode[]> => {
   const found = await readBarcodes(picture, { formats: symbologies.map(each => FORMATS[each]), textMode: 'Plain' });
-  return withOneEan(found).map(({ text, format }) => ({ code: text, symbology: symbologies.find(each => FORMATS[each] === format) ?? format }));
+  return withOneEan(found).map(({ text, format }) => ({
+    code: text,
+    symbology: symbologies.find(each => FORMATS[each] === format) ?? format,
+  }));
 };

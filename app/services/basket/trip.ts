@@ -45,6 +45,14 @@ export const statusOf = (trip: Trip): SelfScanBasket['status'] => trip.basket?.s
 
 export const unsentCount = (trip: Trip): number => trip.waiting.length + trip.unpriced.length;
 
+const PAID_SHOWN_MS = 12 * 3_600_000;
+
+/** Whether a trip is over with nothing left to tell: closed while empty, or paid long ago. */
+export const isSpent = ({ basket, unpriced, refusals }: Trip, lineCount: number, now: number): boolean => {
+  if (basket?.status === 'paid') return refusals.length === 0 && now - Date.parse(basket.createdAt) > PAID_SHOWN_MS;
+  return basket?.status === 'abandoned' && lineCount + unpriced.length === 0;
+};
+
 export const pricesOf = (product: ShelfProduct | undefined, templates: ScaleTemplates): ShelfPrices => ({
   find: ean => (ean === product?.ean ? product : undefined),
   templates,

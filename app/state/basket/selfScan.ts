@@ -7,7 +7,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { PriceListKeeper } from '../../repositories/priceListKeeper';
 import type { ApiClient } from '../../services/api/apiClient';
 import { createPriceLists } from '../../services/basket/priceLists';
-import { changesBetween, statusOf, type Trip } from '../../services/basket/trip';
+import { changesBetween, isSpent, statusOf, type Trip } from '../../services/basket/trip';
 import type { ServerClock } from '../../services/clock/serverClock';
 import type { Haptics } from '../../services/device/haptics';
 import type { PhoneSignals } from '../../services/device/phoneSignals';
@@ -110,7 +110,8 @@ export function createSelfScan(dependencies: Dependencies): SelfScan {
       if (running) retry.schedule();
       return;
     }
-    const after = state().trip;
+    const { trip: after, lines } = state();
+    if (after && isSpent(after, lines.length, clock.now())) trips.set(NO_TRIP);
     // The server disagreed with the list about a price or a recall, so the list is probably out of date.
     if (before && after && after.changes.length + after.refusals.length > before.changes.length + before.refusals.length)
       priceLists.distrust();
