@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { CreateAxiosDefaults } from 'axios';
 import { randomUUID } from 'expo-crypto';
-import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import type { KeyValueDisk } from './repositories/phoneStorage';
 import { createPriceListFile } from './repositories/priceListFile';
@@ -16,6 +15,7 @@ import type { CrashReporter } from './services/crashes/crashReporter';
 import { createHaptics, type Haptics } from './services/device/haptics';
 import { displayDevice } from './services/device/displayDevice';
 import { lockDevice } from './services/device/lockDevice';
+import { phoneLanguage } from './services/device/phoneLanguage';
 import { createPhoneSignals, type PhoneSignals } from './services/device/phoneSignals';
 import { canShowMap } from './services/links/mapSupport';
 import { createOutsideLinks, type OutsideLinks } from './services/links/outsideLinks';
@@ -32,6 +32,8 @@ import { createToasts, type Toasts } from './services/toasts/toasts';
 export interface Devices {
   serverAddress: string;
   httpAdapter?: CreateAxiosDefaults['adapter'];
+  /** Resolves once the first screen is on the glass. */
+  firstPaint?: Promise<void>;
   disk: KeyValueDisk;
   vault: Vault;
   signals: PhoneSignals;
@@ -61,8 +63,9 @@ export interface Devices {
   newId(): string;
 }
 
-export function composeDevices(): Devices {
+export function composeDevices(firstPaint?: Promise<void>): Devices {
   return {
+    firstPaint,
     // The web build is served by the server that it talks to.
     serverAddress: Platform.OS === 'web' ? '' : checkedServerAddress(process.env.EXPO_PUBLIC_API_URL, { release: !__DEV__ }),
     disk: AsyncStorage,
@@ -71,7 +74,7 @@ export function composeDevices(): Devices {
     location: createLocator(),
     crashes: createCrashReporter(Platform.OS),
     toasts: createToasts(),
-    phoneLanguage: getLocales()[0].languageCode,
+    phoneLanguage: phoneLanguage(),
     createPush: createLocalPush,
     // Offers and receipts
     pdfSharer: createPdfSharer(),
@@ -91,6 +94,6 @@ export function composeDevices(): Devices {
     links: createOutsideLinks(),
     hasMap: canShowMap(),
 
-    newId: randomUUID,
+    newId: () => randomUUID(),
   };
 }

@@ -32,6 +32,7 @@ export function composeFoundation(devices: Devices): FoundationServices {
   const api = createApiClient({
     baseUrl: devices.serverAddress,
     adapter: devices.httpAdapter,
+    notBefore: devices.firstPaint,
     credentials: session.credentials,
     onUnauthorised: token => void session.lapse(token).catch(onFault),
     onReach: reached => network.report(reached),

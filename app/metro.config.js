@@ -2,8 +2,10 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// A module runs when it is first used, so the first screen pays only for what it draws.
-config.transformer.getTransformOptions = async () => ({ transform: { experimentalImportSupport: true, inlineRequires: true } });
+// A module runs when it is first used, so the first screen pays only for what it draws. The entry is left out, so that
+// Expo's globals, its chunk loader among them, are in place before the app starts.
+const inlineRequires = { blockList: { [require.resolve('./index.ts')]: true } };
+config.transformer.getTransformOptions = async () => ({ transform: { experimentalImportSupport: true, inlineRequires } });
 
 // Phones get axios as one file. The web would get it as 59, half as large again.
 config.resolver.resolveRequest = (context, name, platform) =>

@@ -1,5 +1,5 @@
 import { type SymbolOutline, wholePixelWidth } from '@loyalty/core/symbols/outline';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { LIGHT_THEME } from '../../utils/theme';
@@ -21,6 +21,11 @@ const { ink, paper } = LIGHT_THEME.colors;
 /** Black on white in either theme, as large as whole-pixel modules allow. */
 export function SymbolView({ symbol, label, size, sideways = false }: SymbolViewProps): ReactElement {
   const [room, setRoom] = useState(0);
+  const paperView = useRef<View>(null);
+  // In a browser `onLayout` comes a frame late, and the code belongs in the first one.
+  useLayoutEffect(() => {
+    if (Platform.OS === 'web') setRoom((paperView.current as unknown as HTMLElement)[sideways ? 'offsetHeight' : 'offsetWidth']);
+  }, [sideways]);
   const square = symbol.width === symbol.height;
   const along = wholePixelWidth(symbol, square ? Math.min(room, size) : room, PixelRatio.get());
   const across = square ? along : size;
@@ -30,6 +35,7 @@ export function SymbolView({ symbol, label, size, sideways = false }: SymbolView
 
   return (
     <View
+      ref={paperView}
       accessible
       role="img"
       aria-label={label}

@@ -31,6 +31,8 @@ export interface Credentials {
 interface Dependencies {
   baseUrl: string;
   adapter?: CreateAxiosDefaults['adapter'];
+  /** Calls wait for it, so that the barcode is drawn before any time goes to the network. */
+  notBefore?: Promise<void>;
   credentials(): Credentials | undefined;
   onUnauthorised(token: string): void;
   onReach(reached: boolean): void;
@@ -47,19 +49,16 @@ function refusalOf({ status, data }: AxiosResponse<Partial<RefusalBody> | null>)
   return new ApiError(status, code, message, details);
 }
 
-export function createApiClient({ baseUrl, adapter, credentials, onUnauthorised, onReach }: Dependencies): ApiClient {
-  const http = axios.create({ baseURL: baseUrl, timeout: TIMEOUT_MS, allowAbsoluteUrls: false, ...(adapter && { adapter }) });
+const bearer = (signer: Credentials | undefined): Record<string, string> => (signer ? { Authorization: `Bearer ${signer.token}` } : {});
 
-  const authHeaders = (): Record<string, string> => {
-    const token = credentials()?.token;
-    return token ? { Authorization: `Bearer ${token}` } : {};
-  };
+function createHttp({ baseUrl, adapter, credentials, onUnauthorised, onReach }: Dependencies): AxiosInstance {
+  const http = axios.create({ baseURL: baseUrl, timeout: TIMEOUT_MS, allowAbsoluteUrls: false, ...(adapter && { adapter }) });
 
   http.interceptors.request.use(
     (request: SignedRequest) => {
       if (request.headers.has('Authorization')) return request;
       const signer = credentials();
-      request.headers.set(authHeaders());
+      request.headers.set(bearer(signer));
       request.signer = () => signer;
       return request;
     },
@@ -85,15 +84,28 @@ export function createApiClient({ baseUrl, adapter, credentials, onUnauthorised,
     }
   );
 
+  return http;
+}
+
+export function createApiClient(dependencies: Dependencies): ApiClient {
+  const { baseUrl, credentials } = dependencies;
+  let held = dependencies.notBefore;
+  void held?.then(() => (held = undefined));
+  let instance: AxiosInstance | undefined;
+  const http = (): AxiosInstance => (instance ??= createHttp(dependencies));
+
   return {
-    http,
-    authHeaders,
+    get http() {
+      return http();
+    },
+    authHeaders: () => bearer(credentials()),
     urlOf: path => (path.startsWith('/') ? baseUrl + path : path),
     async call(key, ...[input, options]) {
+      if (held) await held;
       const parts: { params?: object; query?: object; body?: unknown } = input ?? {};
       const { method, url } = routeTarget(key, parts);
       const data = method === 'GET' ? undefined : (parts.body ?? {});
-      const response = await http.request({ method, url, data, timeout: options?.timeoutMs ?? TIMEOUT_MS, signal: options?.signal });
+      const response = await http().request({ method, url, data, timeout: options?.timeoutMs ?? TIMEOUT_MS, signal: options?.signal });
       return response.data;
     },
   };

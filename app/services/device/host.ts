@@ -3,11 +3,12 @@ import type { i18n as Translator } from 'i18next';
 
 export interface HostNeeds {
   i18n: Translator;
+  firstPaint: Promise<void>;
   onFault(error: unknown): void;
 }
 
-/** Sets up what surrounds the app, and returns what to call once its first screen is drawn. */
-export function prepareHost({ onFault }: HostNeeds): () => void {
+/** Sets up what surrounds the app. */
+export function prepareHost({ firstPaint, onFault }: HostNeeds): void {
   SplashScreen.preventAutoHideAsync().catch(onFault);
-  return SplashScreen.hide;
+  void firstPaint.then(SplashScreen.hide);
 }

@@ -1,8 +1,6 @@
 import { loadSharedChunkLater } from '../offline/sharedChunk';
 import type { HostNeeds } from './host';
 
-/** A barcode is drawn a frame after its screen, once its room has been measured. */
-const LOAD_MORE_AFTER_MS = 60;
 /** After the first screen and the screens that it prefetches, which the browser then has in its cache. */
 const STORE_BUILD_AFTER_MS = 1_000;
 
@@ -17,15 +15,10 @@ function keepBuildForOffline(): void {
   setTimeout(() => workers.register('/service-worker.js').catch(() => undefined), STORE_BUILD_AFTER_MS);
 }
 
-export function prepareHost({ i18n }: HostNeeds): () => void {
+export function prepareHost({ i18n, firstPaint }: HostNeeds): void {
   const declareLanguage = (): void => void (document.documentElement.lang = i18n.language);
   declareLanguage();
   i18n.on('languageChanged', declareLanguage);
-
-  let onDrawn: () => void;
-  loadSharedChunkLater(new Promise(resolve => (onDrawn = resolve)));
-  return () => {
-    requestAnimationFrame(() => setTimeout(onDrawn, LOAD_MORE_AFTER_MS));
-    keepBuildForOffline();
-  };
+  loadSharedChunkLater(firstPaint);
+  void firstPaint.then(keepBuildForOffline);
 }
