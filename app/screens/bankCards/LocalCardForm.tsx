@@ -1,6 +1,5 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -8,7 +7,6 @@ import { Field } from '../../components/Field';
 import { Screen } from '../../components/Screen';
 import { useToday } from '../../hooks/useToday';
 import { readCardEntry, testCardEntry, tidyCardEntry, type CardEntry, type CardFacts } from '../../utils/cardEntry';
-import { space } from '../../utils/theme';
 
 /** The local provider's secure form. What is typed lives in this component's state and nowhere else. */
 export function LocalCardForm({ onDone }: { onDone(facts: CardFacts): void }): ReactElement {
@@ -39,22 +37,11 @@ export function LocalCardForm({ onDone }: { onDone(facts: CardFacts): void }): R
         actions={[{ label: t('pay.form.fill'), onPress: () => setEntry(testCardEntry(today)) }]}
       />
       <Field {...field('number')} />
-      <View style={styles.pair}>
-        <View style={styles.half}>
-          <Field {...field('expiry')} placeholder={t('pay.form.expiryShape')} />
-        </View>
-        <View style={styles.half}>
-          <Field {...field('securityCode')} secureTextEntry />
-        </View>
-      </View>
+      <Field {...field('expiry')} placeholder={t('pay.form.expiryShape')} />
+      <Field {...field('securityCode')} secureTextEntry />
       <AppText variant="small" tone="muted">
         {t('pay.cards.safe')}
       </AppText>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  half: { flexGrow: 1, flexBasis: 130 },
-});
