@@ -53,7 +53,7 @@ test('a guest has stores and catalogues, and signs in from anything else to link
 
   await page.goto('/');
   await button(page, 'Continue as a guest').click();
-  await button(page, 'Store finder').click();
+  await button(page, 'Stores').click();
   await expect(page.getByRole('searchbox')).toBeVisible();
   await button(page, 'Back').click();
   for (const tab of ['Home', 'Offers', 'Scan', 'Wallet']) {
