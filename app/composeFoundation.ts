@@ -18,6 +18,7 @@ import { createSession } from './state/session';
 import { createSignOut } from './state/signOut';
 import { ApiError } from './utils/apiError';
 
+const CLOCK_SLACK_MS = 60_000;
 const PROBE_TIMEOUT_MS = 3_000;
 
 export function composeFoundation(devices: Devices): FoundationServices {
@@ -57,12 +58,16 @@ export function composeFoundation(devices: Devices): FoundationServices {
   });
   session.onLeave(events.reset);
 
+  const clock = createServerClock({ api, storage: phoneStorage });
+  // An event from the future means that one of the two clocks has been set since they were last compared.
+  events.subscribe(({ createdAt }) => Date.parse(createdAt) > clock.now() + CLOCK_SLACK_MS && clock.sync().catch(onFault));
+
   const push = devices.createPush({ events, newId });
   const onRefused = (error: unknown): void => toasts.show({ tone: 'danger', text: errorText(i18n, error) });
 
   return {
     api,
-    clock: createServerClock({ api, storage: phoneStorage }),
+    clock,
     crashes,
     events,
     i18n,

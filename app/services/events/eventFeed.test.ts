@@ -45,3 +45,12 @@ test('after the app was closed, a notice is delivered and its old sale is not', 
   phone.setOnline(true);
   await waitFor(() => expect(heard).toEqual(['notice']));
 });
+
+test("an event from the future puts the app's clock right", async () => {
+  const phone = await listeningPhone();
+  const { clock } = phone.services;
+  await clock.sync();
+  clock.store.setState({ offsetMs: -86_400_000 });
+  await payAtTill(phone);
+  await waitFor(() => expect(Math.abs(clock.store.getState().offsetMs)).toBeLessThan(3_600_000));
+});
