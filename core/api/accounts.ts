@@ -76,5 +76,5 @@ export const accountRoutes = {
   },
   'GET /account': { role: 'shopper', summary: 'The shopper and their loyalty card', response: accountSchema },
   'PATCH /account': { role: 'shopper', summary: 'Changes preferences', body: accountChangesSchema, response: accountSchema },
-  'DELETE /account': { role: 'shopper', summary: 'Deletes the account; 409 `debts_unpaid` or `sale_pending`', response: doneSchema },
+  'DELETE /account': { role: 'shopper', summary: 'Deletes the account; 409 `debts_unpaid` or `sale_pending`', response: accountSchema },
 } as const satisfies RouteTable;

@@ -62,6 +62,10 @@ export const salesOnTheBooksOf = statement<[userId: string], SaleRow>(
   `select ${HEAD}, quote from sales where user_id = $1 and (paid_at is not null or state -> 'moves' is not null)`
 );
 
+export const anyVoucherOrReceiptOf = statement<[userId: string], { id: string }>(`
+  (select id from vouchers where user_id = $1 limit 1)
+  union all (select id from sales where user_id = $1 and paid_at is not null limit 1)`);
+
 export const saleIdsOf = statement<[userId: string], { id: string }>('select id from sales where user_id = $1');
 
 export type DueSales = (now: Date, limit: number) => Call<{ userId: string; id: string }>;

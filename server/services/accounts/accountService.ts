@@ -65,13 +65,15 @@ export class AccountService {
     await db.forShopper(userId, tx => updateUser(tx, userId, { cardStatus }));
   }
 
-  delete(userId: string): Promise<void> {
+  /** Answers with the account as it was. */
+  delete(userId: string): Promise<ShopperAccount> {
     return this.withUser(userId, async (tx, user) => {
       for (const hooks of this.hooks) await hooks.erase?.(tx);
       await deleteShopperRows(tx, userId);
       await deleteLookups(tx, user);
       tx.write(deleteSessionsOf(userId, null));
       tx.write(deleteDemoMailsTo(user.email as string));
+      return accountView(user);
     });
   }
 

@@ -95,6 +95,13 @@ describe('linking a card', () => {
     expect((await onboard(shopper, withReceipt)).status).toBe(200);
   });
 
+  test('a card links after a sale that was never paid, and a blocked one stays blocked', async () => {
+    const number = await importCard();
+    await shop.till.call('PUT /till/sales/:ref', { params: { ref: randomUUID() }, body: { code: number, lines: TICKET } });
+    await server.admin.call('PUT /admin/cards/:number/status', { params: { number }, body: { status: 'blocked' } });
+    expect((await onboard(await newcomer(), number)).body).toMatchObject({ card: { number, status: 'blocked' } });
+  });
+
   test('an account may try 10 numbers an hour', async () => {
     const shopper = await newcomer();
     const statuses = [];
@@ -134,7 +141,7 @@ describe('deleting an account', () => {
     expect(await shopper.send('DELETE /account')).toMatchObject({ status: 409, body: { code: 'debts_unpaid' } });
     await shopper.call('POST /payments/:id/pay-now', { params: { id: owned.payments }, body: {} });
     const before = await everyRow(server.db);
-    await shopper.call('DELETE /account');
+    expect(await shopper.call('DELETE /account')).toMatchObject({ user, card: { number: cardNumber } });
 
     const after = await everyRow(server.db);
     const traces = {

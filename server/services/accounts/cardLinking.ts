@@ -1,5 +1,6 @@
 import { lockShopper, type ShopperTransaction } from '../../database/transaction';
 import { findUser, pointEmailAt, updateUser, userIdOfCard, type UserRow } from '../../repositories/accountRepository';
+import { anyVoucherOrReceiptOf } from '../../repositories/saleRepository';
 import { moveSessions } from '../../repositories/sessionRepository';
 import { copyShopperRows, deleteShopperRows, tablesWithRowsOf } from '../../repositories/shopperRows';
 import { conflict, notFound, type Refusal } from '../../utils/refusal';
@@ -16,10 +17,9 @@ const lockLinkableCard = async (tx: ShopperTransaction, cardNumber: string, emai
   // A card's number is printed on it for anyone to read, so it cannot be the only key to something of value.
   const isProven =
     card.cardEmail === null
-      ? card.kittyBalanceCents === 0 && (await tablesWithRowsOf(tx, card.userId)).length === 0
+      ? card.kittyBalanceCents === 0 && !(await tx.one(anyVoucherOrReceiptOf(card.userId)))
       : card.cardEmail === email;
   if (!isProven) throw conflict('ask_at_desk', "This card is not registered to your e-mail address; ask at the store's desk");
-  if (card.cardStatus === 'blocked') throw conflict('card_blocked', "This card is blocked; ask at the store's desk");
   return card;
 };
 
