@@ -49,6 +49,9 @@ export const linesAtFinish = (lines: readonly ScannedLine[], prices: ShelfPrices
     const code = line.labelCode ? parseProductCode(line.labelCode) : { ean: line.ean };
     const today = code && resolveCode(code, prices);
     if (today?.outcome !== 'found') return line;
-    return lineFromItem(line.id, { ...line, ...today, unitCents: Math.min(line.unitCents, today.unitCents) }, line.qty);
+    // A till's own price was for the units that staff saw. After Reopen the shopper could add any number at that price.
+    const pricedByTill = !line.labelCode && line.id !== line.ean;
+    const unitCents = pricedByTill ? today.unitCents : Math.min(line.unitCents, today.unitCents);
+    return lineFromItem(line.id, { ...line, ...today, unitCents }, line.qty);
   }),
 });

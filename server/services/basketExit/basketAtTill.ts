@@ -3,7 +3,7 @@ import { linesAtFinish, type ScannedLine } from '@loyalty/core/basket/lines';
 import type { BasketExit, StoredBasket } from '../../database/tables/baskets';
 import type { ShopperTransaction } from '../../database/transaction';
 import { lockLiveBasket } from '../../repositories/basketRepository';
-import { conflict, notFound } from '../../utils/refusal';
+import { notFound } from '../../utils/refusal';
 import type { Shelf } from '../reference/shelf';
 import { type Money, nowMs, todayOf } from '../sales/money';
 import { CLAIM_MS, codeExpired, codeUsed } from '../sales/presentedCode';
@@ -24,7 +24,7 @@ const holds = (money: Money, sale: Sale, { exit }: StoredBasket): boolean =>
 
 /** Takes the basket from any other sale that may be displaced, and answers with this sale's claim on it. */
 async function claim(money: Money, tx: ShopperTransaction, sale: Sale, basket: StoredBasket, takeOver: boolean): Promise<Claimed> {
-  if (basket.storeId !== sale.storeId) throw conflict('wrong_store', 'This basket was filled in another store');
+  if (basket.storeId !== sale.storeId) throw notFound('wrong_store', 'This basket was filled in another store');
   const now = nowMs(money);
   const earlier = basket.exit?.claim;
   const isOwn = earlier?.saleId === sale.id;
@@ -94,9 +94,13 @@ export function correctBasket(
   tillLines: readonly TillLine[],
   shelf: Shelf
 ): void {
+  // Pricing shows units of one product at one price as one line, so the basket must hold them as one, under the id it had.
+  const keyOf = (line: ScannedLine): string => (line.labelCode ? line.id : `${line.ean} ${line.unitCents}`);
+  const ids = new Map(basket.lines.map(line => [keyOf(line), line.id]));
   const merged = new Map<string, ScannedLine>();
   for (const line of resolveTillLines(tillLines, shelf, money.settings.scaleTemplates, basket.lines)) {
-    merged.set(line.id, { ...line, qty: line.qty + (merged.get(line.id)?.qty ?? 0) });
+    const key = keyOf(line);
+    merged.set(key, { ...line, id: ids.get(key) ?? line.id, qty: line.qty + (merged.get(key)?.qty ?? 0) });
   }
   saveBasket(money, tx, basket, { lines: [...merged.values()] });
 }

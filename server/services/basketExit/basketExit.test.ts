@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Choice } from '@loyalty/core/api/payments';
 import { makeScaleLabel } from '@loyalty/core/barcodes/scaleLabel';
-import { APPLES, type Buyer, COFFEE, expectRefusal, IMMEDIATE, KETTLE, line, PASTA, useShop, WINE } from '../sales/testing/shop';
+import { APPLES, type Buyer, COFFEE, expectRefusal, IMMEDIATE, KETTLE, line, PASTA, useShop, WINE, worth } from '../sales/testing/shop';
 
 const shop = useShop();
 const { server } = shop;
@@ -88,7 +88,7 @@ describe('an exit code', () => {
     const code = await basket.finish();
     await basket.confirm(200);
     const first = await atTheTill(code);
-    await expectRefusal(shop.newSale(await server.newTill('B')).quote({ code, takeOver: true }), 409, 'wrong_store');
+    await expectRefusal(shop.newSale(await server.newTill('B')).quote({ code, takeOver: true }), 404, 'wrong_store');
     const second = shop.newSale(await server.newTill('A'));
     await second.quote({ code, takeOver: true });
     expect((await first.read()).status).toBe('voided');
@@ -199,6 +199,36 @@ describe('staff', () => {
     expect(await basket.read()).toMatchObject({ totalCents: 1200, confirmed: false, lines: [{ qty: 2 }, { grams: 1000 }] });
     await basket.confirm(1200);
     expect((await sale.commit(1200)).status).toBe(200);
+  });
+
+  it('can send a correction again, and name a label by its id with or without a price of their own', async () => {
+    const basket = await fill(await shop.newBuyer(), [makeScaleLabel(APPLES, 1000), PASTA]);
+    const sale = await atTheTill(await basket.finish());
+    const { id } = (await sale.read()).lines[0]!;
+    const kept = await sale.quote({ lines: [line(id), line(PASTA), { ...line(PASTA), unitCents: 200 }] });
+    expect(kept.body.lines).toMatchObject([{ id }, { id: PASTA, qty: 2 }]);
+
+    const markdown = { lines: [{ ...line(id), unitCents: 50 }] };
+    const first = await sale.quote(markdown);
+    expect(first.body.lines).toMatchObject([{ ean: APPLES, grams: 1000, totalCents: 50 }]);
+    expect((await sale.quote(markdown)).body).toEqual(first.body);
+  });
+
+  it('give a price of their own for one sale, and not for what the shopper adds after Reopen', async () => {
+    const buyer = await shop.newBuyer();
+    const basket = await fill(buyer, [KETTLE]);
+    await (await atTheTill(await basket.finish())).quote({ lines: worth(100) });
+    const params = { ...basket.params, lineId: (await basket.reopen()).body.lines[0]!.id };
+    await buyer.call('PATCH /baskets/:id/lines/:lineId', { params, body: { opId: randomUUID(), qty: 3 } });
+    await basket.finish();
+    expect((await basket.read()).totalCents).toBe(9000);
+  });
+
+  it('can take the basket after the loyalty number has opened the sale', async () => {
+    const buyer = await shop.newBuyer();
+    await fill(buyer, [PASTA]);
+    const sale = await atTheTill(buyer.cardNumber);
+    expect((await sale.quote({ basket: true })).body).toMatchObject({ dueCents: 200, checks: ['rescan'] });
   });
 
   it('cannot sell a recalled product, whenever it was recalled', async () => {

@@ -33,7 +33,7 @@ async function present(
     if (tx.shopper.cardNumber !== presented.code) throw unknownCode();
     sale.state.grant = undefined;
   }
-  if (presented && request.basket) return takeLiveBasket(money, tx, sale, shelf, request.takeOver === true);
+  if (request.basket && (presented || !sale.state.basketId)) return takeLiveBasket(money, tx, sale, shelf, request.takeOver === true);
   return basketOfSale(tx, sale);
 }
 
@@ -59,7 +59,8 @@ export async function quoteSale(money: Money, till: Till, ref: string, request: 
       const sale = row ? saleFrom(row) : newSale(userId, id, till);
       const basket = await present(money, tx, sale, presented, request, books.shelf);
       const pricer = { shelf: books.shelf, offers: books.offers, queries: tx, shopper: tx.shopper, uses };
-      if (basket && request.lines?.length) correctBasket(money, tx, basket, request.lines, books.shelf);
+      // A correction can give lines new ids, so one that names the old ones cannot be applied twice.
+      if (basket && request.lines?.length && sale.state.request !== digest) correctBasket(money, tx, basket, request.lines, books.shelf);
       if (request.lines && !basket) {
         const items = saleItemsOf(resolveTillLines(request.lines, books.shelf, money.settings.scaleTemplates), books.shelf);
         sale.quote = await priceItems(money, pricer, items, choiceOf(tx.shopper, sale, undefined));

@@ -3,7 +3,7 @@ import { shrinkParts } from '@loyalty/core/instalments';
 import { type ReturnedLine, returnedShare, workOutRefund } from '@loyalty/core/refunds';
 import type { ProviderCall, SaleRefund } from '../../database/tables/money';
 import type { ShopperTransaction } from '../../database/transaction';
-import { bindRefund } from '../../repositories/saleLookupRepository';
+import { bindRefund, refundLookupOf } from '../../repositories/saleLookupRepository';
 import { saleOf } from '../../repositories/saleRepository';
 import { conflict, notFound } from '../../utils/refusal';
 import { reviewCredit } from '../payments/credit';
@@ -89,7 +89,8 @@ export async function refundSale(money: Money, till: Till, ref: string, request:
   const refundIn = ({ state }: Sale): SaleRefund | undefined => state.refunds?.find(refund => refund.id === id);
   const callsIn = ({ state }: Sale): ProviderCall[] => state.calls?.filter(call => call.requestId === id) ?? [];
 
-  const userId = await lookUpShopper(money, saleId);
+  const [userId, [bound]] = await Promise.all([lookUpShopper(money, saleId), money.db.read(refundLookupOf(id))]);
+  if (bound && bound.saleId !== saleId) throw refUsed();
   const row = userId && (await money.db.one(saleOf(userId, saleId)));
   if (!row || !hasReceipt(row)) throw receiptNotFound();
   // Checked before the reference is bound to this receipt, so that a mistake does not use the reference up.

@@ -64,6 +64,7 @@ describe('a refund', () => {
     expect(answers.map(({ body }) => body.status)).toEqual(['pending', 'pending']);
     await expectRefusal(shop.refund(id, [{ id: COFFEE, qty: 2 }], ref), 409, 'ref_used');
     await expectRefusal(shop.refund(other.id, one(COFFEE), ref), 409, 'ref_used');
+    await expectRefusal(shop.refund(other.id, one(KETTLE), ref), 409, 'ref_used');
     await server.advance(60);
     expect((await shop.refund(id, one(COFFEE), ref)).body).toMatchObject({ status: 'done', cardCents: 1000 });
     expect(await buyer.card.book()).toEqual([3000, 1000, -1000]);

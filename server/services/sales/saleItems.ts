@@ -63,7 +63,7 @@ function listedLine({ code, qty }: TillLine, id: string, shelf: Shelf, templates
   return lineFromItem(found.labelCode ? id : found.product.ean, found, qty);
 }
 
-/** The till's lines, priced. A product that is in `frozen`, a basket being corrected, keeps the price it has there. */
+/** The till's lines, priced. A line of `frozen`, a basket being corrected, can be named by its id, and keeps the price it has there. */
 export function resolveTillLines(
   tillLines: readonly TillLine[],
   shelf: Shelf,
@@ -72,6 +72,10 @@ export function resolveTillLines(
 ): ScannedLine[] {
   const frozenById = new Map(frozen.map(line => [line.id, line]));
   const frozenByLabel = new Map(frozen.map(line => [line.labelCode, line]));
+  const atFrozenPrice = (line: ScannedLine): ScannedLine => {
+    const earlier = line.labelCode ? frozenByLabel.get(line.labelCode) : frozenById.get(line.id);
+    return earlier ? { ...earlier, id: line.id, qty: line.qty } : line;
+  };
   let serial = 0;
   const lines = tillLines.map(tillLine => {
     const { code, qty, unitCents, label } = tillLine;
@@ -79,10 +83,11 @@ export function resolveTillLines(
     while (frozenById.has(`line-${serial}`));
     const id = `line-${serial}`;
 
-    let line = unitCents === undefined ? (frozenById.get(code) ?? listedLine(tillLine, id, shelf, templates)) : undefined;
-    line ??= ownPricedLine(tillLine, unitCents!, id, shelf, templates);
-    const earlier = line.labelCode ? frozenByLabel.get(line.labelCode) : frozenById.get(line.id);
-    if (earlier && unitCents === undefined) line = { ...earlier, id: line.labelCode ? id : earlier.id, qty };
+    const named = frozenById.get(code);
+    let line: ScannedLine;
+    if (named) line = unitCents === undefined || unitCents === named.unitCents ? { ...named, qty } : { ...named, id, qty, unitCents };
+    else if (unitCents === undefined) line = atFrozenPrice(listedLine(tillLine, id, shelf, templates));
+    else line = ownPricedLine(tillLine, unitCents, id, shelf, templates);
     if (label) line.label = label;
     return line;
   });
