@@ -1,0 +1,54 @@
+import type { Visit } from './visit';
+
+/** A guest looks around, makes an account, and finds every list empty. */
+export const arriving = async ({ page, server, t, stop, press, tab, button }: Visit) => {
+  const email = `new.${Date.now()}@example.test`;
+  await page.goto('/');
+  await stop('welcome', t('account.welcome.promise'));
+  await press(t('account.welcome.guest'));
+  await stop('guest-menu', t('account.guestTitle'));
+  await tab(t('common.tabs.offers'));
+  await stop('guest-gate', t('common.guest.title'));
+
+  await press(t('common.signIn'));
+  await press(t('account.signIn.usePassword'));
+  await stop('sign-in-password', t('account.signIn.passwordTitle'));
+  await press(t('account.signIn.useCode'));
+  await press(t('account.signIn.sendCode'));
+  await stop('sign-in-bad-address', t('account.signIn.badEmail'));
+  await page.getByLabel(t('account.signIn.email'), { exact: true }).fill(email);
+  await press(t('account.signIn.sendCode'));
+  await stop('sign-in-code', t('account.signIn.codeTitle'));
+  await page.getByLabel(t('account.signIn.code')).fill(await server.mailedCode(email));
+  await press(t('common.continue'));
+
+  await stop('onboarding-store', t('account.onboarding.storeTitle'));
+  await press(t('account.onboarding.skip'));
+  await stop('onboarding-notifications', t('account.onboarding.pushTitle'));
+  await press(t('account.onboarding.pushOff'));
+  await stop('onboarding-card', t('account.onboarding.cardTitle'));
+  await press(t('account.onboarding.finish'));
+  await stop('home-new', t('home.chooseStore'));
+
+  await press(t('home.pay'));
+  await stop('code-no-bank-card', t('pay.choice.noCard'));
+  await press(t('pay.cards.add'));
+  await press(t('pay.form.save'));
+  await stop('bank-card-form', t('pay.form.errors.number'));
+
+  await page.goto('/wallet');
+  await stop('receipts-empty', t('receipts.empty.title'));
+  await tab(t('wallet.segments.cards'));
+  await press(t('wallet.add'));
+  await page.getByLabel(t('wallet.form.retailer')).fill('Librairie du Canal');
+  await page.getByLabel(t('wallet.form.number')).fill('4006381333931');
+  await stop('other-card-form', t('wallet.form.format'));
+  await press(t('wallet.form.save'));
+  await stop('other-cards', t('wallet.note'));
+  await button('Librairie du Canal').click();
+  await stop('other-card', page.getByText(t('wallet.cardNote'), { exact: true }));
+
+  await page.goto('/profile/delete');
+  await press(t('account.deletion.action'));
+  await stop('deletion-question', t('account.deletion.confirm'));
+};

@@ -1,0 +1,67 @@
+import type { Visit } from './visit';
+
+/** A regular shopper opens every tab and every row of the menu, then loses signal. */
+export const browsing = async ({ page, server, t, stop, press, tab, button, enterAsRegular }: Visit) => {
+  const { store, products } = server.setup;
+  const back = () => press(t('common.back'));
+  await enterAsRegular('/');
+  await stop('home', store.name);
+
+  await tab(t('common.tabs.offers'));
+  await stop('offers', t('offers.activateAll'));
+  const title = products.find(each => each.offerTitle)!.offerTitle!;
+  await page.getByRole('searchbox').fill(title);
+  await press(t('offers.actionOn', { action: t('offers.activate'), title }));
+  await press(t('offers.actionOn', { action: t('offers.states.activated'), title }));
+  await stop('offer', t('offers.detail.pricesAt', { store: store.name }));
+  await back();
+
+  await tab(t('common.tabs.wallet'));
+  await stop('receipts', button(store.name));
+  await tab(t('wallet.segments.vouchers'));
+  await stop('vouchers', page.getByTestId('voucher').first());
+
+  await tab(t('common.tabs.more'));
+  await stop('menu', t('account.profile.title'));
+  await button(t('kitty.title')).click();
+  await stop('kitty', t('kitty.type.cashback'));
+  await back();
+  await button(t('pay.cards.title')).click();
+  await stop('bank-cards', t('pay.cards.default'));
+  await back();
+  await button(t('pay.plans.title')).click();
+  await stop('plans', page.getByTestId('plan').first());
+  await back();
+  await button(t('deals.title')).click();
+  await stop('deals', t('deals.howItWorks'));
+  await back();
+
+  await button(t('catalogues.title')).click();
+  await stop('catalogues', t('catalogues.national'));
+  await button(t('catalogues.national')).click();
+  await stop('catalogue', button(t('catalogues.next')));
+  await back();
+  await back();
+
+  await button(t('stores.title')).click();
+  await stop('finder', t('stores.location.denied'));
+  await press(t('stores.showMap'));
+  await stop('finder-map', t('stores.map.hint'));
+  await page.goto(`/stores/${store.id}`);
+  await stop('store', t('stores.hours.title'));
+
+  await page.goto('/profile');
+  await stop('profile', t('account.profile.offers'));
+  await button(t('account.profile.changePassword')).click();
+  await stop('password', t('account.signIn.sendCode'));
+  await back();
+  await button(t('account.deletion.title')).click();
+  await stop('deletion-with-debts', t('account.deletion.debtsHint'));
+  await back();
+  await back();
+
+  await page.context().setOffline(true);
+  await stop('home-offline', t('home.offline'));
+  await press(t('home.pay'));
+  await stop('code-offline', t('pay.code.offline'));
+};
