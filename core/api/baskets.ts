@@ -55,7 +55,7 @@ export type SelfScanBasket = z.infer<typeof selfScanBasketSchema>;
 export type BasketEdit = z.infer<typeof basketEditSchema>;
 
 const lineParams = idParams.extend({ lineId: lineIdSchema });
-const basketRoute = { role: 'shopper', params: idParams, response: selfScanBasketSchema } as const;
+const basketRoute = { role: 'shopper', owned: true, params: idParams, response: selfScanBasketSchema } as const;
 
 export const basketRoutes = {
   'GET /stores/:id/price-list': {
@@ -66,12 +66,13 @@ export const basketRoutes = {
   },
   'POST /baskets': {
     role: 'shopper',
+    owned: true,
     summary:
       'Opens a basket, or answers with the live one in that store; 409 `no_self_scan`, or `basket_elsewhere` while one with lines is live',
     body: z.object({ storeId: idSchema }),
     response: selfScanBasketSchema,
   },
-  'GET /baskets/current': { role: 'shopper', summary: 'The live basket, or 404', response: selfScanBasketSchema },
+  'GET /baskets/current': { role: 'shopper', owned: true, summary: 'The live basket, or 404', response: selfScanBasketSchema },
   'GET /baskets/:id': { ...basketRoute, summary: 'One basket' },
   'DELETE /baskets/:id': { ...basketRoute, summary: 'Abandons an open basket' },
   'POST /baskets/:id/lines': { ...basketRoute, summary: 'Adds a scanned code', body: addSchema },

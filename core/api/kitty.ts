@@ -26,12 +26,14 @@ export type Voucher = z.infer<typeof voucherSchema>;
 export const kittyRoutes = {
   'GET /kitty': {
     role: 'shopper',
+    owned: true,
     summary: 'The balance and the ledger, newest first',
     query: cursorQuery,
     response: listOf(kittyEntrySchema).extend({ balanceCents: centsSchema, pendingCents: centsSchema }),
   },
   'GET /vouchers': {
     role: 'shopper',
+    owned: true,
     summary: 'Vouchers, newest first',
     query: cursorQuery.extend({ status: voucherSchema.shape.status.optional() }),
     response: listOf(voucherSchema),

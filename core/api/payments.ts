@@ -61,7 +61,9 @@ export const cardPaymentSchema = z.object({
   outstandingCents: centsSchema,
   overdueCents: centsSchema,
   inFlight: z.boolean().describe('An attempt is waiting for the provider'),
-  instalments: z.array(instalmentSchema).describe('Four for a plan, one for a deferred debit, none for an immediate payment'),
+  instalments: z
+    .array(instalmentSchema.extend({ paymentId: idSchema }))
+    .describe('Four for a plan, one for a deferred debit, none for an immediate payment'),
 });
 
 export const creditStandingSchema = z.object({
@@ -92,10 +94,17 @@ export type DeclineReason = z.infer<typeof declineReasonSchema>;
 export type LatestSale = z.infer<typeof latestSaleSchema>;
 
 export const paymentRoutes = {
-  'GET /payment-methods': { role: 'shopper', summary: "The shopper's bank cards", response: listOf(bankCardSchema) },
-  'POST /payment-methods': { role: 'shopper', summary: 'Adds a tokenized bank card', body: tokenizedCardSchema, response: bankCardSchema },
+  'GET /payment-methods': { role: 'shopper', owned: true, summary: "The shopper's bank cards", response: listOf(bankCardSchema) },
+  'POST /payment-methods': {
+    role: 'shopper',
+    owned: true,
+    summary: 'Adds a tokenized bank card',
+    body: tokenizedCardSchema,
+    response: bankCardSchema,
+  },
   'PATCH /payment-methods/:id': {
     role: 'shopper',
+    owned: true,
     summary: 'Makes a card the default',
     params: idParams,
     body: z.object({ isDefault: z.literal(true) }),
@@ -115,6 +124,7 @@ export const paymentRoutes = {
   },
   'GET /payments': {
     role: 'shopper',
+    owned: true,
     summary: 'Card payments, newest first; with `open`, only those with something left to pay',
     query: cursorQuery.extend({ open: z.stringbool().optional() }),
     response: listOf(cardPaymentSchema),
@@ -127,6 +137,7 @@ export const paymentRoutes = {
   },
   'POST /payments/:id/pay-now': {
     role: 'shopper',
+    owned: true,
     summary: 'Pays what is overdue or, if nothing is, all that remains; 402 if declined, 409 `attempt_in_flight`',
     params: idParams,
     body: z

@@ -37,13 +37,15 @@ export type Receipt = z.infer<typeof receiptSchema>;
 export const receiptRoutes = {
   'GET /receipts': {
     role: 'shopper',
+    owned: true,
     summary: 'Whole receipts, newest first, 50 a page',
     query: cursorQuery,
     response: listOf(receiptSchema),
   },
-  'GET /receipts/:id': { role: 'shopper', summary: 'One receipt', params: idParams, response: receiptSchema },
+  'GET /receipts/:id': { role: 'shopper', owned: true, summary: 'One receipt', params: idParams, response: receiptSchema },
   'PATCH /receipts/:id': {
     role: 'shopper',
+    owned: true,
     summary: 'Attaches an uploaded PDF',
     params: idParams,
     body: z.object({ pdfUrl: textSchema(200) }),

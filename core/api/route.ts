@@ -13,6 +13,8 @@ export interface RouteSpec {
   consumes?: string;
   /** The JSON answer. Left out when the route only `produces` something else. */
   response?: z.ZodType;
+  /** The answer is the shopper's own: it, and each of its `items`, also carries their `userId`. */
+  owned?: true;
   /** Media type of an answer that is not JSON. */
   produces?: string;
 }

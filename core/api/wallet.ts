@@ -27,15 +27,22 @@ export type OtherCard = z.infer<typeof otherCardSchema>;
 export type OtherCardFields = z.infer<typeof cardFieldsSchema>;
 
 export const walletRoutes = {
-  'GET /cards': { role: 'shopper', summary: "Every card of other retailers, by retailer's name", response: listOf(otherCardSchema) },
+  'GET /cards': {
+    role: 'shopper',
+    owned: true,
+    summary: "Every card of other retailers, by retailer's name",
+    response: listOf(otherCardSchema),
+  },
   'POST /cards': {
     role: 'shopper',
+    owned: true,
     summary: "Keeps another retailer's card; 409 `too_many_other_cards`",
     body: cardFieldsSchema.extend({ id: idSchema.optional().describe('Made by the phone, so that a resend adds nothing') }),
     response: otherCardSchema,
   },
   'PATCH /cards/:id': {
     role: 'shopper',
+    owned: true,
     summary: 'Edits a card; a null `photoUrl` removes its photo',
     params: idParams,
     body: cardFieldsSchema.partial(),

@@ -5,6 +5,7 @@ import type { Till } from '../services/tills/tillKeyService';
 import { Refusal } from '../utils/refusal';
 import type { Mode } from '../utils/settings';
 import type { Gate } from './gate';
+import { withOwner } from './ownedAnswers';
 
 interface Callers {
   guest: unknown;
@@ -43,7 +44,8 @@ export class Api {
 
     const answer = async (request: FastifyRequest, reply: FastifyReply): Promise<unknown> => {
       const { params, query, body, userId, till } = request;
-      return (await handler({ params, query, body, userId, till, request, reply } as unknown as Call<Key>)) ?? {};
+      const result = (await handler({ params, query, body, userId, till, request, reply } as unknown as Call<Key>)) ?? {};
+      return spec.owned ? withOwner(result, request.accountId as string) : result;
     };
 
     this.app.route({

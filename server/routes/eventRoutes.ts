@@ -10,7 +10,7 @@ export const mountEventRoutes = (api: Api, events: EventService, sessions: Sessi
     reply.raw.once('close', () => gone.abort());
     const page = await events.poll(userId, query.after, query.waitSeconds, gone.signal);
     // The phone may have been signed out while it waited.
-    if (page.items.length > 0 && !(await sessions.userIdOf(bearerOf(request)))) throw signedOut();
+    if (page.items.length > 0 && !(await sessions.holderOf(bearerOf(request)))) throw signedOut();
     return page;
   });
 };

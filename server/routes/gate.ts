@@ -12,6 +12,7 @@ import { sha256 } from '../utils/secrets';
 declare module 'fastify' {
   interface FastifyRequest {
     userId: string | undefined;
+    accountId: string | undefined;
     till: Till | undefined;
   }
   interface FastifyContextConfig {
@@ -56,7 +57,11 @@ export class Gate {
   }
 
   private async opens(request: FastifyRequest, role: Role, bearer: string): Promise<unknown> {
-    if (role === 'shopper') return (request.userId = await this.services.sessions.userIdOf(bearer));
+    if (role === 'shopper') {
+      const holder = await this.services.sessions.holderOf(bearer);
+      request.accountId = holder?.accountId;
+      return (request.userId = holder?.userId);
+    }
     if (role === 'till') return (request.till = await this.tills.tillOf(bearer));
     return timingSafeEqual(sha256(bearer), this.adminKeyHash);
   }

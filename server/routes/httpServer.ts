@@ -43,6 +43,7 @@ export const createHttpServer = (settings: Settings, logSink?: LogSink): Fastify
     frameworkErrors: answerError,
   });
   app.decorateRequest('userId', undefined);
+  app.decorateRequest('accountId', undefined);
   app.decorateRequest('till', undefined);
   app.setErrorHandler(answerError);
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart = 'request' }) => data => {

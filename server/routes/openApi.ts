@@ -5,20 +5,27 @@ import type { RouteSpec } from '@loyalty/core/api/route';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { answerSchemaOf } from './ownedAnswers';
 
 const BEARER = { type: 'http', scheme: 'bearer' } as const;
 const FILE = z.string().meta({ format: 'binary' });
 
-const describe = ({ role, summary, params, query, body, consumes, response, produces }: RouteSpec): FastifySchema => ({
-  summary,
-  tags: [role],
-  security: role === 'guest' ? [] : [{ [role === 'demo' ? 'admin' : role]: [] }],
-  params,
-  querystring: query,
-  body: consumes ? (consumes.startsWith('multipart/') ? z.object({ file: FILE }) : FILE) : body,
-  consumes: consumes ? [consumes] : undefined,
-  response: { 200: response ?? { content: { [produces ?? '*/*']: { schema: FILE } } }, default: refusalSchema },
-});
+const describe = (spec: RouteSpec): FastifySchema => {
+  const { role, summary, params, query, body, consumes, produces } = spec;
+  return {
+    summary,
+    tags: [role],
+    security: role === 'guest' ? [] : [{ [role === 'demo' ? 'admin' : role]: [] }],
+    params,
+    querystring: query,
+    body: consumes ? (consumes.startsWith('multipart/') ? z.object({ file: FILE }) : FILE) : body,
+    consumes: consumes ? [consumes] : undefined,
+    response: {
+      200: answerSchemaOf(spec) ?? { content: { [produces ?? '*/*']: { schema: FILE } } },
+      default: refusalSchema,
+    },
+  };
+};
 
 /** Call it before mounting routes. The document is made from the route table, the first time that it is asked for. */
 export const describeRoutes = async (app: FastifyInstance): Promise<void> => {

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { RouteSpec } from '@loyalty/core/api/route';
 import { type RouteAnswer, type RouteInput, type RouteKey, ROUTES } from '@loyalty/core/api/routeTable';
 import { routeTarget } from '@loyalty/core/api/routeTarget';
+import { answerSchemaOf } from '../routes/ownedAnswers';
 
 export interface Answer<Body = unknown> {
   status: number;
@@ -11,7 +11,7 @@ export interface Answer<Body = unknown> {
 
 /** The server does not filter its answers, so every test checks that they hold what the route declares and nothing more. */
 const checkAgainstRoute = (key: RouteKey, body: unknown) => {
-  const result = (ROUTES[key] as RouteSpec).response?.safeParse(body);
+  const result = answerSchemaOf(ROUTES[key])?.safeParse(body);
   if (result?.error) throw new Error(`${key} broke its schema: ${result.error.message}`);
   const plain = (value: unknown) => JSON.parse(JSON.stringify(value));
   if (result && !isDeepStrictEqual(plain(result.data), plain(body)))

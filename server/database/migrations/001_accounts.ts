@@ -44,6 +44,7 @@ create table card_lookup (
 create table sessions (
   token_hash bytea primary key,
   user_id uuid not null,
+  account_id uuid not null,
   last_used_at timestamptz not null
 );
 create index sessions_by_user on sessions (user_id);

@@ -42,7 +42,7 @@ export interface AccountTables {
   users: UsersTable;
   emailLookup: { email: string; userId: string };
   cardLookup: { cardNumber: string; userId: string };
-  sessions: { tokenHash: Buffer; userId: string; lastUsedAt: Date };
+  sessions: { tokenHash: Buffer; userId: string; accountId: string; lastUsedAt: Date };
   signInGuards: SignInGuardsTable;
   events: { userId: string; seq: number; createdAt: Date; happening: JSONColumnType<Happening> };
   tills: { id: string; storeId: string; name: string; keyHash: Buffer; createdAt: Date; revokedAt: Date | null; pausedUntil: Date | null };

@@ -73,6 +73,13 @@ describe('linking a card', () => {
     expect((await tablet.fetch(photoUrl)).status).toBe(200);
     expect((await buyButter(shop.till, tablet, { mode: 'immediate', paymentMethodId: bankCard.id })).status).toBe('paid');
     expect((await (await newcomer(email)).call('GET /account')).card?.number).toBe(number);
+    const owner = { userId: phone.user.id };
+    for (const client of [tablet, await newcomer(email)]) {
+      for (const route of ['GET /cards', 'GET /receipts', 'GET /kitty', 'GET /payments', 'GET /payment-methods'] as const) {
+        expect((await client.call(route)).items[0]).toMatchObject(owner);
+      }
+      expect(await client.call('POST /baskets', { body: { storeId: shop.storeId } })).toMatchObject(owner);
+    }
     expect(await audit()).toEqual({ ok: true, problems: [] });
   });
 

@@ -6,6 +6,7 @@ import {
   deleteSessionsOf,
   findSession,
   insertSession,
+  type SessionHolder,
   touchSession,
 } from '../../repositories/sessionRepository';
 import { DAY_MS, HOUR_MS, shifted } from '../../utils/clock';
@@ -27,7 +28,7 @@ export class SessionService {
   ) {}
 
   /** Asks the database every time, so a sign-out holds at once on every process. */
-  async userIdOf(token: string): Promise<string | undefined> {
+  async holderOf(token: string): Promise<SessionHolder | undefined> {
     const { db, clock } = this.platform;
     const tokenHash = sha256(token);
     const [session] = await db.read(findSession(tokenHash));
@@ -36,12 +37,12 @@ export class SessionService {
     const idleMs = now.getTime() - session.lastUsedMs;
     if (idleMs >= IDLE_LIMIT_MS) return undefined;
     if (idleMs >= TOUCH_AFTER_MS) await db.run(touchSession(tokenHash, now));
-    return session.userId;
+    return session;
   }
 
-  open(tx: ShopperTransaction): string {
+  open(tx: ShopperTransaction, accountId: string): string {
     const token = randomSecret();
-    tx.write(insertSession(sha256(token), tx.shopper.userId, this.platform.clock.now()));
+    tx.write(insertSession(sha256(token), tx.shopper.userId, accountId, this.platform.clock.now()));
     return token;
   }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Language, ShopperAccount } from '@loyalty/core/api/accounts';
+import type { ShopperTransaction } from '../../database/transaction';
 import { claimEmail, findUser, insertUser, updateUser, userIdOfEmail, type UserRow } from '../../repositories/accountRepository';
 import { badRequest, type Refusal, unavailable } from '../../utils/refusal';
 import type { Mail, Mailer } from '../mail/mailer';
@@ -57,7 +58,7 @@ export class SignInService {
     const signedIn = await db.forShopper(userId, async tx => {
       if (passwordHash) await this.sessions.endAll(tx);
       const user = await (passwordHash ? updateUser(tx, userId, { passwordHash }) : findUser(tx, userId));
-      return { token: this.sessions.open(tx), ...accountView(user as UserRow) };
+      return this.signIn(tx, user as UserRow);
     });
     if (userId !== newId) await this.send({ to: email, ...(password ? NEW_PASSWORD_MAIL : NEW_PHONE_MAIL)[signedIn.user.language] });
     return signedIn;
@@ -74,11 +75,16 @@ export class SignInService {
       const user = await findUser(tx, checked.userId);
       // A reset that landed while the old password was being checked must keep its holder out.
       if (user?.passwordHash !== checked.passwordHash) throw wrongPassword();
-      return { token: this.sessions.open(tx), ...accountView(user) };
+      return this.signIn(tx, user);
     });
     await this.guards.forgetPasswordTries(email);
     await this.send({ to: email, ...NEW_PHONE_MAIL[checked.language] });
     return signedIn;
+  }
+
+  private signIn(tx: ShopperTransaction, row: UserRow): SignedIn {
+    const account = accountView(row);
+    return { token: this.sessions.open(tx, account.user.id), ...account };
   }
 
   private async send(mail: Mail): Promise<boolean> {

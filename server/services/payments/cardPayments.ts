@@ -39,7 +39,7 @@ function cardPaymentOf(money: Money, stores: StoreBook, sale: Sale): CardPayment
     outstandingCents: outstandingOf(parts),
     overdueCents: overdueOf(parts, todayOf(money)),
     inFlight: isCharging(state),
-    instalments: parts.map(({ failedTries: _, ...instalment }) => instalment),
+    instalments: parts.map(({ failedTries: _, ...instalment }) => ({ paymentId: id, ...instalment })),
   };
 }
 

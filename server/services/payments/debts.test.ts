@@ -24,10 +24,10 @@ describe('four instalments', () => {
     const buyer = await shop.newBuyer();
     const { id } = await buyer.buy(worth(10_001), IN_FOUR);
     expect((await buyer.payment(id)).instalments).toEqual([
-      { index: 1, dueDate: '2030-03-12', amountCents: 2501, status: 'paid' },
-      { index: 2, dueDate: '2030-04-11', amountCents: 2500, status: 'due' },
-      { index: 3, dueDate: '2030-05-11', amountCents: 2500, status: 'due' },
-      { index: 4, dueDate: '2030-06-10', amountCents: 2500, status: 'due' },
+      { paymentId: id, index: 1, dueDate: '2030-03-12', amountCents: 2501, status: 'paid' },
+      { paymentId: id, index: 2, dueDate: '2030-04-11', amountCents: 2500, status: 'due' },
+      { paymentId: id, index: 3, dueDate: '2030-05-11', amountCents: 2500, status: 'due' },
+      { paymentId: id, index: 4, dueDate: '2030-06-10', amountCents: 2500, status: 'due' },
     ]);
     await server.setClock('2030-04-10T21:50:00Z');
     expect(await buyer.card.book()).toEqual([2501]);

@@ -1,0 +1,15 @@
+import { idSchema } from '@loyalty/core/api/common';
+import type { RouteSpec } from '@loyalty/core/api/route';
+import { z } from 'zod';
+
+/** Rows are keyed by the loyalty card's row, which is not the account's id once a card is linked. So the owner is added here. */
+export const withOwner = (answer: { items?: object[] }, userId: string): object =>
+  answer.items ? { ...answer, items: answer.items.map(item => ({ ...item, userId })), userId } : { ...answer, userId };
+
+/** A route's JSON answer as it is sent. */
+export function answerSchemaOf({ response, owned }: RouteSpec): z.ZodType | undefined {
+  if (!owned || !(response instanceof z.ZodObject)) return response;
+  const owner = { userId: idSchema };
+  const items = response.shape.items as z.ZodArray<z.ZodObject> | undefined;
+  return response.extend(items ? { ...owner, items: z.array(items.element.extend(owner)) } : owner);
+}
