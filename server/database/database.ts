@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import { notFound } from '../utils/refusal';
+import { shopperGone } from '../utils/refusal';
 import { type Engine, lenderOf } from './engine';
 import { kyselyOn, type Lender, LentQueries, type Queries } from './queries';
 import { SharedTrips } from './sharedTrips';
@@ -60,7 +60,7 @@ export class Database extends LentQueries {
     return this.withClient(client =>
       transact(new ShopperTransaction(client), async tx => {
         const [[shopper], ...rows] = await tx.together(lockShopper(userId), ...reads);
-        if (!shopper) throw notFound('unknown_shopper', 'This shopper does not exist, or no longer does');
+        if (!shopper) throw shopperGone();
         tx.shopper = shopper;
         return work(tx, rows as never);
       })

@@ -2,7 +2,7 @@ import type { RouteSpec } from '@loyalty/core/api/route';
 import { type RouteAnswer, type RouteKey, type RouteRequest, ROUTES, type Routes } from '@loyalty/core/api/routeTable';
 import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods, RouteShorthandOptions } from 'fastify';
 import type { Till } from '../services/tills/tillKeyService';
-import { Refusal } from '../utils/refusal';
+import { isShopperGone, UnknownCode } from '../utils/refusal';
 import type { Mode } from '../utils/settings';
 import type { Gate } from './gate';
 import { withOwner } from './ownedAnswers';
@@ -42,11 +42,20 @@ export class Api {
     const { params, query: querystring, body } = spec;
     this.mounted.add(key);
 
-    const answer = async (request: FastifyRequest, reply: FastifyReply): Promise<unknown> => {
+    const attempt = async (request: FastifyRequest, reply: FastifyReply): Promise<unknown> => {
       const { params, query, body, userId, till } = request;
       const result = (await handler({ params, query, body, userId, till, request, reply } as unknown as Call<Key>)) ?? {};
       return spec.owned ? withOwner(result, request.accountId as string) : result;
     };
+
+    // Linking a card or deleting an account can overtake a request, which then starts again from where the shopper now is.
+    // An upload cannot, since its body has been read.
+    const answer = (request: FastifyRequest, reply: FastifyReply): Promise<unknown> =>
+      attempt(request, reply).catch(async error => {
+        if (!isShopperGone(error) || spec.consumes) throw error;
+        await this.gate.admit(request, spec.role);
+        return attempt(request, reply);
+      });
 
     this.app.route({
       ...options,
@@ -66,7 +75,7 @@ export class Api {
     try {
       return await answer();
     } catch (error) {
-      if (error instanceof Refusal && error.code === 'unknown_code') await tills.noteInvalidCode(request.till as Till);
+      if (error instanceof UnknownCode) await tills.noteInvalidCode(request.till as Till);
       throw error;
     }
   }

@@ -32,3 +32,11 @@ export const signedOut = (): Refusal => unauthorised('unauthorised', 'Sign in ag
 
 /** Something that the operator must put right. The command prints its message and no stack. */
 export class OperatorError extends Error {}
+
+/** The shopper's row went while a request was on its way to it: the account was deleted, or moved onto a linked card. */
+export const shopperGone = (): Refusal => notFound('unknown_shopper', 'This shopper does not exist, or no longer does');
+
+export const isShopperGone = (error: unknown): boolean => error instanceof Refusal && error.code === 'unknown_shopper';
+
+/** A code that the server has no record of. A till may present only so many. */
+export class UnknownCode extends Refusal {}

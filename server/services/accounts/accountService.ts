@@ -8,7 +8,7 @@ import { deleteSessionsOf } from '../../repositories/sessionRepository';
 import { deleteShopperRows } from '../../repositories/shopperRows';
 import { findStoreId } from '../../repositories/tillRepository';
 import { HOUR_MS } from '../../utils/clock';
-import { conflict, notFound } from '../../utils/refusal';
+import { conflict, notFound, shopperGone } from '../../utils/refusal';
 import type { Platform } from '../platform';
 import { type RateWindows, tryLater } from '../rateWindows';
 import { accountView } from './accountView';
@@ -32,7 +32,7 @@ export class AccountService {
 
   async read(userId: string): Promise<ShopperAccount> {
     const user = await findUser(this.platform.db, userId);
-    if (!user) throw notFound('unknown_shopper', 'This account no longer exists');
+    if (!user) throw shopperGone();
     return accountView(user);
   }
 

@@ -83,6 +83,19 @@ describe('linking a card', () => {
     expect(await audit()).toEqual({ ok: true, problems: [] });
   });
 
+  test('a request that it overtakes follows the account, and one that a deletion overtakes is signed out', async () => {
+    const { token, user } = await server.services.signIn.withProvenAddress({ email: newEmail() });
+    const phone = server.as(token);
+    const overtaken = () => {
+      jest.spyOn(server.services.sessions, 'holderOf').mockResolvedValueOnce({ userId: user.id, accountId: user.id });
+      return phone.send('POST /payments/token', { body: { mode: 'at_till' } });
+    };
+    await onboard(phone, await importCard());
+    expect((await overtaken()).status).toBe(200);
+    await phone.call('DELETE /account');
+    expect((await overtaken()).status).toBe(401);
+  });
+
   test('an empty card goes to one of two who ask at once', async () => {
     const number = await importCard();
     const answers = await Promise.all([await newcomer(), await newcomer()].map(shopper => onboard(shopper, number)));
@@ -177,7 +190,7 @@ describe('deleting an account', () => {
     expect((await shopper.send('GET /account')).status).toBe(401);
     const present = (code: string) =>
       shop.till.send('PUT /till/sales/:ref', { params: { ref: randomUUID() }, body: { code, lines: TICKET } });
-    expect([(await present(token)).body.code, (await present(cardNumber)).body.code]).toEqual(['unknown_code', 'unknown_code']);
+    expect([(await present(token)).body.code, (await present(cardNumber)).body.code]).toEqual(['code_expired', 'unknown_code']);
     expect((await bystander.shopper.call('GET /receipts')).items).toHaveLength(1);
   });
 

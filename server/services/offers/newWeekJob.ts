@@ -2,7 +2,7 @@ import type { Offer } from '@loyalty/core/api/offers';
 import { dayOf, daysBetween, timeOf, type Day } from '@loyalty/core/calendar';
 import { advanceOfferWeek, markAnnounced, offerWeek, optedInAfter } from '../../repositories/offerWeekRepository';
 import type { Job } from '../../utils/job';
-import { Refusal } from '../../utils/refusal';
+import { isShopperGone } from '../../utils/refusal';
 import type { Platform } from '../platform';
 import type { ReferenceData } from '../reference/referenceData';
 import { BEFORE_EVERY_SHOPPER } from './shopperOffer';
@@ -29,7 +29,7 @@ export function newWeekJob({ db, clock, settings, events }: Platform, reference:
         if (marked.length > 0 && tx.shopper.pushOptIn) events.notice(tx, { topic: 'new_offers', count });
       });
     } catch (error) {
-      if (!(error instanceof Refusal && error.code === 'unknown_shopper')) throw error;
+      if (!isShopperGone(error)) throw error;
     }
   }
 

@@ -6,14 +6,14 @@ import { bankCardsOf } from '../../repositories/bankCardRepository';
 import { deleteExpiredTillCodes, insertTillCode, latestSaleEventOf, standingOf } from '../../repositories/tillCodeRepository';
 import { HOUR_MS, SECOND_MS, shifted } from '../../utils/clock';
 import type { Job } from '../../utils/job';
-import { unauthorised } from '../../utils/refusal';
+import { shopperGone } from '../../utils/refusal';
 import { sha256 } from '../../utils/secrets';
 import type { Platform } from '../platform';
 import type { Money } from '../sales/money';
 import { checkChoice } from './choice';
 
 export const TOKEN_MS = 60 * SECOND_MS;
-/** For this long a till is told that a code has expired, and afterwards that it is unknown. */
+/** For this long an expired code is still known, and does not count as a guess against the till that presents it. */
 const EXPIRED_CODE_KEPT_MS = HOUR_MS;
 
 /** Kills every token of the shopper's that no sale has claimed. Those issued from now on carry the choice with this digest. */
@@ -27,7 +27,7 @@ export function killTokens(tx: ShopperTransaction, tokenChoice?: string): number
 export async function issueToken(money: Money, userId: string, asked: Choice): Promise<{ token: string; expiresInMs: number }> {
   const { db, clock } = money;
   const [[shopper], cards] = await Promise.all([db.read(standingOf(userId)), db.read(bankCardsOf(userId))]);
-  if (!shopper) throw unauthorised('unauthorised', 'Sign in again');
+  if (!shopper) throw shopperGone();
   const choice = await checkChoice(money, db, shopper, cards, asked);
   const choiceText = JSON.stringify(choice);
 

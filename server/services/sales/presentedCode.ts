@@ -2,7 +2,7 @@ import { recogniseShopperCode, type ShopperCode } from '@loyalty/core/barcodes/s
 import type { ShopperTransaction } from '../../database/transaction';
 import { holderOfCard, tillCodeOf, type TillCodeRow } from '../../repositories/tillCodeRepository';
 import { MINUTE_MS } from '../../utils/clock';
-import { conflict, notFound, type Refusal } from '../../utils/refusal';
+import { conflict, type Refusal, UnknownCode } from '../../utils/refusal';
 import { sha256 } from '../../utils/secrets';
 import { type Money, nowMs } from './money';
 import type { Sale } from './sale';
@@ -18,8 +18,14 @@ export interface PresentedCode extends ShopperCode {
   row?: TillCodeRow;
 }
 
-export const unknownCode = (): Refusal => notFound('unknown_code', 'This is not a loyalty number, a payment token or an exit code of ours');
-export const codeExpired = (): Refusal => conflict('code_expired', 'This code is no longer valid; ask the shopper for a fresh one');
+const EXPIRED = ['code_expired', 'This code is no longer valid; ask the shopper for a fresh one'] as const;
+
+/** A token with our prefix and a right check digit is an old one, such as a screenshot, that has been cleaned away. */
+export const unknownCode = (kind?: ShopperCode['kind']): Refusal =>
+  kind === 'token'
+    ? new UnknownCode(409, ...EXPIRED)
+    : new UnknownCode(404, 'unknown_code', 'This is not a loyalty number, a payment token or an exit code of ours');
+export const codeExpired = (): Refusal => conflict(...EXPIRED);
 export const codeUsed = (): Refusal => conflict('code_used', 'Another sale has already taken this code');
 
 export async function identifyCode({ db }: Money, scanned: string): Promise<PresentedCode> {
@@ -45,7 +51,7 @@ export function claimToken(money: Money, tx: ShopperTransaction, sale: Sale, { d
   }
 
   const { checkout, cardStatus } = tx.shopper;
-  if (!row?.choice) throw unknownCode();
+  if (!row?.choice) throw unknownCode('token');
   // A claim outlasts its token a little, since another process's clock may be behind this one's.
   const claims = checkout.claims?.filter(([, expiresAt]) => expiresAt + MINUTE_MS > now) ?? [];
   if (claims.some(([claimed]) => claimed === digest)) throw codeUsed();

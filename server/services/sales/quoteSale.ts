@@ -2,7 +2,7 @@ import type { QuoteRequest, TillSale } from '@loyalty/core/api/till';
 import type { ShopperTransaction } from '../../database/transaction';
 import type { StoredBasket } from '../../database/tables/baskets';
 import { saleOf } from '../../repositories/saleRepository';
-import { badRequest, conflict } from '../../utils/refusal';
+import { badRequest, conflict, isShopperGone } from '../../utils/refusal';
 import { sha256 } from '../../utils/secrets';
 import { basketOfSale, salePending } from '../basketExit/exitBasket';
 import { claimExitCode, correctBasket, takeLiveBasket } from '../basketExit/basketAtTill';
@@ -13,7 +13,7 @@ import { claimToken, identifyCode, type PresentedCode, unknownCode } from './pre
 import { choiceOf, priceBooksOf, priceItems, repriceSale } from './priceSale';
 import { newSale, type Sale, saleFrom, saveSale } from './sale';
 import { resolveTillLines, saleItemsOf } from './saleItems';
-import { bindSale, isShopperGone, refUsed, saleNotFound, type Till, tillTransactionId, withShopperOfSale } from './saleLookup';
+import { bindSale, refUsed, saleNotFound, type Till, tillTransactionId, withShopperOfSale } from './saleLookup';
 import { tillSaleOf } from './saleView';
 
 const codeNeeded = (): Error => badRequest('code_needed', "A new sale needs the shopper's code");
@@ -46,7 +46,7 @@ export async function quoteSale(money: Money, till: Till, ref: string, request: 
 
   const quoteFor = async (userId: string | null | undefined): Promise<TillSale> => {
     if (userId === null) throw refUsed();
-    if (userId === undefined) throw presented ? unknownCode() : codeNeeded();
+    if (userId === undefined) throw presented ? unknownCode(presented.kind) : codeNeeded();
 
     return money.db.forShopper(userId, [saleOf(userId, id), offerUsesOf(userId)], async (tx, [[row], uses]) => {
       if (row && row.status !== 'open') {
@@ -76,7 +76,7 @@ export async function quoteSale(money: Money, till: Till, ref: string, request: 
 
   if (!presented?.userId) return withShopperOfSale(money, id, quoteFor);
   return quoteFor(await bindSale(money, till, id, presented.userId)).catch(error =>
-    Promise.reject(isShopperGone(error) ? unknownCode() : error)
+    Promise.reject(isShopperGone(error) ? unknownCode(presented.kind) : error)
   );
 }
 

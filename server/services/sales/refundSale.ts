@@ -91,7 +91,7 @@ export async function refundSale(money: Money, till: Till, ref: string, request:
 
   const [userId, [bound]] = await Promise.all([lookUpShopper(money, saleId), money.db.read(refundLookupOf(id))]);
   if (bound && bound.saleId !== saleId) throw refUsed();
-  const row = userId && (await money.db.one(saleOf(userId, saleId)));
+  const row = userId && (await money.db.forShopper(userId, [saleOf(userId, saleId)], (_tx, [[found]]) => found));
   if (!row || !hasReceipt(row)) throw receiptNotFound();
   // Checked before the reference is bound to this receipt, so that a mistake does not use the reference up.
   const unlocked = saleFrom(row);

@@ -1,6 +1,6 @@
 import { insertSaleLookup, moveSaleLookup, saleLookupOf } from '../../repositories/saleLookupRepository';
 import { saleHeadOf } from '../../repositories/saleRepository';
-import { conflict, notFound, Refusal } from '../../utils/refusal';
+import { conflict, isShopperGone, notFound, type Refusal } from '../../utils/refusal';
 import { sha256 } from '../../utils/secrets';
 import type { Money } from './money';
 import { newSale, saveSale } from './sale';
@@ -26,8 +26,6 @@ export const receiptNumberOf = (saleId: string): string =>
 export const refUsed = (): Refusal => conflict('ref_used', 'This reference is closed; start the sale under a new one');
 
 export const saleNotFound = (): Refusal => notFound('sale_not_found', 'This till has no sale under that reference');
-
-export const isShopperGone = (error: unknown): boolean => error instanceof Refusal && error.code === 'unknown_shopper';
 
 /** Undefined for a reference that was never seen, null for one that is closed without a sale. */
 export const lookUpShopper = async (money: Money, saleId: string): Promise<string | null | undefined> =>

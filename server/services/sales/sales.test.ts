@@ -163,7 +163,7 @@ describe('a token', () => {
 
     await server.advance(2 * 3600);
     expect(await server.db.kysely.selectFrom('tillCodes').selectAll().execute()).toEqual([]);
-    await expectRefusal(shop.newSale().quote({ code: late }), 404, 'unknown_code');
+    await expectRefusal(shop.newSale().quote({ code: late }), 409, 'code_expired');
   });
 
   it('is killed by a different choice, a payment and signing out', async () => {

@@ -18,7 +18,7 @@ test('a till that guesses codes is paused for the rest of the minute; its open s
 
   for (let index = 0; index < INVALID_CODES_PER_MINUTE; index++) {
     const guess = withCheckDigit(`${index % 2 ? '99000000000000000' : '2990000000'}${10 + index}`);
-    expect((await quote(till, guess)).body.code).toBe('unknown_code');
+    expect((await quote(till, guess)).body.code).toBe(index % 2 ? 'code_expired' : 'unknown_code');
   }
   const refused = await quote(till, cardNumber);
   expect([refused.status, refused.body.code]).toEqual([429, 'too_many_invalid_codes']);
