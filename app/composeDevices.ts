@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { CreateAxiosDefaults } from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
+import { createFileShelf } from './repositories/fileShelf';
+import type { FileShelf } from './repositories/fileShelfTypes';
 import type { KeyValueDisk } from './repositories/phoneStorage';
 import { createPriceListFile } from './repositories/priceListFile';
 import type { PriceListKeeper } from './repositories/priceListKeeper';
@@ -35,6 +37,7 @@ export interface Devices {
   /** Resolves once the first screen is on the glass. */
   firstPaint?: Promise<void>;
   disk: KeyValueDisk;
+  shelf: FileShelf;
   vault: Vault;
   signals: PhoneSignals;
   location: Locator;
@@ -69,6 +72,7 @@ export function composeDevices(firstPaint?: Promise<void>): Devices {
     // The web build is served by the server that it talks to.
     serverAddress: Platform.OS === 'web' ? '' : checkedServerAddress(process.env.EXPO_PUBLIC_API_URL, { release: !__DEV__ }),
     disk: AsyncStorage,
+    shelf: createFileShelf(),
     vault: createVault(),
     signals: createPhoneSignals(),
     location: createLocator(),

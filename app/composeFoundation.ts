@@ -5,9 +5,8 @@ import { createShopperStorage } from './repositories/shopperStorage';
 import { createApiClient } from './services/api/apiClient';
 import { createServerClock } from './services/clock/serverClock';
 import { createEventFeed } from './services/events/eventFeed';
-import { staleRoutes } from './services/events/staleRoutes';
+import { refreshAfterEvents } from './services/events/staleRoutes';
 import { createNetworkStatus } from './services/network/networkStatus';
-import { refreshRoutes } from './services/query/refreshRoutes';
 import { keepQueries } from './services/query/queryKeeper';
 import { errorText } from './services/wording/errorText';
 import { createTranslator, languageOf } from './services/wording/translator';
@@ -27,7 +26,7 @@ export function composeFoundation(devices: Devices): FoundationServices {
 
   const i18n = createTranslator(languageOf(devices.phoneLanguage));
   const phoneStorage = createPhoneStorage(disk);
-  const shopperStorage = createShopperStorage(disk);
+  const shopperStorage = createShopperStorage(disk, devices.shelf);
   const session = createSession({ vault, phoneStorage, shopperStorage, onFault });
 
   const api = createApiClient({
@@ -37,11 +36,10 @@ export function composeFoundation(devices: Devices): FoundationServices {
     credentials: session.credentials,
     onUnauthorised: token => void session.lapse(token).catch(onFault),
     onReach: reached => network.report(reached),
+    onDoubt: () => probe(),
   });
-  const network = createNetworkStatus({
-    signals,
-    probe: () => void api.call('GET /health', {}, { timeoutMs: PROBE_TIMEOUT_MS }).catch(onFault),
-  });
+  const probe = (): void => void api.call('GET /health', {}, { timeoutMs: PROBE_TIMEOUT_MS }).catch(onFault);
+  const network = createNetworkStatus({ signals, probe });
 
   const queryClient = createQueryClient(onFault);
   session.onEnter(keepQueries({ queryClient, storage: shopperStorage, onFault }));
@@ -54,7 +52,7 @@ export function composeFoundation(devices: Devices): FoundationServices {
   const events = createEventFeed({
     api,
     storage: shopperStorage,
-    onEvents: happened => void refreshRoutes(queryClient, happened.flatMap(staleRoutes)),
+    onEvents: happened => void refreshAfterEvents(queryClient, api, happened),
   });
   session.onLeave(events.reset);
 

@@ -1,5 +1,11 @@
+import type { InvalidateQueryFilters } from '@tanstack/react-query';
 import type { FoundationServices } from './contexts/servicesContext';
 import type { SessionState } from './state/session';
+
+/** Signal comes and goes from aisle to aisle. Fifty receipts would fill it each time, and an event tells of any change to them. */
+const AFTER_LOST_SIGNAL: InvalidateQueryFilters = {
+  predicate: ({ queryKey, state }) => queryKey[0] !== 'GET /receipts' || state.status === 'error' || state.isInvalidated,
+};
 
 /** Restores what is kept on the phone, then keeps it in step with the server. Resolves to the function that stops all of it. */
 export async function startServices(services: FoundationServices): Promise<() => void> {
@@ -13,7 +19,11 @@ export async function startServices(services: FoundationServices): Promise<() =>
     if (session.store.getState().status !== 'signedIn') return;
     void queue.flush();
     preferences.refresh().catch(onFault);
-    if (inFront) events.listen();
+    listen();
+  }
+
+  function listen(): void {
+    if (inFront && session.store.getState().status === 'signedIn') events.listen();
   }
 
   function follow({ account }: SessionState, before?: SessionState): void {
@@ -24,15 +34,16 @@ export async function startServices(services: FoundationServices): Promise<() =>
     catchUp();
   }
 
-  function resume(): void {
+  function resume(filters?: InvalidateQueryFilters): void {
     catchUp();
-    void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+    void queryClient.invalidateQueries(filters, { cancelRefetch: false });
   }
 
   const stops = [
     session.store.subscribe(follow),
     network.start(),
-    network.onReconnect(resume),
+    network.onReconnect(() => resume(AFTER_LOST_SIGNAL)),
+    network.onHandover(listen),
     signals.onForeground(front => {
       if (front === inFront) return;
       inFront = front;

@@ -6,11 +6,10 @@ import { expectAccessible } from './support/accessibility';
 import { decodeScreenshot } from './support/decodeScreenshot';
 import type { DemoServer } from './support/demoServer';
 import { expect, test } from './support/fixtures';
-import { openAs, readyForOffline, signInByCode } from './support/signIn';
+import { openAs, readyForOffline, signInByCode, storedOn } from './support/signIn';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const barcode = (page: Page) => page.getByTestId('loyalty-barcode');
-const storedOn = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 const newEmail = () => `${randomUUID()}@example.test`;
 
 async function buyInFour(server: DemoServer, shopper: EnrolledShopper) {

@@ -107,3 +107,50 @@ test('when the bank says no, or nothing, the shopper always has a way on', async
     await expect(page.getByRole('radio', { name: /^4 instalments/ })).toBeEnabled();
   });
 });
+
+test('each thing that stands in the way of paying says so', async ({ page, server }) => {
+  await server.admin('POST /demo/clock', { body: { now: '2041-01-20T12:00:00+01:00' } });
+  const shopper = await server.newShopper();
+  const card = { providerToken: `local_${shopper.id}`, brand: 'Visa', last4: '4242', expMonth: 1, expYear: 2041 };
+  await shopper.call('POST /payment-methods', { body: card });
+
+  await test.step('the credit limit, and paying it all today instead', async () => {
+    await openAs(page, shopper, '/pay');
+    await page.getByRole('radio', { name: /^Deferred/ }).click();
+    const sale = saleOf(server, 200_001);
+    await sale.present(await scanToken(page));
+    await sale.commit();
+    await expect(page.getByText(/^This would take you past your limit/)).toBeVisible();
+    await page.getByRole('button', { name: 'Pay it all today' }).click();
+    await sale.present(await scanToken(page));
+    await sale.commit();
+    await expect(page.getByTestId('paid-amount')).toHaveText('€2,000.01');
+  });
+
+  await test.step('a card that backs a debt, and a Pay now that the bank has not answered', async () => {
+    await buy(server, shopper, 4_000, { mode: 'instalments4' });
+    await page.goto('/bank-cards');
+    await page.getByRole('button', { name: /^Delete Visa/ }).click();
+    await page.getByRole('button', { name: 'Delete', exact: true }).click();
+    await expect(page.getByText(/^Debits are still to come on this card/)).toBeVisible();
+    await page.getByRole('button', { name: 'Instalment plans' }).click();
+    await bank(server, 'lose_reply');
+    await page.getByRole('button', { name: 'Pay now' }).click();
+    await page.getByRole('button', { name: 'Pay €30.00' }).click();
+    await expect(page.getByText(/^Waiting for your bank/)).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Pay / })).toHaveCount(0);
+    await bank(server, 'approve');
+    await advance(server, 60);
+    await expect(page.getByText('Nothing left to pay')).toBeVisible();
+    expect(await captures(server, card.providerToken)).toEqual([1_000, 200_001, 3_000]);
+  });
+
+  await test.step('a card that has expired since the phone last saw it', async () => {
+    await advance(server, 20 * DAY);
+    await page.goto('/pay');
+    await expect(page.getByText(/^Your bank card has expired/)).toBeVisible();
+    await expect(page.getByRole('img', { name: 'Loyalty barcode' })).toBeVisible();
+    await page.goto('/bank-cards');
+    await expect(page.getByText('Expired', { exact: true })).toBeVisible();
+  });
+});

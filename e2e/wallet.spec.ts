@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { expectAccessible } from './support/accessibility';
 import { decodeScreenshot } from './support/decodeScreenshot';
 import { expect, test } from './support/fixtures';
-import { openAs, readyForOffline } from './support/signIn';
+import { openAs, readyForOffline, storedOn } from './support/signIn';
 
 const CARDS = '/wallet?segment=cards';
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
@@ -60,7 +60,7 @@ test('check 9: Offline wallet', async ({ page, context, server }) => {
   // Only Home is opened while there is a network.
   await openAs(page, shopper);
   await readyForOffline(page);
-  await page.waitForFunction(() => ['Bookshop', '"storeName"'].every(text => Object.values(localStorage).join().includes(text)));
+  await expect.poll(() => storedOn(page)).toMatch(/Bookshop.*storeName/s);
   await context.setOffline(true);
   await page.reload();
 
@@ -115,6 +115,7 @@ test('a card is saved when its photo cannot be sent, and the upload can be tried
   await expect(button(page, 'Remove photo')).toBeVisible();
   await button(page, 'Save card').click();
   await openCard(page, 'Florist');
+  await page.reload();
   await expect(page.getByText('The photo has not been sent yet')).toBeVisible();
   await expect.poll(async () => (await shopper.call('GET /cards')).items).toMatchObject([{ number: '0042', photoUrl: null }]);
 

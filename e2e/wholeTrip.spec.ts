@@ -3,6 +3,7 @@ import { createTillClient } from '../till/client/tillClient';
 import { decodeScreenshot } from './support/decodeScreenshot';
 import { expect, test } from './support/fixtures';
 import { scanToken } from './support/paying';
+import { storedOn } from './support/signIn';
 
 test.use({ ownServer: true });
 
@@ -67,7 +68,7 @@ test('a whole shopping trip, from a new account to the receipt, which a restart 
   });
 
   await test.step('the card number went to no server and no storage', async () => {
-    const stored = await page.evaluate(() => JSON.stringify([{ ...localStorage }, { ...sessionStorage }]));
+    const stored = await storedOn(page);
     expect(sentByPhone.join()).toContain('"last4":"4444"');
     expect(stored + sentByPhone.join()).not.toMatch(/5555 ?5555 ?5555/);
   });
@@ -75,7 +76,7 @@ test('a whole shopping trip, from a new account to the receipt, which a restart 
   await test.step('it is all there after the server is killed, on a phone that has kept only its sign-in', async () => {
     await page.goto('/api/health');
     await page.evaluate(() =>
-      Object.keys(localStorage).forEach(key => ['session', 'vault/token'].includes(key) || localStorage.removeItem(key))
+      Object.keys(localStorage).forEach(key => ['session.v1', 'vault/token'].includes(key) || localStorage.removeItem(key))
     );
     await server.restart();
     await page.goto('/');

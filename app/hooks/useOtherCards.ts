@@ -1,7 +1,8 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../contexts/servicesContext';
+import type { StoredKey } from '../repositories/phoneStorage';
 import { type KeptCard, withCardWrite } from '../services/cards/cardWrites';
 import { useApiQuery } from './useApi';
 import { useWaitingWrites } from './useWaitingWrites';
@@ -9,8 +10,8 @@ import { useWaitingWrites } from './useWaitingWrites';
 export interface ShownCard extends KeptCard {
   /** It has changes that the server has not yet been sent. */
   waiting: boolean;
-  /** A photo that is still only on this phone. */
-  unsentPhoto?: string;
+  /** A photo that is still only among the shopper's files. */
+  unsentPhoto?: StoredKey;
 }
 
 /** The cards by retailer, with queued changes applied. */
@@ -24,7 +25,7 @@ export function useOtherCards(): { query: UseQueryResult<unknown>; cards: ShownC
     const shown = (card: KeptCard): ShownCard => {
       const photo = photos.find(({ cardId }) => cardId === card.id);
       const waiting = writes.some(({ id }) => id === card.id);
-      return { ...card, waiting, photoUrl: photo ? null : card.photoUrl, unsentPhoto: photo?.uri ?? undefined };
+      return { ...card, waiting, photoUrl: photo ? null : card.photoUrl, unsentPhoto: photo?.file ?? undefined };
     };
     const { compare } = new Intl.Collator();
     return writes
@@ -34,6 +35,18 @@ export function useOtherCards(): { query: UseQueryResult<unknown>; cards: ShownC
   }, [query.data, writes, photos]);
 
   return { query, cards };
+}
+
+/** Where a card's photo is shown from: the phone while it waits to be sent, then the server. */
+export function useCardPhotoUri(card: ShownCard | undefined): string | null | undefined {
+  const { files } = useServices().shopperStorage;
+  const key = card?.unsentPhoto;
+  const addressOf = async (file: StoredKey): Promise<string | null> => {
+    const photo = await files.photo(file);
+    return photo ? ('uri' in photo ? photo.uri : URL.createObjectURL(photo)) : null;
+  };
+  const { data } = useQuery({ queryKey: ['unsent photo', key], queryFn: key ? () => addressOf(key) : skipToken, staleTime: 'static' });
+  return key ? data : card?.photoUrl;
 }
 
 export const useIsUploadingPhoto = (cardId: string): boolean => useStore(useServices().otherCards.upload, state => state.cardId === cardId);

@@ -38,7 +38,7 @@ const PATIENCE_MS = 4_000;
 const CLOCK_SLACK_MS = 5_000;
 
 export const useTillPayment = (start: Partial<Choice>): TillPayment => {
-  const { clock, onFault } = useServices();
+  const { clock, preferences, onFault } = useServices();
   const blocked = useAccount()?.card?.status === 'blocked';
   const online = useOnline();
   const inView = useInView();
@@ -80,9 +80,6 @@ export const useTillPayment = (start: Partial<Choice>): TillPayment => {
     if (event.status === 'voided' || event.status === 'declined') setRound(count => count + 1);
   });
 
-  // The debit date that is shown must be the server's.
-  useEffect(() => void clock.sync().catch(onFault), [clock, onFault]);
-
   useEffect(() => {
     if (paid) dismiss(paid);
   }, [paid, dismiss]);
@@ -90,8 +87,11 @@ export const useTillPayment = (start: Partial<Choice>): TillPayment => {
   // A refusal means that the cards, vouchers or credit are not what the phone thought; knowing them settles the choice.
   const refused = token.status === 'refused';
   useEffect(() => {
-    if (refused) void refresh('GET /payment-methods', 'GET /vouchers', 'GET /payments/credit', 'GET /account');
+    if (refused) void refresh('GET /payment-methods', 'GET /vouchers', 'GET /payments/credit');
   }, [refused, refresh]);
+
+  // The debit date must be the server's, and no event tells of a loyalty card that was blocked or freed at the desk.
+  useEffect(() => void Promise.all([clock.sync(), preferences.refresh()]).catch(onFault), [refused, clock, preferences, onFault]);
 
   const shownCode = (): ShownCode => {
     if (blocked) return { kind: 'blocked' };

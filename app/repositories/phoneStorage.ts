@@ -7,10 +7,13 @@ export interface KeyValueDisk {
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
+/** A key ends with the version of its value's format, so that no release takes another's value for its own. See docs/app.md. */
+export type StoredKey = `${string}.v${number}`;
+
 export interface JsonStorage {
-  read<Value>(key: string): Promise<Value | undefined>;
-  write(key: string, value: unknown): Promise<void>;
-  remove(key: string): Promise<void>;
+  read<Value>(key: StoredKey): Promise<Value | undefined>;
+  write(key: StoredKey, value: unknown): Promise<void>;
+  remove(key: StoredKey): Promise<void>;
 }
 
 /** What belongs to the phone, whoever is signed in. */

@@ -2,7 +2,7 @@ import type { PriceListKeeper } from './priceListKeeper';
 
 const openFile = async (): Promise<import('expo-file-system').File> => {
   const { File, Paths } = await import('expo-file-system');
-  return new File(Paths.cache, 'price-list.txt');
+  return new File(Paths.cache, 'price-list.v1.txt');
 };
 
 export const createPriceListFile = (): PriceListKeeper => ({

@@ -1,7 +1,7 @@
 import type { PriceListKeeper } from './priceListKeeper';
 
 const CACHE = 'price-list';
-const ENTRY = '/price-list.txt';
+const ENTRY = '/price-list.v1.txt';
 const SLICE_LENGTH = 256 * 1024;
 
 /** Encoding megabytes at once would hold the screen. The list is ASCII, so it can be cut anywhere. */

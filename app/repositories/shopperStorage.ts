@@ -1,7 +1,15 @@
-import { createPhoneStorage, type JsonStorage, type KeyValueDisk } from './phoneStorage';
+import type { FileShelf, PhoneFile } from './fileShelfTypes';
+import { createPhoneStorage, type JsonStorage, type KeyValueDisk, type StoredKey } from './phoneStorage';
+
+export interface ShopperFiles extends JsonStorage {
+  putPhoto(key: StoredKey, photo: PhoneFile): Promise<void>;
+  photo(key: StoredKey): Promise<PhoneFile | undefined>;
+}
 
 /** One shopper's data. While it is closed it reads as empty and ignores writes, so nothing shows or changes after a 401. */
 export interface ShopperStorage extends JsonStorage {
+  /** For what may be megabytes long. */
+  files: ShopperFiles;
   open(shopperId: string): void;
   close(): void;
   /** Removes the data of every shopper but the one whose storage is open. */
@@ -9,24 +17,41 @@ export interface ShopperStorage extends JsonStorage {
 }
 
 const ROOT = 'shopper/';
+const keyOf = (shopperId: string, key = ''): string => `${ROOT}${shopperId}/${key}`;
+const fileOf = (shopperId: string, key = ''): string => `${shopperId}.${key}`;
 
-export function createShopperStorage(disk: KeyValueDisk): ShopperStorage {
+export function createShopperStorage(disk: KeyValueDisk, shelf: FileShelf): ShopperStorage {
   const json = createPhoneStorage(disk);
-  let folder: string | undefined;
+  let owner: string | undefined;
+
+  /** What was read for a shopper who has left meanwhile is dropped. */
+  async function forOwner<Result>(task: (shopperId: string) => Promise<Result>): Promise<Result | undefined> {
+    const shopperId = owner;
+    const result = shopperId === undefined ? undefined : await task(shopperId);
+    return shopperId === owner ? result : undefined;
+  }
+  const ownKey = (shopperId: string, key: StoredKey): StoredKey => keyOf(shopperId, key) as StoredKey;
 
   return {
-    open(shopperId) {
-      folder = `${ROOT}${shopperId}/`;
-    },
-    close() {
-      folder = undefined;
-    },
+    open: shopperId => void (owner = shopperId),
+    close: () => void (owner = undefined),
     async wipeOthers() {
-      const keys = await disk.getAllKeys();
-      await disk.multiRemove(keys.filter(key => key.startsWith(ROOT) && !(folder && key.startsWith(folder))));
+      const wipeKeys = async (): Promise<void> =>
+        disk.multiRemove((await disk.getAllKeys()).filter(key => key.startsWith(ROOT) && !(owner && key.startsWith(keyOf(owner)))));
+      await Promise.all([wipeKeys(), shelf.removeAllBut(name => owner !== undefined && name.startsWith(fileOf(owner)))]);
     },
-    read: async <Value>(key: string) => (folder ? json.read<Value>(folder + key) : undefined),
-    write: async (key, value) => (folder ? json.write(folder + key, value) : undefined),
-    remove: async key => (folder ? json.remove(folder + key) : undefined),
+    read: <Value>(key: StoredKey) => forOwner(id => json.read<Value>(ownKey(id, key))),
+    write: (key, value) => forOwner(id => json.write(ownKey(id, key), value)),
+    remove: key => forOwner(id => json.remove(ownKey(id, key))),
+    files: {
+      async read<Value>(key: StoredKey) {
+        const text = await forOwner(id => shelf.readText(fileOf(id, key)));
+        return text === undefined ? undefined : (JSON.parse(text) as Value);
+      },
+      write: (key, value) => forOwner(id => shelf.writeText(fileOf(id, key), JSON.stringify(value))),
+      remove: key => forOwner(id => shelf.remove(fileOf(id, key))),
+      putPhoto: (key, photo) => forOwner(id => shelf.putPhoto(fileOf(id, key), photo)),
+      photo: key => forOwner(id => shelf.photo(fileOf(id, key))),
+    },
   };
 }

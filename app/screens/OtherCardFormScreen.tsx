@@ -12,7 +12,7 @@ import { ChipRow } from '../components/ChipRow';
 import { Field } from '../components/Field';
 import { Screen } from '../components/Screen';
 import { useCardForm } from '../hooks/useCardForm';
-import type { ShownCard } from '../hooks/useOtherCards';
+import { useCardPhotoUri, type ShownCard } from '../hooks/useOtherCards';
 import type { ScreenProps } from '../navigation/routes';
 import { CardScanner } from './cards/CardScanner';
 import { DiscardGuard } from './cards/DiscardGuard';
@@ -30,6 +30,7 @@ function Form({ card }: { card?: ShownCard }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { draft, change, changed, problems, submit, saving } = useCardForm(card);
+  const keptPhoto = useCardPhotoUri(card);
   const [scanning, setScanning] = useState(false);
 
   const title = t(card ? 'wallet.edit' : 'wallet.add');
@@ -94,7 +95,7 @@ function Form({ card }: { card?: ShownCard }): ReactElement {
         </ChipRow>
       </View>
       <PhotoField
-        uri={draft.photo === undefined ? (card?.unsentPhoto ?? card?.photoUrl) : draft.photo}
+        uri={draft.photo === undefined ? keptPhoto : draft.photo}
         retailer={draft.retailer}
         onChange={photo => change({ photo })}
       />

@@ -54,11 +54,28 @@ it('asks before typed text is lost', async () => {
   await waitFor(() => expect(screen.queryByDisplayValue('Half typed')).toBeNull());
 });
 
+async function phoneWithWaitingPhoto() {
+  const phone = await openPhone({ shopper: 'new' });
+  const card = { id: phone.services.newId(), isNew: true, details: { retailer: 'Florist', number: '0042', format: 'code128' } } as const;
+  const photos = () => [...phone.stored].filter(([key]) => /^file.*photo/.test(key));
+  phone.setOnline(false);
+  await phone.services.otherCards.save({ ...card, photo: 'file:///cache/first.jpg' });
+  return { phone, card, photos };
+}
+
+it('keeps its own copy of a waiting photo, until it is replaced or the shopper signs out', async () => {
+  const { phone, card, photos } = await phoneWithWaitingPhoto();
+  await phone.restart();
+  await phone.services.otherCards.save({ ...card, isNew: false, photo: 'file:///cache/second.jpg' });
+  await waitFor(() => expect(photos()).toEqual([[expect.any(String), expect.stringContaining('second.jpg')]]));
+  await phone.services.signOut.now();
+  expect(photos()).toEqual([]);
+});
+
 it('keeps the card, and says so, when the phone has lost its photo', async () => {
-  const photoPicker = { pick: async () => 'file:///cache/card.jpg', fileAt: async () => undefined };
-  const phone = await openPhone({ shopper: 'new', devices: { photoPicker } });
-  const details = { retailer: 'Florist', number: '0042', format: 'code128' } as const;
-  await phone.services.otherCards.save({ id: phone.services.newId(), isNew: true, details, photo: await photoPicker.pick() });
+  const { phone, card, photos } = await phoneWithWaitingPhoto();
+  photos().forEach(([key]) => phone.stored.delete(key));
+  phone.setOnline(true);
   await waitFor(() => expect(phone.toasts).toMatchObject([{ text: expect.stringContaining('saved without its photo') }]));
-  expect(await onServer(phone)).toMatchObject([{ ...details, photoUrl: null }]);
+  expect(await onServer(phone)).toMatchObject([{ ...card.details, photoUrl: null }]);
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { phoneWithCard, shownToken, tillSelling } from '../testing/paying';
-import { renderApp } from '../testing/renderApp';
+import { renderApp, server } from '../testing/renderApp';
 
 const tokenRequests = phone => phone.requests.filter(request => request.endsWith('/payments/token'));
 
@@ -105,4 +105,30 @@ test('an activation made offline is warned of, and reaches the server before a t
     'POST /api/payments/token',
   ]);
   await waitFor(() => expect(screen.queryByText(/has not reached us/)).toBeNull());
+});
+
+test('a loyalty card that was blocked, then freed, while the app stayed open is shown as it now is', async () => {
+  const phone = await phoneWithCard();
+  const setStatus = status => server.importCsv('cards', `number,status\n${phone.shopper.cardNumber},${status}`);
+  await phone.services.preferences.refresh();
+  await setStatus('blocked');
+  const { unmount } = await renderApp(phone, '/pay');
+  await screen.findByText('Your loyalty card is blocked');
+  unmount();
+
+  await setStatus('active');
+  await renderApp(phone, '/pay');
+  expect(await shownToken()).toHaveLength(20);
+});
+
+test('the receipt of a sale is fetched before the lists that the sale changed', async () => {
+  const phone = await phoneWithCard();
+  await renderApp(phone, '/pay');
+  const till = await tillSelling(1_250);
+  await till.present('one', await shownToken());
+  await screen.findByText(/^The till has your code/);
+  phone.requests.length = 0;
+  await till.commit('one', 'phone');
+  await waitFor(() => expect(phone.requests).toContain('GET /api/receipts'));
+  expect(phone.requests.find(request => request.includes('/receipts'))).toMatch(/receipts\/./);
 });

@@ -62,7 +62,7 @@ export function createOfferActivations({ api, queue, queryClient, toasts, i18n }
   }
 
   const changes = queue.register<OfferChange>({
-    name: 'activation',
+    name: 'activation.v1',
     replaces: (next, waiting) => waiting.offerIds.every(id => next.offerIds.includes(id)),
     async send(change) {
       let stalled = false;

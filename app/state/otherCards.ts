@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { i18n as Translator } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoredKey } from '../repositories/phoneStorage';
 import type { ApiClient } from '../services/api/apiClient';
 import { type CardDetails, type CardWrite, type KeptCard, withCardWrite } from '../services/cards/cardWrites';
 import type { PhotoPicker } from '../services/media/photoPicker';
@@ -10,12 +11,12 @@ import type { Toasts } from '../services/toasts/toasts';
 import { errorText } from '../services/wording/errorText';
 import { isRefusal, unreachableError } from '../utils/apiError';
 import type { OutgoingQueue, WriteLane } from './outgoingQueue';
-import type { Session } from './session';
+import type { Session, SessionStorage } from './session';
 
-/** A null `uri` removes the card's photo. */
+/** `file` names the photo among the shopper's files. Null removes the card's photo. */
 export interface PhotoWrite {
   cardId: string;
-  uri: string | null;
+  file: StoredKey | null;
 }
 
 export interface OtherCards {
@@ -35,12 +36,18 @@ interface Dependencies {
   queryClient: QueryClient;
   queue: OutgoingQueue;
   session: Session;
+  shopperStorage: SessionStorage;
   toasts: Toasts;
+  newId(): string;
+  onFault(error: unknown): void;
 }
 
 const queryKey = apiKey('GET /cards');
 
-export function createOtherCards({ api, i18n, queryClient, queue, session, toasts }: Dependencies, picker: PhotoPicker): OtherCards {
+export function createOtherCards(dependencies: Dependencies, picker: PhotoPicker): OtherCards {
+  const { api, i18n, queryClient, queue, session, toasts, newId, onFault } = dependencies;
+  const { files } = dependencies.shopperStorage;
+  const dropFile = ({ file }: PhotoWrite): void => void (file && files.remove(file).catch(onFault));
   const upload = createStore<{ cardId?: string }>(() => ({}));
   const warn = (text: string): void => toasts.show({ tone: 'danger', text });
   const isGone = (error: unknown): boolean => isRefusal(error, 'other_card_not_found');
@@ -54,7 +61,7 @@ export function createOtherCards({ api, i18n, queryClient, queue, session, toast
   }
 
   const writes = queue.register<CardWrite>({
-    name: 'other-card',
+    name: 'other-card.v1',
     async send(write) {
       const params = { id: write.id };
       if (write.op === 'add') await api.call('POST /cards', { body: { ...params, ...write.details } });
@@ -70,24 +77,33 @@ export function createOtherCards({ api, i18n, queryClient, queue, session, toast
     },
   });
 
-  async function sendPhoto({ cardId, uri }: PhotoWrite): Promise<void> {
+  async function sendPhoto({ cardId, file }: PhotoWrite): Promise<void> {
     if (!(await writes.flush())) throw unreachableError();
-    const file = uri === null ? null : await picker.fileAt(uri);
-    if (file === undefined) return warn(i18n.t('wallet.photo.lost'));
-    const photoUrl = file && (await uploadMedia(api, file));
+    const photo = file && (await files.photo(file));
+    if (photo === undefined) return void (isWaiting(file) && warn(i18n.t('wallet.photo.lost')));
+    const photoUrl = photo && (await uploadMedia(api, photo));
     const saved = await api.call('PATCH /cards/:id', { params: { id: cardId }, body: { photoUrl } });
     await noteSent(cards => cards.map(card => (card.id === cardId ? { ...card, photoUrl: saved.photoUrl } : card)));
   }
 
   const photos = queue.register<PhotoWrite>({
-    name: 'card-photo',
+    name: 'card-photo.v1',
     replaces: (next, waiting) => next.cardId === waiting.cardId,
     send(write) {
       upload.setState({ cardId: write.cardId });
       return sendPhoto(write).finally(() => upload.setState({ cardId: undefined }));
     },
+    onLeft: dropFile,
     onRefused: (_, error) => void (isGone(error) || warn(i18n.t('wallet.photo.refused', { reason: errorText(i18n, error) }))),
   });
+
+  const isWaiting = (file: StoredKey | null): boolean => photos.store.getState().waiting.some(write => write.file === file);
+
+  async function shelve(uri: string): Promise<StoredKey> {
+    const file: StoredKey = `photo-${newId()}.v1`;
+    await files.putPhoto(file, picker.fileAt(uri));
+    return file;
+  }
 
   // Fetched unasked, so that the cards open offline on a phone where the wallet was never visited.
   session.store.subscribe(({ account }, before) => {
@@ -101,12 +117,16 @@ export function createOtherCards({ api, i18n, queryClient, queue, session, toast
     pickPhoto: picker.pick,
     async save({ id, isNew, details, photo }) {
       await writes.add({ op: isNew ? 'add' : 'edit', id, details });
-      if (photo !== undefined) await photos.add({ cardId: id, uri: photo });
+      if (photo === undefined) return;
+      // The card is saved by now, so a photo that cannot be kept must not make the form say otherwise.
+      const file = photo === null ? null : await shelve(photo).catch(() => undefined);
+      if (file === undefined) warn(i18n.t('wallet.photo.lost'));
+      else await photos.add({ cardId: id, file });
     },
     async remove(id) {
       await writes.add({ op: 'delete', id });
       // Replaces the waiting upload, so that a deleted card's photo is not sent.
-      if (photos.store.getState().waiting.some(({ cardId }) => cardId === id)) await photos.add({ cardId: id, uri: null });
+      if (photos.store.getState().waiting.some(({ cardId }) => cardId === id)) await photos.add({ cardId: id, file: null });
     },
   };
 }

@@ -9,7 +9,7 @@ afterEach(() => jest.useRealTimers());
 
 async function openQueue(kind: Omit<WriteKind<string>, 'name'>, disk = memoryDisk()) {
   const queue = createOutgoingQueue({ storage: createPhoneStorage(disk), newId: randomUUID, onFault: jest.fn() });
-  const lane = queue.register<string>({ name: 'note', ...kind });
+  const lane = queue.register<string>({ name: 'note.v1', ...kind });
   await queue.load();
   return { queue, lane, disk, waiting: () => lane.store.getState().waiting };
 }
@@ -32,9 +32,9 @@ test('writes outlive the app, and are resent in order under the same id', async 
 test.each([401, 429, 503])('a %i keeps the write, and it is tried again unasked', async status => {
   const send = jest.fn().mockRejectedValueOnce(new ApiError(status, 'later'));
   const { lane, waiting } = await openQueue({ send });
-  await lane.add('note');
+  await lane.add('note.v1');
   await jest.advanceTimersByTimeAsync(100);
-  expect(waiting()).toEqual(['note']);
+  expect(waiting()).toEqual(['note.v1']);
   await jest.advanceTimersByTimeAsync(2_000);
   expect(waiting()).toEqual([]);
 });
@@ -70,7 +70,7 @@ test('a write that cannot be saved is withdrawn, and what it replaced comes back
 
 test('a stuck kind holds up no other', async () => {
   const { queue, lane } = await openQueue({ send: () => Promise.reject(new ApiError(500, 'internal_error')) });
-  const other = queue.register<string>({ name: 'other', send: jest.fn() });
+  const other = queue.register<string>({ name: 'other.v1', send: jest.fn() });
   await lane.add('stuck');
   await other.add('free');
   expect([await other.flush(), await queue.flush(), queue.waitingCount()]).toEqual([true, false, 1]);

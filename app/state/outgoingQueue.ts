@@ -1,17 +1,19 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { JsonStorage } from '../repositories/phoneStorage';
+import type { JsonStorage, StoredKey } from '../repositories/phoneStorage';
 import { ApiError, isPassing } from '../utils/apiError';
 import { createRetryTimer } from '../utils/retryTimer';
 
 export interface WriteKind<Payload> {
-  /** Also its key in storage. */
-  name: string;
+  /** Also its key in storage, with the version of `Payload`. */
+  name: StoredKey;
   /** Must be harmless to repeat: `writeId` is the same on every resend. */
   send(payload: Payload, writeId: string): Promise<void>;
   /** Whether a new write makes one that still waits pointless. */
   replaces?(next: Payload, waiting: Payload): boolean;
   /** The write has left the queue, and will never take effect. */
   onRefused?(payload: Payload, error: unknown): void;
+  /** The saved queue no longer holds the write: it was sent, refused or replaced. */
+  onLeft?(payload: Payload): void;
 }
 
 /** The writes of one kind, sent in order. A kind that is stuck holds up no other. */
@@ -46,7 +48,7 @@ interface QueuedWrite<Payload> {
 type Lane<Payload> = WriteLane<Payload> & Pick<OutgoingQueue, 'load' | 'forget' | 'waitingCount'>;
 
 function createLane<Payload>(kind: WriteKind<Payload>, { storage, newId, onFault }: Dependencies): Lane<Payload> {
-  const key = `queue/${kind.name}`;
+  const key: StoredKey = `queue/${kind.name}`;
   const store = createStore(() => ({ waiting: [] as Payload[] }));
   const retry = createRetryTimer(() => void flush(), { firstMs: 2_000, longestMs: 60_000 });
   let writes: QueuedWrite<Payload>[] = [];
@@ -77,6 +79,7 @@ function createLane<Payload>(kind: WriteKind<Payload>, { storage, newId, onFault
       if (failure) kind.onRefused?.(payload, failure.error);
       await storage.write(key, writes);
       if (ownTurn !== turn) return;
+      kind.onLeft?.(payload);
     }
   }
 
@@ -105,6 +108,7 @@ function createLane<Payload>(kind: WriteKind<Payload>, { storage, newId, onFault
         show(writes.flatMap(waiting => (waiting === write ? replaced : waiting)));
         throw error;
       }
+      replaced.forEach(old => kind.onLeft?.(old.payload));
       void flush();
     },
     load: async () => show((await storage.read<QueuedWrite<Payload>[]>(key)) ?? []),

@@ -29,7 +29,7 @@ export function createPreferences({ api, session, queue, queryClient, push, onRe
   let sent = 0;
 
   const changes = queue.register<AccountChanges>({
-    name: 'preferences',
+    name: 'preferences.v1',
     replaces: (next, waiting) => Object.keys(waiting).every(field => field in next),
     async send(body) {
       const account = await api.call('PATCH /account', { body });

@@ -1,6 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
-import { apiKey } from '../services/query/queryKeys';
+import { AxiosError } from 'axios';
+import { apiKey, pagesKey } from '../services/query/queryKeys';
 import { openPhone, server, type Phone } from '../testing/openPhone';
+import { noAnswer } from '../testing/standInDevices';
 
 const PASSWORD = 'correct horse';
 const sessionOf = (phone: Phone) => phone.services.session.store.getState();
@@ -90,4 +92,53 @@ test("the time is the server's, though the phone's clock is a year out, and also
   const { now } = await server.guest('GET /settings');
   expect(Math.abs(phone.services.clock.now() - Date.parse(now))).toBeLessThan(60_000);
   wrongClock.mockRestore();
+});
+
+test('an account whose deletion was never answered is wiped from the phone all the same', async () => {
+  const phone = await openPhone({ shopper: 'new' });
+  const { api, session, shopperStorage } = phone.services;
+  await shopperStorage.files.write('receipts.v1', []);
+  phone.intercept = (request, send) => send().then(answer => (request.method === 'delete' ? Promise.reject(noAnswer(request)) : answer));
+  await expect(session.end(() => api.call('DELETE /account'))).rejects.toMatchObject({ code: 'unreachable' });
+  await waitFor(() => expect(everythingOn(phone)).not.toContain(phone.shopper.id));
+  expect(sessionOf(phone)).toEqual({ status: 'signedOut', account: null, lapsed: false });
+});
+
+test.each([200, 401, 403])('a page with status %i from a proxy drops no queued write and ends no sign-in', async status => {
+  const phone = await openPhone({ shopper: 'new' });
+  const { preferences } = phone.services;
+  const page = { status, statusText: '', headers: {}, data: '<html>Welcome to our Wi-Fi</html>' };
+  phone.intercept = async config =>
+    status === 200 ? { ...page, config } : Promise.reject(new AxiosError('Failed', undefined, config, {}, { ...page, config }));
+  await preferences.change({ preferredCategories: ['Fromages'] });
+  expect(await preferences.changes.flush()).toBe(false);
+
+  phone.intercept = (_, send) => send();
+  expect(await preferences.changes.flush()).toBe(true);
+  expect((await phone.shopper.call('GET /account')).user.preferredCategories).toEqual(['Fromages']);
+});
+
+test('one answer that is too slow for the link does not put the whole app offline', async () => {
+  const phone = await openPhone({ shopper: 'new' });
+  const { api, network } = phone.services;
+  const changed = jest.fn();
+  network.store.subscribe(changed);
+  phone.intercept = (request, send) =>
+    request.url === '/api/receipts' ? api.call('GET /kitty').then(() => Promise.reject(noAnswer(request))) : send();
+  await expect(api.call('GET /receipts')).rejects.toMatchObject({ code: 'unreachable' });
+  expect(changed).not.toHaveBeenCalled();
+});
+
+test('when the signal comes back, all but the receipts is fetched again; on a new network the long poll starts afresh', async () => {
+  const phone = await openPhone({ shopper: 'new' });
+  const { queryClient } = phone.services;
+  const keys = [apiKey('GET /savings'), pagesKey('GET /receipts')];
+  keys.forEach(key => queryClient.setQueryData(key, { pages: [] }));
+  phone.setOnline(false);
+  phone.setOnline(true);
+  await waitFor(() => expect(keys.map(key => queryClient.getQueryState(key)?.isInvalidated)).toEqual([true, false]));
+
+  const listen = jest.spyOn(phone.services.events, 'listen');
+  phone.setOnline(true);
+  expect(listen).toHaveBeenCalledTimes(1);
 });

@@ -4,10 +4,11 @@ import type { JsonStorage } from '../repositories/phoneStorage';
 import type { ShopperStorage } from '../repositories/shopperStorage';
 import type { Vault } from '../repositories/vaultTypes';
 import type { Credentials } from '../services/api/apiClient';
+import { isRefusal } from '../utils/apiError';
 import { createListeners, type Unsubscribe } from '../utils/listeners';
 
 /** What the rest of the app may do with the signed-in shopper's storage. */
-export type SessionStorage = JsonStorage;
+export type SessionStorage = JsonStorage & Pick<ShopperStorage, 'files'>;
 
 export interface SessionState {
   status: 'signedOut' | 'guest' | 'signedIn';
@@ -42,7 +43,7 @@ interface Dependencies {
 }
 
 const TOKEN_KEY = 'token';
-const STATE_KEY = 'session';
+const STATE_KEY = 'session.v1';
 const SIGNED_OUT: SessionState = { status: 'signedOut', account: null, lapsed: false };
 
 export function createSession({ vault, phoneStorage, shopperStorage, onFault }: Dependencies): Session {
@@ -51,6 +52,8 @@ export function createSession({ vault, phoneStorage, shopperStorage, onFault }: 
   const leaving = createListeners();
   let credentials: Credentials | undefined;
   let expecting401 = false;
+  /** The call that ends the account got no answer. Until the account is heard of again, a 401 means that it went through. */
+  let perhapsEnded = false;
 
   function become(state: SessionState): Promise<void> {
     store.setState(state);
@@ -66,18 +69,21 @@ export function createSession({ vault, phoneStorage, shopperStorage, onFault }: 
 
   async function leave(state: SessionState): Promise<void> {
     credentials = undefined;
+    perhapsEnded = false;
     shopperStorage.close();
     const saved = become(state);
     leaving.emit();
     await Promise.all([saved, vault.remove(TOKEN_KEY)]);
   }
 
+  const leaveForGood = async (): Promise<void> => void (await Promise.all([leave(SIGNED_OUT), shopperStorage.wipeOthers()]));
+
   async function adopt({ token, user, card }: ShopperAccount & { token: string }): Promise<void> {
     if (credentials && credentials.shopperId !== user.id) await leave(SIGNED_OUT);
     await vault.write(TOKEN_KEY, token);
     if (credentials) credentials = { token, shopperId: user.id };
     else await enter(token, user.id);
-    await shopperStorage.wipeOthers();
+    await shopperStorage.wipeOthers().catch(onFault);
     await become({ status: 'signedIn', account: { user, card }, lapsed: false });
   }
 
@@ -108,19 +114,26 @@ export function createSession({ vault, phoneStorage, shopperStorage, onFault }: 
     signIn: call => endingToken(async () => adopt(await call())),
 
     async setAccount(account) {
-      if (account.user.id === store.getState().account?.user.id) await become({ status: 'signedIn', account, lapsed: false });
+      if (account.user.id !== store.getState().account?.user.id) return;
+      perhapsEnded = false;
+      await become({ status: 'signedIn', account, lapsed: false });
     },
 
     browseAsGuest: () => become({ ...SIGNED_OUT, status: 'guest' }),
 
     async lapse(token) {
-      if (!expecting401 && token === credentials?.token) await leave({ ...SIGNED_OUT, lapsed: true });
+      if (expecting401 || token !== credentials?.token) return;
+      await (perhapsEnded ? leaveForGood() : leave({ ...SIGNED_OUT, lapsed: true }));
     },
 
     async end(lastCall) {
-      if (lastCall) await endingToken(lastCall);
-      await leave(SIGNED_OUT);
-      await shopperStorage.wipeOthers();
+      try {
+        if (lastCall) await endingToken(lastCall);
+      } catch (error) {
+        perhapsEnded ||= !isRefusal(error);
+        throw error;
+      }
+      await leaveForGood();
     },
   };
 }

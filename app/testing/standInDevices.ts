@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { AxiosError, type AxiosAdapter } from 'axios';
+import { AxiosError, type AxiosAdapter, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import { composeDevices, type Devices } from '../composeDevices';
+import type { FileShelf } from '../repositories/fileShelfTypes';
 import type { KeyValueDisk } from '../repositories/phoneStorage';
 import type { Whereabouts } from '../services/location/locator';
 import type { ToastMessage } from '../services/toasts/toasts';
@@ -9,6 +10,8 @@ import { createListeners } from '../utils/listeners';
 // The presets have no XMLHttpRequest that reaches a network, so requests leave through Node's.
 const nodeAdapter: AxiosAdapter = require('axios/dist/node/axios.cjs').getAdapter('http');
 
+export const noAnswer = (request: InternalAxiosRequestConfig) => new AxiosError('Network Error', AxiosError.ERR_NETWORK, request);
+
 export const memoryDisk = (values = new Map<string, string>()): KeyValueDisk => ({
   getItem: async key => values.get(key) ?? null,
   setItem: async (key, value) => void values.set(key, value),
@@ -16,6 +19,22 @@ export const memoryDisk = (values = new Map<string, string>()): KeyValueDisk => 
   getAllKeys: async () => [...values.keys()],
   multiRemove: async keys => keys.forEach(key => values.delete(key)),
 });
+
+/** Shares `values` with a disk, so that one search covers all that the phone holds. */
+export function memoryShelf(values = new Map<string, string>()): FileShelf {
+  const folder = 'file/';
+  const readText = async (name: string) => values.get(folder + name);
+  const writeText = async (name: string, text: string) => void values.set(folder + name, text);
+  return {
+    readText,
+    writeText,
+    putPhoto: (name, photo) => writeText(name, JSON.stringify(photo)),
+    photo: async name => JSON.parse((await readText(name)) ?? 'null') ?? undefined,
+    remove: async name => void values.delete(folder + name),
+    removeAllBut: async isKept =>
+      values.forEach((_, key) => key.startsWith(folder) && !isKept(key.slice(folder.length)) && values.delete(key)),
+  };
+}
 
 /** A phone's hardware, with the switches that a test throws. It outlives a restart of the app. */
 export function standInDevices(overrides: Partial<Devices> = {}) {
@@ -40,17 +59,20 @@ export function standInDevices(overrides: Partial<Devices> = {}) {
       link.emit(online);
     },
     setInFront: foreground.emit,
+    /** Stands between the phone and the server. `send` passes the request on. */
+    intercept: (_request: InternalAxiosRequestConfig, send: () => Promise<AxiosResponse>) => send(),
   };
 
   const devices: Devices = {
     ...composeDevices(),
     async httpAdapter(request) {
       hardware.requests.push(`${request.method?.toUpperCase()} ${request.url}`);
-      const response = connected ? await nodeAdapter({ ...request, proxy: false }) : undefined;
-      if (!response || !connected) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, request);
+      const response = connected ? await hardware.intercept(request, () => nodeAdapter({ ...request, proxy: false })) : undefined;
+      if (!response || !connected) throw noAnswer(request);
       return response;
     },
     disk: memoryDisk(stored),
+    shelf: memoryShelf(stored),
     vault: { read: keychain.getItem, write: keychain.setItem, remove: keychain.removeItem },
     signals: {
       onLink(listener) {

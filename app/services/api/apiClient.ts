@@ -36,26 +36,40 @@ interface Dependencies {
   credentials(): Credentials | undefined;
   onUnauthorised(token: string): void;
   onReach(reached: boolean): void;
+  /** A request got no answer while others did, so it may only have been too large for the link. */
+  onDoubt(): void;
 }
 
 /** A dead link in a store often looks connected, so silence must soon count as offline. */
 const TIMEOUT_MS = 8_000;
+/** For answers that can be a megabyte long. */
+const LONG_TIMEOUTS_MS: Partial<Record<RouteKey, number>> = { 'GET /receipts': 60_000, 'GET /offers': 30_000 };
 
-type SignedRequest = InternalAxiosRequestConfig & { signer?: () => Credentials | undefined };
+type SignedRequest = InternalAxiosRequestConfig & { signer?: () => Credentials | undefined; answersBefore?: number };
+
+/** From a proxy, a firewall or a store's Wi-Fi. It is not the server's refusal, so it drops no write and ends no sign-in. */
+const strangersAnswer = (status: number): ApiError =>
+  new ApiError(status === 413 ? status : 502, 'unexpected_answer', `Answered ${status}`);
 
 function refusalOf({ status, data }: AxiosResponse<Partial<RefusalBody> | null>): ApiError {
-  if (typeof data?.code !== 'string') return new ApiError(status, 'unexpected_answer', `The server answered ${status}`);
+  if (typeof data?.code !== 'string') return strangersAnswer(status);
   const { code, message, ...details } = data;
   return new ApiError(status, code, message, details);
 }
 
 const bearer = (signer: Credentials | undefined): Record<string, string> => (signer ? { Authorization: `Bearer ${signer.token}` } : {});
 
-function createHttp({ baseUrl, adapter, credentials, onUnauthorised, onReach }: Dependencies): AxiosInstance {
+function createHttp({ baseUrl, adapter, credentials, onUnauthorised, onReach, onDoubt }: Dependencies): AxiosInstance {
   const http = axios.create({ baseURL: baseUrl, timeout: TIMEOUT_MS, allowAbsoluteUrls: false, ...(adapter && { adapter }) });
+  let answers = 0;
+  const answered = (): void => {
+    answers += 1;
+    onReach(true);
+  };
 
   http.interceptors.request.use(
     (request: SignedRequest) => {
+      request.answersBefore = answers;
       if (request.headers.has('Authorization')) return request;
       const signer = credentials();
       request.headers.set(bearer(signer));
@@ -68,7 +82,7 @@ function createHttp({ baseUrl, adapter, credentials, onUnauthorised, onReach }: 
 
   http.interceptors.response.use(
     response => {
-      onReach(true);
+      answered();
       const signer = (response.config as SignedRequest).signer?.();
       // An answer that outlives its shopper's sign-in must not land in the next shopper's screens.
       if (signer && signer.shopperId !== credentials()?.shopperId) throw new ApiError(401, 'signed_out');
@@ -76,11 +90,17 @@ function createHttp({ baseUrl, adapter, credentials, onUnauthorised, onReach }: 
     },
     (error: unknown) => {
       if (!axios.isAxiosError(error) || error.code === axios.AxiosError.ERR_CANCELED) throw error;
-      onReach(error.response !== undefined);
-      if (!error.response) throw unreachableError();
-      const signer = (error.config as SignedRequest).signer?.();
-      if (error.response.status === 401 && signer) onUnauthorised(signer.token);
-      throw refusalOf(error.response);
+      const request = error.config as SignedRequest;
+      if (!error.response) {
+        if (request.answersBefore === answers) onReach(false);
+        else onDoubt();
+        throw unreachableError();
+      }
+      answered();
+      const refusal = refusalOf(error.response);
+      const signer = request.signer?.();
+      if (refusal.status === 401 && signer) onUnauthorised(signer.token);
+      throw refusal;
     }
   );
 
@@ -105,7 +125,9 @@ export function createApiClient(dependencies: Dependencies): ApiClient {
       const parts: { params?: object; query?: object; body?: unknown } = input ?? {};
       const { method, url } = routeTarget(key, parts);
       const data = method === 'GET' ? undefined : (parts.body ?? {});
-      const response = await http().request({ method, url, data, timeout: options?.timeoutMs ?? TIMEOUT_MS, signal: options?.signal });
+      const timeout = options?.timeoutMs ?? LONG_TIMEOUTS_MS[key] ?? TIMEOUT_MS;
+      const response = await http().request({ method, url, data, timeout, signal: options?.signal });
+      if (typeof response.data !== 'object') throw strangersAnswer(response.status);
       return response.data;
     },
   };

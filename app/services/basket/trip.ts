@@ -2,6 +2,7 @@ import type { BasketEdit, EditResult, SelfScanBasket } from '@loyalty/core/api/b
 import type { ScaleTemplates } from '@loyalty/core/barcodes/scaleLabel';
 import { applyEdit, type AddEdit } from '@loyalty/core/basket/edits';
 import { scannedLineOf, type ScannedLine, type ShelfPrices, type ShelfProduct } from '@loyalty/core/basket/lines';
+import { sumOf } from '@loyalty/core/money';
 
 export interface WaitingEdit {
   edit: BasketEdit;
@@ -39,6 +40,8 @@ export interface Trip {
   unpriced: AddEdit[];
   refusals: LateRefusal[];
   changes: LineChange[];
+  /** The lines that were on screen when Finish was sent. Kept until the server's next answer, in case that of Finish is lost. */
+  shownAtFinish?: Amounted[];
 }
 
 export const statusOf = (trip: Trip): SelfScanBasket['status'] => trip.basket?.status ?? 'open';
@@ -73,7 +76,7 @@ interface Amounted {
   totalCents: number;
 }
 
-export const changesBetween = (shown: readonly Amounted[], actual: readonly Amounted[]): LineChange[] => {
+const changesBetween = (shown: readonly Amounted[], actual: readonly Amounted[]): LineChange[] => {
   const lines = new Map<string, LineChange>(shown.map(({ id, label, totalCents }) => [id, { id, label, fromCents: totalCents }]));
   for (const { id, label, totalCents } of actual) lines.set(id, { ...lines.get(id), id, label, toCents: totalCents });
   return [...lines.values()].filter(line => line.fromCents !== line.toCents);
@@ -92,11 +95,21 @@ export const withAnswer = (trip: Trip, basket: SelfScanBasket, results: readonly
     else if (code && code !== 'line_not_found') refusals.push({ id: opId, code, label: each.label });
   }
 
+  const answeredTrip = { ...trip, basket, waiting, refusals, shownAtFinish: undefined };
+
+  // From Finish on, whole lines are compared: offers may differ from the phone's, and staff may correct a line at the till.
+  const seen = statusOf(trip) === 'open' ? trip.shownAtFinish : trip.basket?.lines;
+  if (seen && basket.status === 'awaiting_payment') {
+    const same = sumOf(seen, line => line.totalCents) === basket.totalCents;
+    const changes = !same ? changesBetween(seen, basket.lines) : trip.shownAtFinish ? [] : trip.changes;
+    return { ...answeredTrip, changes };
+  }
+
   const shown = new Map(linesOf(trip).map(line => [line.id, line.unitCents]));
   const repriced = basket.lines.flatMap(({ id, label, unitCents }) => {
     const fromCents = shown.get(id) ?? unitCents;
     return fromCents === unitCents ? [] : { id, label, fromCents, toCents: unitCents };
   });
   const changes = [...trip.changes.filter(old => !repriced.some(line => line.id === old.id)), ...repriced];
-  return { ...trip, basket, waiting, refusals, changes };
+  return { ...answeredTrip, changes };
 };

@@ -22,7 +22,7 @@ export interface ServerClock {
   sync(): Promise<void>;
 }
 
-const KEY = 'clock';
+const KEY = 'clock.v1';
 
 export function createServerClock({ api, storage }: { api: ApiClient; storage: JsonStorage }): ServerClock {
   const store = createStore<ClockState>(() => ({ offsetMs: 0 }));

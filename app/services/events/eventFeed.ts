@@ -14,7 +14,7 @@ export interface EventFeed {
   reset(): void;
 }
 
-const CURSOR_KEY = 'eventCursor';
+const CURSOR_KEY = 'eventCursor.v1';
 const WAIT_SECONDS = 25;
 const TIMEOUT_MS = (WAIT_SECONDS + 5) * 1000;
 

@@ -1,5 +1,8 @@
 import type { ShopperEvent } from '@loyalty/core/api/events';
-import type { ReadRoute } from '../query/queryKeys';
+import type { QueryClient } from '@tanstack/react-query';
+import type { ApiClient } from '../api/apiClient';
+import { apiKey, type ReadRoute } from '../query/queryKeys';
+import { refreshRoutes } from '../query/refreshRoutes';
 
 const AFTER_MONEY_MOVED: ReadRoute[] = [
   'GET /kitty',
@@ -14,8 +17,18 @@ const AFTER_MONEY_MOVED: ReadRoute[] = [
 ];
 
 /** The answers that an event has made out of date. */
-export function staleRoutes(event: ShopperEvent): ReadRoute[] {
+function staleRoutes(event: ShopperEvent): ReadRoute[] {
   if (event.kind === 'basket') return ['GET /baskets/current', 'GET /baskets/:id'];
   if (event.kind === 'notice') return event.topic === 'new_offers' ? ['GET /offers'] : AFTER_MONEY_MOVED;
   return event.status === 'paid' || event.status === 'voided' ? AFTER_MONEY_MOVED : ['GET /payments/latest-sale'];
+}
+
+/** The shopper is waiting for the receipt of a sale just paid, so it has the link to itself before the lists are fetched again. */
+export async function refreshAfterEvents(queryClient: QueryClient, api: ApiClient, events: ShopperEvent[]): Promise<void> {
+  const id = events.flatMap(event => (event.kind === 'sale' && event.status === 'paid' && event.receiptId) || []).at(-1);
+  if (id) {
+    const input = { params: { id } };
+    await queryClient.prefetchQuery({ queryKey: apiKey('GET /receipts/:id', input), queryFn: () => api.call('GET /receipts/:id', input) });
+  }
+  await refreshRoutes(queryClient, events.flatMap(staleRoutes));
 }

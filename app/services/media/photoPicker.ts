@@ -1,11 +1,10 @@
-import { Platform } from 'react-native';
-import type { UploadFile } from './uploadMedia';
+import type { PhoneFile } from '../../repositories/fileShelfTypes';
 
 export interface PhotoPicker {
   /** The photo's address on the phone, or undefined if the shopper backs out. Rejects when the camera is not allowed. */
   pick(source: 'camera' | 'library'): Promise<string | undefined>;
-  /** Undefined once the photo is gone: a phone may empty its cache, and a browser forgets it on reloading. */
-  fileAt(uri: string): Promise<UploadFile | undefined>;
+  /** The photo that was just picked. It does not last: a phone may empty its cache, and a browser forgets it on reloading. */
+  fileAt(uri: string): PhoneFile;
 }
 
 export function createPhotoPicker(): PhotoPicker {
@@ -25,10 +24,6 @@ export function createPhotoPicker(): PhotoPicker {
       if (photo) browserFiles.set(photo.uri, photo.file);
       return photo?.uri;
     },
-    async fileAt(uri) {
-      if (Platform.OS === 'web') return browserFiles.get(uri);
-      const { File } = await import('expo-file-system');
-      return new File(uri).exists ? { uri, name: 'photo.jpg', type: 'image/jpeg' } : undefined;
-    },
+    fileAt: uri => browserFiles.get(uri) ?? { uri, name: 'photo.jpg', type: 'image/jpeg' },
   };
 }

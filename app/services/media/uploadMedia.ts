@@ -1,14 +1,12 @@
 import type { RouteAnswer } from '@loyalty/core/api/routeTable';
 import { routeTarget } from '@loyalty/core/api/routeTarget';
+import type { PhoneFile } from '../../repositories/fileShelfTypes';
 import type { ApiClient } from '../api/apiClient';
-
-/** A browser's file, or what React Native's `FormData` takes for a file on the phone. */
-export type UploadFile = Blob | { uri: string; name: string; type: string };
 
 const UPLOAD_TIMEOUT_MS = 60_000;
 
 /** Stores a photo or a PDF, and gives the URL to attach. */
-export async function uploadMedia(api: ApiClient, file: UploadFile): Promise<string> {
+export async function uploadMedia(api: ApiClient, file: PhoneFile): Promise<string> {
   const form = new FormData();
   form.append('file', file as Blob);
   const { data } = await api.http.postForm<RouteAnswer<'POST /media'>>(routeTarget('POST /media').url, form, {

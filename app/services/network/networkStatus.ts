@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Unsubscribe } from '../../utils/listeners';
+import { createListeners, type Unsubscribe } from '../../utils/listeners';
 import { createRetryTimer } from '../../utils/retryTimer';
 import type { PhoneSignals } from '../device/phoneSignals';
 
@@ -8,6 +8,8 @@ export interface NetworkStatus {
   store: StoreApi<{ online: boolean }>;
   report(reached: boolean): void;
   onReconnect(listener: () => void): Unsubscribe;
+  /** The phone went from one network to another, such as a store's Wi-Fi. Requests under way may now hang. */
+  onHandover(listener: () => void): Unsubscribe;
   start(): Unsubscribe;
 }
 
@@ -15,6 +17,7 @@ export interface NetworkStatus {
 export function createNetworkStatus({ signals, probe }: { signals: PhoneSignals; probe(): void }): NetworkStatus {
   const store = createStore(() => ({ online: true }));
   const nextProbe = createRetryTimer(probe, { firstMs: 500, longestMs: 4_000 });
+  const handovers = createListeners();
   let watching = false;
   let inFront = true;
 
@@ -30,9 +33,14 @@ export function createNetworkStatus({ signals, probe }: { signals: PhoneSignals;
     store,
     report,
     onReconnect: listener => store.subscribe(({ online }) => online && listener()),
+    onHandover: handovers.add,
     start() {
       watching = true;
-      const stopLink = signals.onLink(connected => (connected ? probeIfOffline() : report(false)));
+      const stopLink = signals.onLink(connected => {
+        if (!connected) report(false);
+        else if (store.getState().online) handovers.emit();
+        else probe();
+      });
       const stopForeground = signals.onForeground(front => {
         inFront = front;
         if (front) probeIfOffline();

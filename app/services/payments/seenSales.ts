@@ -14,7 +14,7 @@ export interface SeenSalesDependencies {
   onFault(error: unknown): void;
 }
 
-const KEY = 'seenSale';
+const KEY = 'seenSale.v1';
 
 export const saleMark = ({ status, receiptId, at }: LatestSale): string => `${status} ${(status === 'paid' && receiptId) || at}`;
 

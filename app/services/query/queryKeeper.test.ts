@@ -1,6 +1,6 @@
-import { createPhoneStorage } from '../../repositories/phoneStorage';
+import { createShopperStorage } from '../../repositories/shopperStorage';
 import { createQueryClient } from '../../state/queryClient';
-import { memoryDisk } from '../../testing/standInDevices';
+import { memoryDisk, memoryShelf } from '../../testing/standInDevices';
 import { KEPT_QUERIES } from './keptQueries';
 import { KEPT_ROUTE_CHARACTERS, keepQueries } from './queryKeeper';
 import { apiKey, pagesKey } from './queryKeys';
@@ -13,7 +13,10 @@ async function relaunchAfter(answers: [readonly unknown[], unknown][]) {
   const stored = new Map<string, string>();
   const launch = async () => {
     const queryClient = createQueryClient(jest.fn());
-    await keepQueries({ queryClient, storage: createPhoneStorage(memoryDisk(stored)), onFault: jest.fn() })();
+    const storage = createShopperStorage(memoryDisk(stored), memoryShelf(stored));
+    storage.open('anna');
+    await keepQueries({ queryClient, storage, onFault: jest.fn() })();
+    await jest.advanceTimersByTimeAsync(0);
     return queryClient;
   };
   const first = await launch();
@@ -21,7 +24,7 @@ async function relaunchAfter(answers: [readonly unknown[], unknown][]) {
     first.setQueryData(key, answer);
     await jest.advanceTimersByTimeAsync(1);
   }
-  return { stored, next: await launch() };
+  return { stored, launch, next: await launch() };
 }
 
 test('only listed routes are kept, with their first page, and come back stale', async () => {
@@ -45,8 +48,21 @@ test('a route keeps only its latest inputs', async () => {
 test('a list too large for the phone keeps as many of its newest rows as fit', async () => {
   const items = Array.from({ length: 50 }, (_, index) => ({ index, lines: 'x'.repeat(KEPT_ROUTE_CHARACTERS / 10.5) }));
   const { next, stored } = await relaunchAfter([
-    [pagesKey('GET /receipts'), { pages: [{ items, next: 'cursor' }], pageParams: [undefined] }],
+    [pagesKey('GET /vouchers'), { pages: [{ items, next: 'cursor' }], pageParams: [undefined] }],
   ]);
-  expect(stored.get('query/GET /receipts')!.length).toBeLessThan(KEPT_ROUTE_CHARACTERS);
-  expect(next.getQueryData(pagesKey('GET /receipts'))).toEqual({ pages: [{ items: items.slice(0, 10) }], pageParams: [undefined] });
+  expect(stored.get('shopper/anna/query/GET /vouchers.v1')!.length).toBeLessThan(KEPT_ROUTE_CHARACTERS);
+  expect(next.getQueryData(pagesKey('GET /vouchers'))).toEqual({ pages: [{ items: items.slice(0, 10) }], pageParams: [undefined] });
+});
+
+test('fifty receipts are all kept however long they are, and take no room from the outgoing queue', async () => {
+  const items = Array.from({ length: 50 }, (_, index) => ({ index, lines: 'x'.repeat(100_000) }));
+  const { next, stored } = await relaunchAfter([[pagesKey('GET /receipts'), { pages: [{ items }], pageParams: [undefined] }]]);
+  expect(next.getQueryData(pagesKey('GET /receipts')).pages[0].items).toHaveLength(50);
+  expect([...stored.keys()]).toEqual(['file/anna.receipts.v1']);
+});
+
+test('one value that cannot be read costs only its own route', async () => {
+  const { stored, launch } = await relaunchAfter([[apiKey('GET /cards'), { items: ['card'] }]]);
+  stored.set('shopper/anna/query/GET /kitty.v1', '[{"key');
+  expect((await launch()).getQueryData(apiKey('GET /cards'))).toEqual({ items: ['card'] });
 });

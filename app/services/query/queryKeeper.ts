@@ -1,5 +1,5 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-import type { JsonStorage } from '../../repositories/phoneStorage';
+import type { JsonStorage, StoredKey } from '../../repositories/phoneStorage';
 import { KEPT_QUERIES } from './keptQueries';
 import { isPagesKey, type ReadRoute } from './queryKeys';
 
@@ -11,7 +11,11 @@ interface KeptAnswer {
 /** Android's AsyncStorage reads 2 MB a value and holds 6 MB, and the outgoing queue must always find room. */
 export const KEPT_ROUTE_CHARACTERS = 900_000;
 
-const storageKey = (route: string): string => `query/${route}`;
+/** Kept whole, in a file: fifty long receipts are larger than any value may be. */
+const FILED_ROUTE = 'GET /receipts';
+const FILE_KEY = 'receipts.v1';
+
+const storageKey = (route: string): StoredKey => `query/${route}.v1`;
 
 /** Drops the end of a list until it fits. Its cursor goes too, since it would now skip rows. */
 function trimmed(kept: KeptAnswer, characters: number): KeptAnswer {
@@ -23,7 +27,7 @@ function trimmed(kept: KeptAnswer, characters: number): KeptAnswer {
 
 interface Dependencies {
   queryClient: QueryClient;
-  storage: JsonStorage;
+  storage: JsonStorage & { files: JsonStorage };
   onFault(error: unknown): void;
 }
 
@@ -33,14 +37,21 @@ export function keepQueries({ queryClient, storage, onFault }: Dependencies): ()
   const routes = Object.keys(KEPT_QUERIES);
   const changed = new Set<ReadRoute>();
   let restoring = false;
+  let filed: unknown;
 
-  function save(route: ReadRoute): Promise<void> {
+  async function save(route: ReadRoute): Promise<void> {
     const latest = cache
       .findAll({ queryKey: [route], predicate: ({ state }) => state.data !== undefined })
       .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
       .slice(0, KEPT_QUERIES[route])
       .map(({ queryKey: key, state }) => ({ key, answer: isPagesKey(key) ? (state.data as InfiniteData<unknown>).pages[0] : state.data }));
-    return storage.write(
+    if (route === FILED_ROUTE) {
+      // A list that is fetched again unchanged is the same object.
+      if (latest[0]?.answer !== filed) await storage.files.write(FILE_KEY, latest);
+      filed = latest[0]?.answer;
+      return;
+    }
+    await storage.write(
       storageKey(route),
       latest.map(kept => trimmed(kept as KeptAnswer, KEPT_ROUTE_CHARACTERS / latest.length))
     );
@@ -60,16 +71,21 @@ export function keepQueries({ queryClient, storage, onFault }: Dependencies): ()
     changed.add(route);
   });
 
-  return async function restore() {
-    const saved = await Promise.all(routes.map(route => storage.read<KeptAnswer[]>(storageKey(route))));
+  function show(answers: KeptAnswer[] = []): void {
     restoring = true;
-    for (const answers of saved) {
-      answers?.forEach(({ key, answer }, index) => {
-        const data = isPagesKey(key) ? { pages: [answer], pageParams: [undefined] } : answer;
-        // Dated long ago, in their order: shown at once, and fetched again whatever the phone's clock says.
-        queryClient.setQueryData(key, data, { updatedAt: answers.length - index });
-      });
-    }
+    answers.forEach(({ key, answer }, index) => {
+      const data = isPagesKey(key) ? { pages: [answer], pageParams: [undefined] } : answer;
+      // Dated long ago, in their order: shown at once, and fetched again whatever the phone's clock says.
+      if (queryClient.getQueryData(key) === undefined) queryClient.setQueryData(key, data, { updatedAt: answers.length - index });
+    });
     restoring = false;
+  }
+
+  const restore = (from: JsonStorage, key: StoredKey): Promise<void> => from.read<KeptAnswer[]>(key).then(show, onFault);
+
+  return async () => {
+    // Home's barcode does not wait for the receipts.
+    void restore(storage.files, FILE_KEY);
+    await Promise.all(routes.filter(route => route !== FILED_ROUTE).map(route => restore(storage, storageKey(route))));
   };
 }

@@ -1,3 +1,4 @@
+import { SHARED_RECEIPTS_FOLDER } from '../../repositories/fileShelfTypes';
 import type { PdfSharer } from './pdfSharerTypes';
 
 const A4_POINTS = { width: 595, height: 842 };
@@ -12,7 +13,7 @@ export const createPdfSharer = (): PdfSharer => ({
       import('expo-file-system'),
     ]);
     // Only the latest is kept: the app that receives it may read it after the share sheet has closed.
-    const folder = new Directory(Paths.cache, 'receipts');
+    const folder = new Directory(Paths.cache, SHARED_RECEIPTS_FOLDER);
     if (folder.exists) folder.delete();
     folder.create();
 

@@ -1,11 +1,11 @@
 import { makeScaleLabel } from '@loyalty/core/barcodes/scaleLabel';
 import { waitFor } from '@testing-library/react-native';
-import { AxiosError, type AxiosAdapter } from 'axios';
+import type { AxiosAdapter } from 'axios';
 import fc from 'fast-check';
 import { stockShop, type TestShop } from '../../../scripts/support/stockShop';
 import { unsentCount } from '../../services/basket/trip';
 import { openPhone, server, type Phone } from '../../testing/openPhone';
-import { standInDevices } from '../../testing/standInDevices';
+import { noAnswer, standInDevices } from '../../testing/standInDevices';
 
 let shop: TestShop;
 beforeAll(async () => void (shop = await stockShop(server)));
@@ -41,7 +41,7 @@ test.each([1, 2, 3])('over a link that drops, repeats and delays requests, phone
   const httpAdapter: AxiosAdapter = async request => {
     if (!request.url?.includes('/baskets')) return direct(request);
     const [roll, lifeAtSending] = [lossy ? linkDice.pop()! : 99, life];
-    const lose = (fault: keyof typeof faults) => (faults[fault]++, new AxiosError('Network Error', AxiosError.ERR_NETWORK, request));
+    const lose = (fault: keyof typeof faults) => (faults[fault]++, noAnswer(request));
     if (roll < 20 || roll % 5 === 0) {
       faults.repeated++;
       stragglers.push(sleep(linkDice.pop()! * 2).then(() => direct(request).catch(() => undefined)));
@@ -181,4 +181,58 @@ test('a basket discarded with no signal is not picked up again', async () => {
   phone.setOnline(true);
   await synced(phone);
   expect((await onServer(phone)).lines).toMatchObject([{ ean: shop.rice.ean }]);
+});
+
+test('a line that the server prices otherwise is named, though the answer to Finish is lost and the app is killed', async () => {
+  const phone = await shopping();
+  await phone.services.selfScan.scan(shop.milk.ean);
+  await synced(phone);
+  const basket = await onServer(phone);
+  // As if the phone had applied an offer that has since ended.
+  const shown = { ...basket, totalCents: 150, lines: [{ ...basket.lines[0], totalCents: 150 }] };
+  phone.intercept = (request, send) => send().finally(() => request.url?.endsWith('/finish') && phone.setOnline(false));
+  await expect(phone.services.selfScan.finish(shown)).rejects.toMatchObject({ code: 'unreachable' });
+  await phone.restart();
+
+  phone.setOnline(true);
+  await waitFor(() => expect(stateOf(phone).trip?.basket?.status).toBe('awaiting_payment'));
+  expect(stateOf(phone).trip?.changes).toMatchObject([{ label: shop.milk.label, fromCents: 150, toCents: 200 }]);
+});
+
+test('a line that staff correct at the till is named', async () => {
+  const phone = await shopping();
+  await phone.services.selfScan.scan(shop.milk.ean);
+  await synced(phone);
+  await phone.services.selfScan.finish(await onServer(phone));
+  const { call } = await server.newTill(shop.store.id);
+  const [params, code] = [{ ref: 'corrected' }, (await onServer(phone)).exitCode];
+  await call('PUT /till/sales/:ref', { params, body: { code } });
+  await call('PUT /till/sales/:ref', { params, body: { code, lines: [{ code: shop.milk.ean, qty: 3 }] } });
+  await synced(phone);
+  expect(stateOf(phone).trip?.changes).toMatchObject([{ label: shop.milk.label, fromCents: 200, toCents: 600 }]);
+});
+
+test('unsent scans and writes, as version 1 of their formats saved them, are still sent', async () => {
+  const phone = await openPhone({ shopper: 'new' });
+  const { newId } = phone.services;
+  const save = (key: string, value: unknown) => phone.stored.set(`shopper/${phone.shopper.id}/${key}`, JSON.stringify(value));
+  const scanOf = ({ ean }) => ({ op: 'add', opId: newId(), code: ean });
+  const waiting = [{ edit: scanOf(shop.milk), label: shop.milk.label }];
+  const trip = {
+    id: newId(),
+    store: { id: shop.store.id },
+    templates: [],
+    waiting,
+    unpriced: [scanOf(shop.rice)],
+    refusals: [],
+    changes: [],
+  };
+  const details = { retailer: 'Florist', number: '0042', format: 'code128' };
+  save('basket.v1', { trip, discarded: [] });
+  save('queue/other-card.v1', [{ id: newId(), payload: { op: 'add', id: newId(), details } }]);
+  await phone.restart();
+  await synced(phone);
+  await phone.services.queue.flush();
+  expect((await onServer(phone)).lines).toMatchObject([{ ean: shop.milk.ean }, { ean: shop.rice.ean }]);
+  expect((await phone.shopper.call('GET /cards')).items).toMatchObject([details]);
 });

@@ -7,7 +7,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { PriceListKeeper } from '../../repositories/priceListKeeper';
 import type { ApiClient } from '../../services/api/apiClient';
 import { createPriceLists } from '../../services/basket/priceLists';
-import { changesBetween, isSpent, statusOf, type Trip } from '../../services/basket/trip';
+import { isSpent, statusOf, type Trip } from '../../services/basket/trip';
 import type { ServerClock } from '../../services/clock/serverClock';
 import type { Haptics } from '../../services/device/haptics';
 import type { PhoneSignals } from '../../services/device/phoneSignals';
@@ -177,11 +177,13 @@ export function createSelfScan(dependencies: Dependencies): SelfScan {
     },
 
     async finish(shown) {
+      const shownAtFinish = shown.lines.map(({ id, label, totalCents }) => ({ id, label, totalCents }));
       const tripId = state().trip?.id ?? '';
-      const basket = await call(id => api.call('POST /baskets/:id/finish', { params: { id } }));
-      if (!basket) return;
-      const changes = basket.totalCents === shown.totalCents ? [] : changesBetween(shown.lines, basket.lines);
-      trips.change(tripId, trip => ({ ...trip, changes }), { result: undefined });
+      await call(id => {
+        trips.change(tripId, trip => ({ ...trip, shownAtFinish }));
+        return api.call('POST /baskets/:id/finish', { params: { id } });
+      });
+      dismiss('result');
     },
 
     async confirm(choice, { totalCents, dueCents }) {

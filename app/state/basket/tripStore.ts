@@ -38,7 +38,7 @@ export interface TripStore {
   forget(): void;
 }
 
-const KEY = 'basket';
+const KEY = 'basket.v1';
 export const NO_TRIP = { trip: undefined, scanOrder: [], result: undefined, openRefusal: undefined };
 const EMPTY: BasketState = { ...NO_TRIP, discarded: [], lines: [], unsaved: false };
 
