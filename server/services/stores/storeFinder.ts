@@ -21,7 +21,7 @@ const publicStore = ({ id, code, name, banner, lat, lng, address, hours, timeZon
 });
 
 export class StoreFinder {
-  private readonly indexes = new WeakMap<object, StoreIndex>();
+  private readonly indexes = new WeakMap<object, Promise<StoreIndex>>();
 
   constructor(private readonly reference: ReferenceData) {}
 
@@ -40,7 +40,7 @@ export class StoreFinder {
 
   private async index(): Promise<StoreIndex> {
     const book = await this.reference.stores();
-    const index = this.indexes.get(book) ?? new StoreIndex(book.all.map(publicStore));
+    const index = this.indexes.get(book) ?? StoreIndex.of(book.all.map(publicStore));
     this.indexes.set(book, index);
     return index;
   }

@@ -32,11 +32,11 @@ const metresBetween = (a: { lat: number; lng: number }, b: { lat: number; lng: n
   return 6_371_000 * Math.acos(Math.min(1, Math.sin(latA) * Math.sin(latB) + Math.cos(latA) * Math.cos(latB) * Math.cos(apart)));
 };
 
-it('finds the same nearest stores as a look at every one', () => {
-  const index = new StoreIndex(stores);
+it('finds the same nearest stores as a look at every one', async () => {
+  const index = await StoreIndex.of(stores);
   const searches = fc.record(
     {
-      q: fc.constantFrom('', 'n', 'nan', 'ille', 'lyon 1', '14 nantes', 'paris'),
+      q: fc.constantFrom('', 'n', 'z', 'tz', 'zt', 'y 99', 'nan', 'ille', 'lyon 1', '14 nantes', 'paris'),
       banner: fc.constantFrom(...BANNERS),
       service: fc.constantFrom('fuel', 'self-scan', 'sauna'),
       position: fc.record({ lat: fc.integer({ min: -90, max: 90 }), lng: fc.integer({ min: -180, max: 180 }) }),
@@ -61,6 +61,17 @@ it('finds the same nearest stores as a look at every one', () => {
   );
 });
 
-it('finds nothing among no stores', () => {
-  expect(new StoreIndex([]).find({ position: { lat: 48, lng: 2 } }, 51)).toEqual([]);
+it('finds nothing among no stores', async () => {
+  expect((await StoreIndex.of([])).find({ position: { lat: 48, lng: 2 } }, 51)).toEqual([]);
+});
+
+it('lets other work run while it is built', async () => {
+  let turns = 0;
+  let next = setImmediate(function count() {
+    turns++;
+    next = setImmediate(count);
+  });
+  await StoreIndex.of(stores);
+  clearImmediate(next);
+  expect(turns).toBeGreaterThan(10);
 });
