@@ -1,7 +1,9 @@
+import { finished } from 'node:stream/promises';
+import { LIMITS } from '@loyalty/core/limits';
 import type { FastifyRequest } from 'fastify';
 import type { MediaService } from '../services/media/mediaService';
 import type { OtherCardService } from '../services/wallet/otherCardService';
-import { badRequest } from '../utils/refusal';
+import { badRequest, tooLarge } from '../utils/refusal';
 import type { Api } from './api';
 
 const MEDIA_HEADERS = {
@@ -10,18 +12,25 @@ const MEDIA_HEADERS = {
   pdf: { 'content-type': 'application/pdf', 'content-disposition': 'attachment' },
 };
 
+/** Room for the form's boundaries and headers round a file of the largest size. */
+const FORM_BYTES = 64 * 1024;
+
 async function uploadedBytes(request: FastifyRequest): Promise<Buffer> {
   const noFile = badRequest('invalid_request', 'Send one whole file as multipart/form-data');
+  const pastLimit = tooLarge('too_large', `A file may be ${LIMITS.photoBytes / 2 ** 20} MB at most`);
+  if (Number(request.headers['content-length']) > LIMITS.photoBytes + FORM_BYTES) throw pastLimit;
+  const chunks: Buffer[] = [];
   try {
-    const file = await request.file();
+    const { file } = (await request.file()) ?? {};
     if (!file) throw noFile;
-    const bytes = await file.toBuffer();
-    // `toBuffer` misses a cut that comes after its last chunk, and would hand over the shortened file.
-    if (file.file.truncated) throw new request.server.multipartErrors.RequestFileTooLargeError();
-    return bytes;
+    // The parser would otherwise read on to the end of the file, however far that is.
+    const cut = new Promise((_, reject) => file.once('limit', () => reject(pastLimit)));
+    await Promise.race([cut, finished(file.on('data', chunk => chunks.push(chunk)))]);
+    if (file.truncated) throw pastLimit;
+    return Buffer.concat(chunks);
   } catch (error) {
     // The parser reports a broken form as a plain error, which would pass for a fault of ours.
-    throw (error as { statusCode?: number }).statusCode === 413 ? error : noFile;
+    throw error === pastLimit || (error as { statusCode?: number }).statusCode === 413 ? error : noFile;
   }
 }
 

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { LIMITS } from '@loyalty/core/limits';
 import sharp from 'sharp';
 import type { TestClient } from '../../testing/testClient';
@@ -127,6 +129,20 @@ describe('media', () => {
       await picture(8000, 6251).jpeg({ quality: 1, optimiseCoding: false }).toBuffer(),
     ];
     for (const file of files) expect(await send(shopper, file)).toMatchObject({ status: 413, body: { code: 'too_large' } });
+  });
+
+  it.each([
+    ['says its size', { 'content-length': 2 * LIMITS.photoBytes }, 0],
+    ['does not say its size', {}, LIMITS.photoBytes + 1000],
+  ])('refuses a large upload that %s without waiting for its end', async (_, size, sentBytes) => {
+    const { token } = await server.newShopper();
+    const headers = { authorization: `Bearer ${token}`, 'content-type': 'multipart/form-data; boundary=edge', ...size };
+    const upload = request(`${server.url}/api/media`, { method: 'POST', headers }).on('error', () => {});
+    upload.write('--edge\r\nContent-Disposition: form-data; name="file"; filename="photo.jpg"\r\n\r\n');
+    upload.write(Buffer.alloc(sentBytes));
+    const [response] = await once(upload, 'response');
+    upload.destroy();
+    expect(response.statusCode).toBe(413);
   });
 
   it('lets only its owner read or attach a file, and only a photo go on a card', async () => {
