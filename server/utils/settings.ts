@@ -17,6 +17,7 @@ const isTimeZone = (timeZone: string): boolean => {
 
 const whole = (min: number, max = Number.MAX_SAFE_INTEGER): z.ZodType<number> => z.coerce.number().int().min(min).max(max);
 const commaList = z.string().transform(text => text.split(',').map(each => each.trim()));
+const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be a list of addresses or ranges, such as 10.0.0.0/8');
 
 /** Each setting is read from its name in capitals: `dataDir` from `DATA_DIR`. */
 const settingsSchema = z.object({
@@ -28,12 +29,11 @@ const settingsSchema = z.object({
   databaseConnections: whole(1, 500).default(10),
   adminKey: z.string().regex(/^\S+$/, 'must have no spaces').optional(),
   smtpUrl: z
-    .string()
-    .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')
+    .url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an address such as smtps://user:password@mail.internal' })
     .optional(),
-  mailFrom: z.string().default('Cabas <no-reply@localhost>'),
+  mailFrom: z.string().includes('@', 'must hold an e-mail address').default('Cabas <no-reply@localhost>'),
   paymentProvider: z.string().optional(),
-  trustProxy: commaList.optional(),
+  trustProxy: commaList.pipe(z.array(proxySchema)).optional(),
   logLevel: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   signInsPerMinute: whole(1).default(600),
   maxQueuedRequests: whole(1).default(1000),
