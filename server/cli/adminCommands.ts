@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import { callAdmin } from './adminClient';
-import { fail, print } from './terminal';
+import { fail, print, printRow } from './terminal';
 
 const addTillCommands = (till: Command): void => {
   till
@@ -17,7 +17,7 @@ const addTillCommands = (till: Command): void => {
     .description('list every till')
     .action(async () => {
       const { items } = await callAdmin('GET /admin/tills');
-      for (const { id, storeCode, name, revokedAt } of items) print([id, storeCode, revokedAt ? 'revoked' : 'active', name].join('\t'));
+      for (const { id, storeCode, name, revokedAt } of items) printRow([id, storeCode, revokedAt ? 'revoked' : 'active', name]);
     });
   till
     .command('revoke')

@@ -5,14 +5,14 @@ const server = useTestServer();
 
 const loyalty = (...words: string[]) => runCommand(words, { LOYALTY_URL: server.url, ADMIN_KEY: TEST_ADMIN_KEY });
 
-test('a till is added by its store code, listed and revoked', async () => {
+test('a till is added by its store code, listed with its name as plain text, and revoked', async () => {
   await server.importCsv('stores', 'code,name,banner,lat,lng\nS1,Corner,proximity,48.85,2.35');
-  const [, id, key] = /^id +(\S+)\nkey +(\S+)/.exec((await loyalty('till', 'add', 'S1', 'Lane 1')).output)!;
+  const [, id, key] = /^id +(\S+)\nkey +(\S+)/.exec((await loyalty('till', 'add', 'S1', '=Lane\t1\x1b[2J')).output)!;
   const statusOfKey = async () => (await server.as(key).send('GET /till/sales/:ref', { params: { ref: 'none' } })).status;
   expect(await statusOfKey()).toBe(404);
   expect((await loyalty('till', 'revoke', id)).status).toBe(0);
   expect(await statusOfKey()).toBe(401);
-  expect((await loyalty('till', 'list')).output).toBe(`${id}\tS1\trevoked\tLane 1\n`);
+  expect((await loyalty('till', 'list')).output).toBe(`${id}\tS1\trevoked\t'=Lane\uFFFD1\uFFFD[2J\n`);
 });
 
 test('a card is blocked, and the audit ends with status 1 once the books disagree', async () => {
@@ -26,7 +26,7 @@ test('a card is blocked, and the audit ends with status 1 once the books disagre
 
 test('a mistake gets one plain message and status 1', async () => {
   const [wrongKey, bareServe] = await Promise.all([
-    runCommand(['audit'], { LOYALTY_URL: server.url, ADMIN_KEY: 'wrong' }),
+    runCommand(['debts'], { LOYALTY_URL: server.url, ADMIN_KEY: 'wrong' }),
     runCommand(['serve'], {}),
   ]);
   expect(wrongKey).toEqual({ status: 1, output: 'This route needs a valid admin key\n' });

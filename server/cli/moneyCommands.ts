@@ -3,20 +3,17 @@ import type { Command } from 'commander';
 import { loadProvider } from '../services/provider/loadProvider';
 import { PROVIDER_CONTRACT } from '../services/provider/providerContract';
 import { callAdmin } from './adminClient';
-import { fail, print } from './terminal';
+import { fail, print, printRow } from './terminal';
 
 const listDebts = async (): Promise<void> => {
-  print(['card', 'email', 'receipt', 'since', 'overdue', 'outstanding', 'failed tries', 'next try'].join('\t'));
   let cursor: string | undefined;
   do {
     const { items, next } = await callAdmin('GET /admin/debts', { query: { cursor } });
+    // Not before the first answer: a header alone would read as "no debts".
+    if (!cursor) printRow(['card', 'email', 'receipt', 'since', 'overdue', 'outstanding', 'failed tries', 'next try']);
     for (const debt of items) {
       const amounts = [debt.overdueCents, debt.outstandingCents].map(plainEuros);
-      print(
-        [debt.cardNumber, debt.email, debt.receiptNumber, debt.overdueSince, ...amounts, debt.failedTries, debt.nextTry ?? 'none'].join(
-          '\t'
-        )
-      );
+      printRow([debt.cardNumber, debt.email, debt.receiptNumber, debt.overdueSince, ...amounts, debt.failedTries, debt.nextTry ?? 'none']);
     }
     cursor = next;
   } while (cursor);
