@@ -26,13 +26,14 @@ create table products (
 );
 
 -- Millions of rows: no foreign key and a numeric code keep an import close to the cost of copying them.
+-- Half of each page stays free, so that a file can change every price without touching the index.
 -- An empty store_code is every store without a price of its own.
 create table prices (
   ean bigint not null,
   price_cents integer not null,
   store_code text collate "C" not null,
   primary key (store_code, ean)
-);
+) with (fillfactor = 48);
 
 create table offers (
   id uuid primary key default gen_random_uuid(),

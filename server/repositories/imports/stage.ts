@@ -88,11 +88,18 @@ export const rejectRows = async (stage: Stage, faults: RawBuilder<unknown>): Pro
   return { rows, errors: listed.rows };
 };
 
+/** Most files repeat no key, and sorting the keys' hashes shows that at a fraction of the cost of grouping by them. */
+const mayRepeat = async ({ key, queries }: Stage): Promise<boolean> => {
+  const hash = sql.raw(`hash_record_extended(row(${list(key)}), 0)`);
+  const { rows } = await sql`select 1 from staged having count(distinct ${hash}) < count(*)`.execute(queries.kysely);
+  return rows.length > 0;
+};
+
 /** Leaves the first row of each key. A later one is dropped if it says the same, and rejected if it does not. */
 export const dropRepeats = async (stage: Stage): Promise<Rejection> => {
   const { key, fields } = stage;
+  if (!(await mayRepeat(stage))) return { rows: 0, errors: [] };
   await scratchTable(stage, 'firsts', `as select ${list(key)}, min(line) as line from staged group by ${list(key)} having count(*) > 1`);
-  if ((await sql`select line from firsts limit 1`.execute(stage.queries.kysely)).rows.length === 0) return { rows: 0, errors: [] };
   await analyze(stage, 'firsts');
 
   const keyColumns = fields.filter(field => key.includes(field.name)).map(field => field.column);
