@@ -22,6 +22,10 @@ export const renewStamps = async ({ kysely }: Queries, parts: string[]): Promise
 export const stagedStoreCodes = async ({ kysely }: Queries): Promise<string[]> =>
   (await sql<{ code: string }>`select distinct store_code as code from staged`.execute(kysely)).rows.map(row => row.code);
 
+export const keepSelfScan = async ({ kysely }: Queries): Promise<void> => {
+  await sql`update staged set self_scan = true from stores where stores.code = staged.code and stores.self_scan`.execute(kysely);
+};
+
 export const readStores = ({ kysely }: Queries): Promise<StoreRecord[]> =>
   kysely.selectFrom('stores').selectAll().orderBy('code').execute();
 

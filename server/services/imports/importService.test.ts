@@ -166,6 +166,17 @@ describe('reference data', () => {
     expect(await facts(ean)).toMatchObject({ label: 'Jus', recalled: true, minAge: 0 });
   });
 
+  it('switches self-scan on from the services of a known store, and off only by its own column', async () => {
+    const selfScanAfter = async (column: string, cell: string) => {
+      await load('stores', `code,name,banner,lat,lng,${column}\nSS,Halle,other,1,1,${cell}`);
+      return (await store('SS')).selfScan;
+    };
+    expect(await selfScanAfter('services', 'drive')).toBe(false);
+    expect(await selfScanAfter('services', 'drive|self-scan')).toBe(true);
+    expect(await selfScanAfter('services', 'drive')).toBe(true);
+    expect(await selfScanAfter('selfScan', 'no')).toBe(false);
+  });
+
   it("answers with a store's own price, then the group's, and 404 with neither", async () => {
     const [own, shared, unpriced] = await newProducts(3);
     await load('prices', `store,ean,price\n,${own},2\nB,${own},1.80\n,${shared},3`);

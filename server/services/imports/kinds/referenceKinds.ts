@@ -3,8 +3,8 @@ import { storeProductSchema } from '@loyalty/core/api/products';
 import { bannerSchema } from '@loyalty/core/api/stores';
 import { isoWeekOf } from '@loyalty/core/calendar';
 import { LIMITS } from '@loyalty/core/limits';
-import { mergeInto, type Changes, type Stage } from '../../../repositories/imports/stage';
-import { EVERY_STORE, pricesPart, renewStamps, stagedStoreCodes } from '../../../repositories/reference';
+import { mergeInto, type Changes, type Stage, type StagedField } from '../../../repositories/imports/stage';
+import { EVERY_STORE, keepSelfScan, pricesPart, renewStamps, stagedStoreCodes } from '../../../repositories/reference';
 import { optional, type Cell } from '../cells/cell';
 import { ownCode, productCode } from '../cells/codes';
 import { calendarDay, checkPeriod } from '../cells/dates';
@@ -24,6 +24,13 @@ const mergeAndStamp = async (stage: Stage, table: string, parts = async (): Prom
   const changes = await mergeInto(stage, table);
   if (changes.added + changes.changed > 0) await renewStamps(stage.queries, await parts());
   return changes;
+};
+
+/** With no `selfScan` column, a store's services can switch self-scan on, and nothing switches it off. */
+const mergeStores = async (stage: Stage): Promise<Changes> => {
+  const isSelfScan = (field: StagedField): boolean => field.column === 'selfScan';
+  if (!stage.fields.find(isSelfScan)?.given) await keepSelfScan(stage.queries);
+  return mergeAndStamp({ ...stage, fields: stage.fields.map(field => (isSelfScan(field) ? { ...field, given: true } : field)) }, 'stores');
 };
 
 export const storesPlan: PlanMaker = async ({ settings }) =>
@@ -48,7 +55,7 @@ export const storesPlan: PlanMaker = async ({ settings }) =>
       selfScan: row.selfScan ?? row.services.includes('self-scan'),
       services: row.services.filter(name => name !== 'self-scan'),
     }),
-    apply: stage => mergeAndStamp(stage, 'stores'),
+    apply: mergeStores,
   });
 
 export const productsPlan: PlanMaker = () =>
