@@ -1,31 +1,43 @@
 import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
-import { daySchema } from '@loyalty/core/api/common';
 import { addDays, weekdayOf, weekNumberOf, type Day } from '@loyalty/core/calendar';
 import { fitRanking, scoreRanking, type Purchases, type RankingScore, type WeekSpan } from '@loyalty/core/ranking/evaluation';
 import { DEFAULT_RANKING } from '@loyalty/core/ranking/habits';
 import { program } from 'commander';
-import { parse } from 'csv-parse';
-import { z } from 'zod';
+import { optional } from '../server/services/imports/cells/cell';
+import { ownCode } from '../server/services/imports/cells/codes';
+import { calendarDay } from '../server/services/imports/cells/dates';
+import { words } from '../server/services/imports/cells/words';
+import { FileFault } from '../server/services/imports/faults';
+import { openCsv } from '../server/services/imports/file/records';
+import { textOf } from '../server/services/imports/file/textOf';
+import { isBlank, rowReader, wantedColumns } from '../server/services/imports/rowReader';
 
 const TEST_WEEKS = 8;
 const FIT_WEEKS = 4;
-const rowSchema = z.object({ household: z.string().min(1), date: daySchema, category: z.string() });
 
-async function readPurchases(file: string, skipped: string[]): Promise<{ purchases: Purchases; lastDay: Day }> {
+type Purchase = { household: string; date: Day; category: string };
+
+/** Read as an import is, so that it takes the same separators, titles and dates. */
+async function readPurchases(file: string, skipped: string[], encoding: string): Promise<{ purchases: Purchases; lastDay: Day }> {
   const purchases = new Map<number, Map<string, Set<string>>>();
   let lastDay = '';
-  const parser = parse({ columns: true, bom: true, trim: true, skip_empty_lines: true, info: true });
-  parser.on('data', ({ record, info }: { record: unknown; info: { lines: number } }) => {
-    const { data: row, error } = rowSchema.safeParse(record);
-    if (!row) return void parser.destroy(new Error(`Line ${info.lines}: ${z.prettifyError(error)}`));
-    if (row.date > lastDay) lastDay = row.date;
-    if (!row.category || skipped.includes(row.category)) return;
-    const week = weekNumberOf(row.date);
+  const rules = { columns: { household: ownCode, date: calendarDay(), category: optional(words(200), '') } };
+  const { header, read } = await openCsv(
+    textOf(createReadStream(file), new TextDecoder(encoding)),
+    wantedColumns(rules).map(column => ({ ...column, required: true }))
+  );
+  const readRow = rowReader(rules, header);
+  await read((cells, line) => {
+    if (isBlank(cells)) return;
+    const row = readRow(cells, line);
+    if (Array.isArray(row)) throw new FileFault(row);
+    const { household, date, category } = row as Purchase;
+    if (date > lastDay) lastDay = date;
+    if (!category || skipped.includes(category)) return;
+    const week = weekNumberOf(date);
     const shoppers = purchases.get(week) ?? new Map<string, Set<string>>();
-    purchases.set(week, shoppers.set(row.household, (shoppers.get(row.household) ?? new Set<string>()).add(row.category)));
+    purchases.set(week, shoppers.set(household, (shoppers.get(household) ?? new Set<string>()).add(category)));
   });
-  await pipeline(createReadStream(file), parser);
   if (purchases.size === 0) throw new Error(`${file} has no purchases`);
   return { purchases, lastDay };
 }
@@ -35,8 +47,8 @@ function weeksEnding(sunday: Day, weeks: number): WeekSpan & { days: string } {
   return { first: weekNumberOf(monday), last: weekNumberOf(sunday), days: `${monday} to ${sunday}` };
 }
 
-async function evaluate(file: string, { skip }: { skip: string[] }): Promise<void> {
-  const { purchases, lastDay } = await readPurchases(file, skip);
+async function evaluate(file: string, { skip, encoding }: { skip: string[]; encoding: string }): Promise<void> {
+  const { purchases, lastDay } = await readPurchases(file, skip, encoding);
   const lastSunday = addDays(lastDay, -((weekdayOf(lastDay) + 1) % 7));
   const testing = weeksEnding(lastSunday, TEST_WEEKS);
   const fitting = weeksEnding(addDays(lastSunday, -7 * TEST_WEEKS), FIT_WEEKS);
@@ -58,8 +70,9 @@ async function evaluate(file: string, { skip }: { skip: string[] }): Promise<voi
 program
   .name('npm run eval:ranking --')
   .description(`Scores the ranking on the last ${TEST_WEEKS} whole weeks of a history, and fits its settings on the ${FIT_WEEKS} before`)
-  .argument('<file>', 'CSV with the columns household, date (YYYY-MM-DD) and category')
+  .argument('<file>', 'CSV with the columns household, date and category')
   .option('--skip <categories...>', 'categories that are not goods', ['COUPON/MISC ITEMS'])
+  .option('--encoding <name>', "the file's encoding", 'utf-8')
   .action(evaluate)
   .parseAsync()
   .catch((error: Error) => program.error(error.message));

@@ -8,6 +8,7 @@ import { Argument, type Command } from 'commander';
 import type { RefusalBody } from '@loyalty/core/api/common';
 import { importKindSchema, type ImportError, type ImportKind, type ImportOptions, type ImportSummary } from '@loyalty/core/api/imports';
 import { routeTarget } from '@loyalty/core/api/routeTarget';
+import { describeFault } from '../utils/describeFault';
 import { OperatorError } from '../utils/refusal';
 import { adminTarget, unreachable } from './adminClient';
 import { fail, print } from './terminal';
@@ -18,7 +19,7 @@ const countOf = (count: number, noun: string): string => `${count.toLocaleString
 
 const describeErrors = (errors: ImportError[], rows: number): string[] => {
   const unlisted = rows - new Set(errors.map(error => error.line)).size;
-  const lines = errors.map(({ line, column, message }) => `Line ${line}${column && `, ${column}`}: ${message}`);
+  const lines = errors.map(describeFault);
   return unlisted > 0 ? [...lines, `… and ${countOf(unlisted, 'more row')}`] : lines;
 };
 

@@ -1,5 +1,6 @@
 import type { ImportError } from '@loyalty/core/api/imports';
 import { LISTED_FAULTS, type Rejection } from '../../repositories/imports/stage';
+import { describeFault } from '../../utils/describeFault';
 
 /** Why a cell is refused. Not an `Error`: a damaged file throws millions, and a stack trace would cost more than the row. */
 export class CellFault {
@@ -15,7 +16,7 @@ export class CellFault {
 /** A fault after which no row of the file can be trusted. */
 export class FileFault extends Error {
   constructor(readonly errors: ImportError[]) {
-    super(errors[0]?.message);
+    super(errors[0] && describeFault(errors[0]));
   }
 
   static at(line: number, column: string, message: string): FileFault {

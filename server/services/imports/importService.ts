@@ -2,6 +2,7 @@ import type { ImportError, ImportKind, ImportOptions, ImportSummary } from '@loy
 import { LIMITS } from '@loyalty/core/limits';
 import { isSharded } from '../../database/shard';
 import { clearStage, dropRepeats, fillStage, restoreLeadingZeros, type Changes, type StagedField } from '../../repositories/imports/stage';
+import { describeFault } from '../../utils/describeFault';
 import { badRequest, tooLarge, type Refusal } from '../../utils/refusal';
 import { FaultList, FileFault } from './faults';
 import type { Header } from './file/header';
@@ -11,7 +12,7 @@ import type { ImportContext, ImportPlan, PlanMaker } from './importPlan';
 import { cashbackPlan, cataloguesPlan, merchantsPlan } from './kinds/dealKinds';
 import { offersPlan, pricesPlan, productsPlan, storesPlan } from './kinds/referenceKinds';
 import { cardsPlan, vouchersPlan } from './kinds/shopperKinds';
-import { isBlank, rowReader } from './rowReader';
+import { isBlank, rowReader, wantedColumns } from './rowReader';
 import { Spool } from './spool';
 
 const PLANS: Record<ImportKind, PlanMaker> = {
@@ -33,10 +34,8 @@ class DryRunEnd extends Error {
   }
 }
 
-const invalidFile = (errors: ImportError[], details: { invalidRows?: number } = {}): Refusal => {
-  const [{ line, column, message }] = errors as [ImportError];
-  return badRequest('invalid_file', `Nothing was loaded. Line ${line}${column && `, ${column}`}: ${message}`, { errors, ...details });
-};
+const invalidFile = (errors: ImportError[], details: { invalidRows?: number } = {}): Refusal =>
+  badRequest('invalid_file', `Nothing was loaded. ${describeFault(errors[0] as ImportError)}`, { errors, ...details });
 
 const decoderFor = (encoding = 'utf-8'): InstanceType<typeof TextDecoder> => {
   try {
@@ -73,8 +72,7 @@ export class ImportService {
     let spool: Spool | undefined;
     try {
       const plan = await PLANS[kind](this.context);
-      const wanted = Object.entries(plan.columns).map(([name, cell]) => ({ name, required: cell.blank === undefined }));
-      const { header, read } = await openCsv(text, wanted);
+      const { header, read } = await openCsv(text, wantedColumns(plan));
       plan.checkHeader?.(header);
       const readRow = rowReader(plan, header);
       const faults = new FaultList();

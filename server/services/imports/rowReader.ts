@@ -1,13 +1,18 @@
 import type { ImportError } from '@loyalty/core/api/imports';
 import type { Cell } from './cells/cell';
 import { CellFault, FileFault } from './faults';
-import type { Header } from './file/header';
+import type { Header, WantedColumn } from './file/header';
 import type { ImportPlan, Row } from './importPlan';
 
 const NOT_TEXT =
   'It holds bytes that are not UTF-8, or not the encoding named. Save the file as "CSV UTF-8", or try --encoding windows-1252';
 const TOO_MANY_CELLS = 'The row has more cells than the header. Put quotation marks round a value that holds the separator';
 const SPLIT_NUMBER = 'The decimal comma splits this number over two cells. Put quotation marks round it, or separate cells with semicolons';
+
+type RowRules = Pick<ImportPlan, 'columns' | 'finish'>;
+
+export const wantedColumns = ({ columns }: RowRules): WantedColumn[] =>
+  Object.entries(columns).map(([name, cell]) => ({ name, required: cell.blank === undefined }));
 
 export const isBlank = (cells: string[]): boolean => cells.every(cell => cell.trim() === '');
 
@@ -26,7 +31,7 @@ const errorOf = (fault: unknown, line: number, column: string): ImportError => {
 };
 
 /** Turns a record into a row, or into the list of what is wrong with it. */
-export const rowReader = (plan: ImportPlan, header: Header): ((cells: string[], line: number) => Row | ImportError[]) => {
+export const rowReader = (plan: RowRules, header: Header): ((cells: string[], line: number) => Row | ImportError[]) => {
   const columns = Object.entries(plan.columns).map(([name, cell]) => ({ name, cell, place: header.places.get(name) }));
   const width = header.titles.length;
   const mayBeSplit = header.separator === ',' ? columns.filter(({ cell }) => cell.decimal) : [];

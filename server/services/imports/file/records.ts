@@ -9,7 +9,7 @@ const LINE_BREAKS = /\r\n|\r|\n/g;
 export interface CsvReader {
   header: Header;
   /** Hands over each record under the header, and waits for `afterSlice` before it reads on. */
-  read(onRecord: (cells: string[], line: number) => void, afterSlice: () => Promise<void>): Promise<void>;
+  read(onRecord: (cells: string[], line: number) => void, afterSlice?: () => Promise<void>): Promise<void>;
 }
 
 const lineBreaksIn = (cell: string): number => (cell.includes('\n') || cell.includes('\r') ? cell.split(LINE_BREAKS).length - 1 : 0);
@@ -61,7 +61,7 @@ export const openCsv = async (text: AsyncGenerator<string>, wanted: WantedColumn
   const start = await readStart(text);
   const header = findHeader(start, wanted);
 
-  const read: CsvReader['read'] = async (onRecord, afterSlice) => {
+  const read: CsvReader['read'] = async (onRecord, afterSlice = async () => {}) => {
     const parser = new RecordParser(header);
     // Its errors are read from `errored`, once the rows above the fault have been handed over.
     parser.on('error', () => {}).resume();
