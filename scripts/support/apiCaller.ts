@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { RouteAnswer, RouteInput, RouteKey } from '@loyalty/core/api/routeTable';
+import type { RouteAnswer, RouteInput, RouteKey, Routes } from '@loyalty/core/api/routeTable';
 import { routeTarget } from '@loyalty/core/api/routeTarget';
-import { request } from 'undici';
+import { FormData, request } from 'undici';
 
 export class UnexpectedAnswer extends Error {
   constructor(
@@ -13,8 +13,10 @@ export class UnexpectedAnswer extends Error {
   }
 }
 
-/** Calls a route and gives its JSON answer; any status but 2xx throws `UnexpectedAnswer`. */
-export type ApiCaller = <Key extends RouteKey>(key: Key, input?: RouteInput<Key>) => Promise<RouteAnswer<Key>>;
+type Upload<Key extends RouteKey> = Routes[Key] extends { consumes: string } ? { body: string | FormData } : unknown;
+
+/** Calls a route and gives its answer, as bytes if it is not JSON; any status but 2xx throws `UnexpectedAnswer`. */
+export type ApiCaller = <Key extends RouteKey>(key: Key, input?: RouteInput<Key> & Upload<Key>) => Promise<RouteAnswer<Key>>;
 
 const send = async (
   origin: string,
@@ -23,9 +25,15 @@ const send = async (
   body: unknown
 ): Promise<unknown> => {
   const isCsv = typeof body === 'string';
+  const isForm = body instanceof FormData;
   const headers: Record<string, string> = bearer ? { authorization: `Bearer ${bearer}` } : {};
-  if (body !== undefined) headers['content-type'] = isCsv ? 'text/csv' : 'application/json';
-  const answer = await request(origin + target.url, { method: target.method, headers, body: isCsv ? body : JSON.stringify(body) });
+  if (body !== undefined && !isForm) headers['content-type'] = isCsv ? 'text/csv' : 'application/json';
+  const answer = await request(origin + target.url, {
+    method: target.method,
+    headers,
+    body: isCsv || isForm ? body : JSON.stringify(body),
+  });
+  if (answer.statusCode < 300 && !answer.headers['content-type']?.includes('application/json')) return answer.body.bytes();
   const json = (await answer.body.json()) as { code?: string };
   if (answer.statusCode >= 300) throw new UnexpectedAnswer(`${target.method} ${target.url}`, answer.statusCode, json);
   return json;
