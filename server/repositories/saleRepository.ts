@@ -74,12 +74,14 @@ export const salesToRecover: DueSales = statement('select user_id, id from sales
 
 export const salesToDebit: DueSales = statement('select user_id, id from sales where debit_at <= $1 order by debit_at limit $2');
 
+/** A plan with no debit due and no failed part is passed over without parsing its state. */
 export const overdueSalePage = statement<
-  [today: string, afterUserId: string, afterId: string],
+  [today: string, afterUserId: string, afterId: string, now: Date],
   SaleHead & { cardNumber: string | null; email: string | null }
 >(`
   select ${HEAD}, card_number, email from sales join users using (user_id)
-  where outstanding_cents > 0 and status = 'paid' and (user_id, id) > ($2, $3) and exists (
+  where outstanding_cents > 0 and status = 'paid' and (user_id, id) > ($2, $3)
+    and (debit_at is null or debit_at <= $4 or strpos(state::text, '"failed"') > 0) and exists (
     select from json_array_elements(state -> 'payment' -> 'parts') as part
     where part ->> 'status' = 'failed' or (part ->> 'status' = 'due' and part ->> 'dueDate' < $1))
   order by user_id, id limit ${PAGE_ROWS}`);

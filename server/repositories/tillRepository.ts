@@ -1,3 +1,4 @@
+import { idSchema } from '@loyalty/core/api/common';
 import type { Queries } from '../database/queries';
 import { statement } from '../database/statement';
 
@@ -26,6 +27,7 @@ export const everyTill = statement<[], Omit<TillRow, 'pausedUntil'> & { storeCod
   select t.id, t.store_id, s.code as store_code, t.name, t.created_at, t.revoked_at
   from tills t join stores s on s.id = t.store_id order by s.code, t.created_at`);
 
-const storeNamed = statement<[idOrCode: string], { id: string }>('select id from stores where id::text = lower($1) or code = $1');
+const storeNamed = statement<[id: string | null, code: string], { id: string }>('select id from stores where id = $1 or code = $2');
 
-export const findStoreId = async (q: Queries, idOrCode: string): Promise<string | undefined> => (await q.one(storeNamed(idOrCode)))?.id;
+export const findStoreId = async (q: Queries, idOrCode: string): Promise<string | undefined> =>
+  (await q.one(storeNamed(idSchema.safeParse(idOrCode).data ?? null, idOrCode)))?.id;

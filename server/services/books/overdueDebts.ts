@@ -14,7 +14,7 @@ export async function listOverdueDebts(platform: Platform, cursor?: string): Pro
   const today = todayOf(platform);
   const [userId, id] = readCursor(cursor, z.tuple([idSchema, idSchema])) ?? [LOWEST_ID, LOWEST_ID];
   return toPage(
-    await platform.db.run(overdueSalePage(today, userId, id)),
+    await platform.db.run(overdueSalePage(today, userId, id, platform.clock.now())),
     row => [row.userId, row.id],
     ({ id: paymentId, cardNumber, email, state }) => {
       const { parts } = state.payment!;

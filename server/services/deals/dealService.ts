@@ -6,7 +6,7 @@ import type { VersionLease } from '../../database/versionLease';
 import { everyMerchant, insertClick } from '../../repositories/dealRepository';
 import { pageByOffset } from '../../utils/offsetPaging';
 import { notFound } from '../../utils/refusal';
-import { compareNames, searchWords } from '../../utils/nameSearch';
+import { compareNames, firstMatches, searchWords } from '../../utils/nameSearch';
 import type { Platform } from '../platform';
 
 interface MerchantBook {
@@ -42,10 +42,9 @@ export class DealService {
     const { byName, categories } = await this.book();
     const words = searchWords(q);
     const wanted = category === undefined ? undefined : searchKey(category);
-    const found = byName.filter(
-      entry => (wanted === undefined || entry.category === wanted) && words.every(word => entry.name.includes(word))
-    );
-    return { ...pageByOffset(cursor, count => found.slice(0, count).map(entry => entry.merchant)), categories };
+    const matches = (entry: MerchantBook['byName'][number]): boolean =>
+      (wanted === undefined || entry.category === wanted) && words.every(word => entry.name.includes(word));
+    return { ...pageByOffset(cursor, count => firstMatches(byName, matches, count).map(entry => entry.merchant)), categories };
   }
 
   /** The merchant learns the click's id and nothing of the shopper. */

@@ -4,7 +4,7 @@ import { servicesOf } from '@loyalty/core/storeServices';
 import { searchKey } from '@loyalty/core/text';
 import { around, distance } from 'geokdbush';
 import KDBush from 'kdbush';
-import { compareNames, searchWords } from '../../utils/nameSearch';
+import { compareNames, firstMatches, searchWords } from '../../utils/nameSearch';
 
 export interface StoreSearch {
   q?: string;
@@ -73,9 +73,7 @@ export class StoreIndex {
       .map(key => this.postings.get(key) ?? [])
       .reduce((shortest, list) => (list.length < shortest.length ? list : shortest), this.entries);
 
-    const wanted = position ? FEW + 1 : count;
-    const found: Entry[] = [];
-    for (const entry of candidates) if (matches(entry) && found.push(entry) === wanted) break;
+    const found = firstMatches(candidates, matches, position ? FEW + 1 : count);
     if (!position) return found.map(entry => entry.store);
 
     const { lat, lng } = position;
