@@ -32,8 +32,25 @@ export const readStores = ({ kysely }: Queries): Promise<StoreRecord[]> =>
 export const readOffers = ({ kysely }: Queries): Promise<Offer[]> =>
   kysely.selectFrom('offers').selectAll().orderBy('rank').orderBy('code').execute();
 
-export const readProductsAfter = ({ kysely }: Queries, ean: string, limit: number): Promise<ProductFacts[]> =>
-  kysely.selectFrom('products').selectAll().where('ean', '>', ean).orderBy('ean').limit(limit).execute();
+export interface ProductMark {
+  version: number;
+  ean: string;
+}
+
+/** In the order in which imports wrote them. */
+export const readProductsAfter = (
+  { kysely }: Queries,
+  { version, ean }: ProductMark,
+  limit: number
+): Promise<(ProductFacts & ProductMark)[]> =>
+  kysely
+    .selectFrom('products')
+    .selectAll()
+    .where(sql<boolean>`(version, ean) > (${version}, ${ean})`)
+    .orderBy('version')
+    .orderBy('ean')
+    .limit(limit)
+    .execute();
 
 /** One store's own prices by code, packed so that a million of them take 12 MB and no parsing. */
 export const readPackedPrices = async ({ kysely }: Queries, storeCode: string): Promise<Buffer> => {

@@ -22,8 +22,11 @@ create table products (
   vat_pct float8 not null,
   min_age integer not null,
   max_benefit_pct integer not null,
-  recalled boolean not null
+  recalled boolean not null,
+  version bigint not null
 );
+-- The version is that of the import that last wrote the row, so that a process reads only what has changed since it last looked.
+create index products_by_version on products (version, ean);
 
 -- Millions of rows: no foreign key and a numeric code keep an import close to the cost of copying them.
 -- Half of each page stays free, so that a file can change every price without touching the index.

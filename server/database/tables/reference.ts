@@ -7,7 +7,7 @@ export type ProductFacts = Omit<StoreProduct, 'priceCents'>;
 
 export interface ReferenceTables {
   stores: StoreRecord;
-  products: ProductFacts;
+  products: ProductFacts & { version: number };
   prices: { storeCode: string; ean: number; priceCents: number };
   offers: Offer;
   referenceStamps: { part: string; stamp: string };

@@ -20,6 +20,8 @@ export interface Stage {
   fields: StagedField[];
   /** SQL names of the fields that identify a row. */
   key: string[];
+  /** Higher than that of any earlier import. */
+  version: number;
   sharded: boolean;
   scratchTables: Set<string>;
 }
@@ -131,20 +133,21 @@ export const restoreLeadingZeros = async (stage: Stage, table: string, name = 'c
   );
 };
 
-/** Adds and updates by key. Imports run one at a time, so no other can add a row in between. */
-export const mergeInto = async (stage: Stage, table: string): Promise<Changes> => {
-  const { key, fields } = stage;
+/** Adds and updates by key. Imports run one at a time, so no other can add a row in between. A `versioned` table notes which wrote each row. */
+export const mergeInto = async (stage: Stage, table: string, { versioned = false } = {}): Promise<Changes> => {
+  const { key, fields, version } = stage;
+  const ifVersioned = (text: string): string => (versioned ? `, ${text}` : '');
   const names = fields.map(field => field.name);
   const updated = fields.filter(field => field.given && !key.includes(field.name)).map(field => field.name);
   const changed = await affected(
     stage,
-    `update ${table} kept set ${updated.map(name => `${name} = staged.${name}`).join(', ')} from staged
+    `update ${table} kept set ${updated.map(name => `${name} = staged.${name}`).join(', ')}${ifVersioned(`version = ${version}`)} from staged
      where ${same(key, 'kept', 'staged')} and row(${list(updated, 'kept')}) is distinct from row(${list(updated, 'staged')})`
   );
   // Rows in key order fill the index from one end. OFFSET 0 keeps the planner from probing the table while it grows.
   const added = await affected(
     stage,
-    `insert into ${table} (${list(names)}) select * from (
+    `insert into ${table} (${list(names)}${ifVersioned('version')}) select *${ifVersioned(`${version}`)} from (
        select ${list(names)} from staged where not exists (select from ${table} kept where ${same(key, 'kept', 'staged')}) offset 0
      ) fresh order by ${list(key)}`
   );

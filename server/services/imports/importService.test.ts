@@ -200,6 +200,15 @@ describe('reference data', () => {
     expect(placesOf(await load('prices', `store,ean,price\nZ,${ean},1\nB,${newEan()},1`))).toEqual(['2 store', '3 ean']);
   });
 
+  it('reads again only the products that an import changed, and keeps them in code order', async () => {
+    const [earlier, [kept, recalled]] = [newEan(), await newProducts(2)];
+    const [before, keptFacts] = [await server.services.reference.products(), await facts(kept)];
+    await load('products', `ean,label,category,recalled\n${recalled},Thé,Épicerie,yes\n${earlier},Miel,Épicerie,no`);
+    expect(await facts(kept)).toBe(keptFacts);
+    expect([before.get(recalled)?.recalled, (await facts(recalled))?.recalled]).toEqual([false, true]);
+    expect([...(await server.services.reference.products()).keys()]).toEqual([...before.keys(), earlier].sort());
+  });
+
   it('renews only the shelves that an import changed', async () => {
     const [ean] = await newProducts(1);
     const [gare, port] = [await shelf('0042'), await shelf('B')];

@@ -120,9 +120,10 @@ export class ImportService {
 
   private async apply(plan: ImportPlan, spool: Spool, faults: FaultList, options: ImportOptions): Promise<Changes> {
     try {
-      return await this.context.reference.lease.change(async queries => {
+      return await this.context.reference.lease.change(async (queries, version) => {
         const stage = {
           queries,
+          version,
           fields: spool.fields,
           key: plan.key.map(column => sqlName(plan, column)),
           sharded: await isSharded(queries),

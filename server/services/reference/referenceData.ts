@@ -1,25 +1,16 @@
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../database/database';
-import type { Queries } from '../../database/queries';
-import type { ProductFacts, StoreRecord } from '../../database/tables/reference';
+import type { StoreRecord } from '../../database/tables/reference';
 import { VersionLease } from '../../database/versionLease';
-import {
-  EVERY_STORE,
-  pricesPart,
-  readOffers,
-  readPackedPrices,
-  readProductsAfter,
-  readStamps,
-  readStores,
-} from '../../repositories/reference';
+import { EVERY_STORE, pricesPart, readOffers, readPackedPrices, readStamps, readStores } from '../../repositories/reference';
 import { offerBook, type OfferBook } from './offerBook';
+import { productLoader } from './productLoader';
 import { shelfOf, type ProductBook, type Shelf } from './shelf';
 import { storeBook, type StoreBook } from './storeBook';
 
 /** About five million store prices. Beyond that, the stores asked for least lately are read again when needed. */
 const SHELF_BYTES = 64 * 1024 * 1024;
 const SHELF_OVERHEAD_BYTES = 1024;
-const PRODUCTS_PER_READ = 2000;
 
 type Stamps = ReadonlyMap<string, string>;
 
@@ -43,16 +34,6 @@ const stamped = <Part>(name: string, load: () => Promise<Part>): ((stamps: Stamp
   };
 };
 
-const loadProducts = async (queries: Queries): Promise<ProductBook> => {
-  const products = new Map<string, ProductFacts>();
-  for (let after: string | undefined = ''; after !== undefined;) {
-    const page = await readProductsAfter(queries, after, PRODUCTS_PER_READ);
-    for (const facts of page) products.set(facts.ean, facts);
-    after = page[PRODUCTS_PER_READ - 1]?.ean;
-  }
-  return products;
-};
-
 const shelfVersion = (stamps: Stamps, store: StoreRecord): string =>
   ['products', pricesPart(EVERY_STORE), pricesPart(store.code)].map(part => stamps.get(part)?.slice(-12) ?? '0').join('-');
 
@@ -66,7 +47,8 @@ export class ReferenceData {
   private readonly shelves = new LRUCache<string, KeptShelf>({ maxSize: SHELF_BYTES });
   private readonly storesAt = stamped('stores', async () => storeBook(await readStores(this.db.aside)));
   private readonly offersAt = stamped('offers', async () => offerBook(await readOffers(this.db.aside)));
-  private readonly productsAt = stamped('products', () => loadProducts(this.db.aside));
+  private readonly loadProducts = productLoader();
+  private readonly productsAt = stamped('products', () => this.loadProducts(this.db.aside));
   private readonly groupPricesAt = stamped(pricesPart(EVERY_STORE), () => readPackedPrices(this.db.aside, EVERY_STORE));
 
   constructor(private readonly db: Database) {

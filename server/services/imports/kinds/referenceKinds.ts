@@ -21,7 +21,7 @@ const LAST_RANK = 1_000_000;
 const offerPercent = wholePercent(1);
 
 const mergeAndStamp = async (stage: Stage, table: string, parts = async (): Promise<string[]> => [table]): Promise<Changes> => {
-  const changes = await mergeInto(stage, table);
+  const changes = await mergeInto(stage, table, { versioned: table === 'products' });
   if (changes.added + changes.changed > 0) await renewStamps(stage.queries, await parts());
   return changes;
 };

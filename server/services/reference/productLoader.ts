@@ -1,0 +1,31 @@
+import type { Queries } from '../../database/queries';
+import type { ProductFacts } from '../../database/tables/reference';
+import { type ProductMark, readProductsAfter } from '../../repositories/reference';
+import type { ProductBook } from './shelf';
+
+const PRODUCTS_PER_READ = 2000;
+
+const withChanges = (book: ProductBook, changes: ProductFacts[]): ProductBook => {
+  const products = new Map(book);
+  for (const facts of changes) products.set(facts.ean, facts);
+  if (products.size === book.size) return products;
+  return new Map([...products].sort(([a], [b]) => (a < b ? -1 : 1)));
+};
+
+/** Each call reads only the products written since the last, so that a recall does not hold the tills while all are read again. */
+export const productLoader = (): ((queries: Queries) => Promise<ProductBook>) => {
+  let latest: { book: ProductBook; mark: ProductMark } = { book: new Map(), mark: { version: 0, ean: '' } };
+  return async queries => {
+    const known = latest;
+    const changes: ProductFacts[] = [];
+    let { mark } = known;
+    for (let more = true; more;) {
+      const page = await readProductsAfter(queries, mark, PRODUCTS_PER_READ);
+      for (const { version: _, ...facts } of page) changes.push(facts);
+      mark = page.at(-1) ?? mark;
+      more = page.length === PRODUCTS_PER_READ;
+    }
+    latest = { book: withChanges(known.book, changes), mark };
+    return latest.book;
+  };
+};
