@@ -94,6 +94,8 @@ export interface SaleState {
   request?: string;
   /** The token that this sale has claimed. */
   grant?: { digest: string; choice: Choice; endsAt: number };
+  /** The token whose choice a loyalty number replaced. It is still this sale's, and can be scanned again. */
+  setAside?: SaleState['grant'];
   basketId?: string;
   cleared?: { check: StaffCheck; staffId: string; at: number }[];
   declined?: DeclineReason;

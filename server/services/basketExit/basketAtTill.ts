@@ -17,6 +17,10 @@ type Claimed = Pick<BasketExit, 'till' | 'ageCleared'> & Required<Pick<BasketExi
 export const freezeLines = ({ settings }: Money, { lines }: StoredBasket, shelf: Shelf): ReturnType<typeof linesAtFinish> =>
   linesAtFinish(lines, { find: ean => shelf.product(ean), templates: settings.scaleTemplates });
 
+/** Finish freezes prices, but an age limit that was set since then still needs staff. */
+const withAgeLimits = ({ lines }: StoredBasket, shelf: Shelf): ScannedLine[] =>
+  lines.map(line => ({ ...line, minAge: shelf.facts(line.ean)?.minAge || line.minAge }));
+
 export const newExit = (money: Money): BasketExit => ({ day: todayOf(money), endsAt: nowMs(money) + EXIT_MS });
 
 const holds = (money: Money, sale: Sale, { exit }: StoredBasket): boolean =>
@@ -48,6 +52,7 @@ export async function claimExitCode(
   tx: ShopperTransaction,
   sale: Sale,
   code: string,
+  shelf: Shelf,
   takeOver: boolean
 ): Promise<StoredBasket> {
   const basket = await tx.one(lockLiveBasket(sale.userId));
@@ -56,7 +61,7 @@ export async function claimExitCode(
   const claimed = await claim(money, tx, sale, basket, takeOver);
   // Taking a basket over does not keep its prices frozen for ever.
   claimed.claim.endsAt = Math.min(claimed.claim.endsAt, basket.exit.endsAt + CLAIM_MS);
-  saveBasket(money, tx, basket, { exit: { ...basket.exit, ...claimed } });
+  saveBasket(money, tx, basket, { lines: withAgeLimits(basket, shelf), exit: { ...basket.exit, ...claimed } });
   return basket;
 }
 
@@ -79,7 +84,7 @@ export async function takeLiveBasket(
   saveBasket(money, tx, basket, {
     status: 'awaiting_payment',
     editedAt: money.clock.now(),
-    lines: frozen ? basket.lines : freezeLines(money, basket, shelf).lines,
+    lines: frozen ? withAgeLimits(basket, shelf) : freezeLines(money, basket, shelf).lines,
     spotCheck: true,
     exit: { day, endsAt, ...claimed, till: 'scanned' },
   });

@@ -231,6 +231,13 @@ describe('staff', () => {
     expect((await sale.quote({ basket: true })).body).toMatchObject({ dueCents: 200, checks: ['rescan'] });
   });
 
+  it('must clear an age limit that was set after Finish', async () => {
+    const product = await shop.newProduct(500);
+    const code = await (await fill(await shop.newBuyer(), [product])).finish();
+    await server.importCsv('products', `ean,label,category,minAge\n${product},Knife,Home,18`);
+    await expectRefusal((await atTheTill(code)).commit(500, 'external'), 409, 'staff_needed', { checks: ['age'] });
+  });
+
   it('cannot sell a recalled product, whenever it was recalled', async () => {
     const product = await shop.newProduct(500);
     const [buyer, slower] = [await shop.newBuyer(), await shop.newBuyer()];

@@ -114,6 +114,6 @@ export const confirmBasket = async (
     }
 
     const sale = await claimingSaleOf(tx, basket);
-    if (sale) saveSale(money, tx, { ...sale, state: { ...sale.state, grant: undefined, declined: undefined } });
+    if (sale) saveSale(money, tx, { ...sale, state: { ...sale.state, grant: undefined, setAside: undefined, declined: undefined } });
     saveBasket(money, tx, basket, { exit: { ...exit, confirmed: { totalCents, dueCents }, till: sale && 'scanned' } });
   });

@@ -44,9 +44,10 @@ export async function identifyCode({ db }: Money, scanned: string): Promise<Pres
 /** Gives the sale the token's choice, if it is the first to present it. The shopper's lock decides who is first. */
 export function claimToken(money: Money, tx: ShopperTransaction, sale: Sale, { digest = '', row }: PresentedCode): void {
   const now = nowMs(money);
-  const { grant } = sale.state;
+  const grant = sale.state.grant ?? sale.state.setAside;
   if (grant?.digest === digest) {
     if (grant.endsAt <= now) throw codeExpired();
+    sale.state.grant = grant;
     return;
   }
 

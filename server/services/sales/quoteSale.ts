@@ -27,10 +27,11 @@ async function present(
   request: QuoteRequest,
   shelf: Shelf
 ): Promise<StoredBasket | undefined> {
-  if (presented?.kind === 'exit') return claimExitCode(money, tx, sale, presented.code, request.takeOver === true);
+  if (presented?.kind === 'exit') return claimExitCode(money, tx, sale, presented.code, shelf, request.takeOver === true);
   if (presented?.kind === 'token') claimToken(money, tx, sale, presented);
   if (presented?.kind === 'loyalty') {
     if (tx.shopper.cardNumber !== presented.code) throw unknownCode();
+    sale.state.setAside = sale.state.grant ?? sale.state.setAside;
     sale.state.grant = undefined;
   }
   if (request.basket && (presented || !sale.state.basketId)) return takeLiveBasket(money, tx, sale, shelf, request.takeOver === true);

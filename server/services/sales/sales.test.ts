@@ -147,6 +147,16 @@ describe('a token', () => {
     expect((await loser.commit(200)).status).toBe(200);
   });
 
+  it('stays with its sale, which can scan it again after the loyalty number', async () => {
+    const buyer = await shop.newBuyer();
+    const [code, sale] = [await buyer.newToken(), shop.newSale()];
+    await sale.quote({ code, lines: [line(PASTA)] });
+    await sale.quote({ code: buyer.cardNumber });
+    await expectRefusal(shop.newSale().quote({ code }), 409, 'code_used');
+    await sale.quote({ code });
+    expect((await sale.commit(200)).status).toBe(200);
+  });
+
   it('lives 60 seconds unclaimed, and 15 minutes once a sale has it', async () => {
     const buyer = await shop.newBuyer();
     const [early, late] = [await buyer.newToken(), await buyer.newToken()];
