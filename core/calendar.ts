@@ -63,13 +63,6 @@ export const weekdayOf = (day: Day): number => (new Date(utcMidnight(day)).getUT
 /** Counts weeks, Monday to Sunday, from the first one of 1970. */
 export const weekNumberOf = (day: Day): number => Math.floor((utcMidnight(day) / DAY_MS + 3) / 7);
 
-/** "2027-W01". A week belongs to the year of its Thursday. */
-export function isoWeekOf(day: Day): string {
-  const thursday = addDays(day, 3 - weekdayOf(day));
-  const year = thursday.slice(0, 4);
-  return `${year}-W${String(Math.floor(daysBetween(`${year}-01-01`, thursday) / 7) + 1).padStart(2, '0')}`;
-}
-
 /** "2027-01". */
 export const monthOf = (day: Day): string => day.slice(0, 7);
 

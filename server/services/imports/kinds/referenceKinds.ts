@@ -1,10 +1,10 @@
 import { offerSchema } from '@loyalty/core/api/offers';
 import { storeProductSchema } from '@loyalty/core/api/products';
 import { bannerSchema } from '@loyalty/core/api/stores';
-import { isoWeekOf } from '@loyalty/core/calendar';
 import { LIMITS } from '@loyalty/core/limits';
 import { mergeInto, type Changes, type Stage, type StagedField } from '../../../repositories/imports/stage';
 import { EVERY_STORE, keepSelfScan, pricesPart, renewStamps, stagedStoreCodes } from '../../../repositories/reference';
+import { isoWeekOf } from '../../../utils/isoWeek';
 import { optional, type Cell } from '../cells/cell';
 import { ownCode, productCode } from '../cells/codes';
 import { calendarDay, checkPeriod } from '../cells/dates';
