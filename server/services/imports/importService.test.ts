@@ -39,6 +39,10 @@ describe('files as back offices save them', () => {
     expect(await facts(ean)).toMatchObject({ label: 'Thé "vert"; 20 g', category: 'Épicerie', vatPct: 5.5 });
   });
 
+  it('reads a single column beside empty ones', async () => {
+    expect((await load('cards', `number;;\n${newEan()};;\n`, { dryRun: true })).body).toMatchObject({ added: 1 });
+  });
+
   it('keeps text that means something to SQL or to an array literal', async () => {
     const name = `NULL}', "x" \\ {a,b}`;
     const cell = `"${name.replaceAll('"', '""')}"`;
@@ -147,6 +151,14 @@ describe('all or nothing', () => {
     }
     await expect(server.services.imports.load('products', cutShort())).rejects.toThrow('aborted');
     expect(await facts(ean)).toBeUndefined();
+  });
+
+  it('refuses one row too many before it checks any, and reads a file of just enough', async () => {
+    const rows = ['M1,T,30000001,percent,5,C,03/18/2030,03/19/2030', '"two\nlines"', ''];
+    const file = `Offers\ncode,title,eans,discountType,value,category,validFrom,validTo\n${'\r\n'.repeat(1000)}`;
+    const withRows = (count: number) => `${file}${',\n'.repeat(60_000)}${rows.join('\n')}${'x\n'.repeat(count - 60_002)}`;
+    expect((await load('offers', withRows(LIMITS.importRows + 1))).body.code).toBe('too_many_rows');
+    expect(placesOf(await load('offers', withRows(LIMITS.importRows)))).toEqual(['61003 validFrom']);
   });
 
   it('refuses a file past the limit before it is sent', async () => {

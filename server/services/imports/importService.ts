@@ -1,13 +1,13 @@
 import type { ImportError, ImportKind, ImportOptions, ImportSummary } from '@loyalty/core/api/imports';
-import { LIMITS } from '@loyalty/core/limits';
 import { isSharded } from '../../database/shard';
 import { clearStage, dropRepeats, fillStage, restoreLeadingZeros, type Changes, type StagedField } from '../../repositories/imports/stage';
 import { describeFault } from '../../utils/describeFault';
-import { badRequest, tooLarge, type Refusal } from '../../utils/refusal';
+import { badRequest, type Refusal } from '../../utils/refusal';
 import { FaultList, FileFault } from './faults';
 import type { Header } from './file/header';
 import { openCsv } from './file/records';
-import { textOf, type Bytes } from './file/textOf';
+import { checkRowCount } from './file/rowLimit';
+import { checkFileSize, textOf, type Bytes } from './file/textOf';
 import type { ImportContext, ImportPlan, PlanMaker } from './importPlan';
 import { cashbackPlan, cataloguesPlan, merchantsPlan } from './kinds/dealKinds';
 import { offersPlan, pricesPlan, productsPlan, storesPlan } from './kinds/referenceKinds';
@@ -67,12 +67,13 @@ export class ImportService {
   constructor(private readonly context: ImportContext) {}
 
   /** Reads and checks the whole file, then applies it in one transaction. It is in force in every process when this resolves. */
-  async load(kind: ImportKind, bytes: Bytes, options: ImportOptions = {}): Promise<ImportSummary> {
+  async load(kind: ImportKind, bytes: Bytes, options: ImportOptions = {}, fileBytes = 0): Promise<ImportSummary> {
+    checkFileSize(fileBytes);
     const text = textOf(bytes, decoderFor(options.encoding));
     let spool: Spool | undefined;
     try {
       const plan = await PLANS[kind](this.context);
-      const { header, read } = await openCsv(text, wantedColumns(plan));
+      const { header, read } = await openCsv(text, wantedColumns(plan), fileBytes);
       plan.checkHeader?.(header);
       const readRow = rowReader(plan, header);
       const faults = new FaultList();
@@ -81,9 +82,7 @@ export class ImportService {
       let records = 0;
       await read(
         (cells, line) => {
-          if (++records > LIMITS.importRows) {
-            throw tooLarge('too_many_rows', `A file may hold ${LIMITS.importRows.toLocaleString('en')} rows. Split it`);
-          }
+          checkRowCount(++records);
           if (isBlank(cells)) return;
           const row = readRow(cells, line);
           if (Array.isArray(row)) faults.add({ rows: 1, errors: row });

@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { open, unlink, type FileHandle } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import type { FileHandle } from 'node:fs/promises';
 import type { StagedField, StagedType } from '../../repositories/imports/stage';
+import { openNamelessFile } from '../../utils/namelessFile';
 
 /** Small enough that a batch's strings die young; larger ones are promoted, and the heap grows until a full collection. */
 const BATCH_CHARS = 64 * 1024;
@@ -19,7 +17,7 @@ const itemOf = (value: unknown, type: StagedType): string => {
 
 /**
  * Checked rows on disk, in the form that the database takes them. A slow upload therefore holds no connection, and a large one
- * little memory. The file has no name, so it ends with the process whatever happens.
+ * little memory.
  */
 export class Spool {
   rows = 0;
@@ -36,10 +34,7 @@ export class Spool {
   }
 
   static async open(fields: StagedField[]): Promise<Spool> {
-    const path = join(tmpdir(), `loyalty-import-${randomUUID()}`);
-    const file = await open(path, 'wx+', 0o600);
-    await unlink(path);
-    return new Spool(file, fields);
+    return new Spool(await openNamelessFile(), fields);
   }
 
   add(line: number, row: Record<string, unknown>): void {

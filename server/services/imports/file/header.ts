@@ -56,8 +56,9 @@ export const findHeader = (start: string, wanted: WantedColumn[]): Header => {
   for (const [index, text] of start.split(/(?<=\n|\r(?!\n))/, TITLE_LINES).entries()) {
     const line = index + 1;
     end += text.length;
-    for (const separator of SEPARATORS) {
-      const titles = titlesOf(text, separator);
+    // Most cells first: split at commas, `number;;` is one cell that passes for `number`.
+    const readings = SEPARATORS.map(separator => ({ separator, titles: titlesOf(text, separator) }));
+    for (const { separator, titles } of readings.sort((a, b) => b.titles.length - a.titles.length)) {
       const folded = new Set(titles.map(foldName));
       const missing = required.filter(name => !folded.has(foldName(name)));
       if (missing.length === 0) return { line, end, separator, titles, places: placesOf(titles, line, wanted) };

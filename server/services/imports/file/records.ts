@@ -1,6 +1,7 @@
 import { Parser } from 'csv-parse';
 import { FileFault } from '../faults';
 import { CSV_DIALECT, findHeader, type Header, type WantedColumn } from './header';
+import { countedIfLong } from './rowLimit';
 
 const HEADER_SEARCH_CHARS = 64 * 1024;
 const LONGEST_ROW_CHARS = 1024 * 1024;
@@ -57,7 +58,8 @@ const swallowsRows = (cell: string, { separator, titles }: Header): boolean =>
 const unclosedQuote = (line: number): FileFault =>
   FileFault.at(line, '', 'A quotation mark on this line is never closed, or the row is longer than 1 MB');
 
-export const openCsv = async (text: AsyncGenerator<string>, wanted: WantedColumn[]): Promise<CsvReader> => {
+/** Given the file's size, it refuses too many rows before it reads any. */
+export const openCsv = async (text: AsyncGenerator<string>, wanted: WantedColumn[], fileBytes = 0): Promise<CsvReader> => {
   const start = await readStart(text);
   const header = findHeader(start, wanted);
 
@@ -83,8 +85,7 @@ export const openCsv = async (text: AsyncGenerator<string>, wanted: WantedColumn
       return handOver();
     };
 
-    await feed(start.slice(header.end));
-    for await (const slice of text) await feed(slice);
+    for await (const slice of countedIfLong(start.slice(header.end), text, fileBytes)) await feed(slice);
     await new Promise(resolve => parser.end(resolve));
     await handOver();
   };

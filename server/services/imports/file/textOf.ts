@@ -4,7 +4,7 @@ import { tooLarge } from '../../../utils/refusal';
 import { FileFault } from '../faults';
 
 /** Small enough that a till's request never waits more than a millisecond or two behind a slice. */
-const SLICE_BYTES = 16 * 1024;
+export const SLICE_BYTES = 16 * 1024;
 
 /** The first bytes of a zip archive (.xlsx, .ods, .numbers) and of a compound file (.xls). */
 const WORKBOOK = /^(504b0304|d0cf11e0)/;
