@@ -3,7 +3,7 @@ import { idSchema, instantSchema } from './common';
 import { declineReasonSchema } from './payments';
 import type { RouteTable } from './route';
 
-export const noticeTopicSchema = z.enum(['payment', 'payment_failed', 'credit_blocked', 'refund', 'new_offers', 'cashback']);
+export const noticeTopicSchema = z.enum(['payment', 'payment_failed', 'credit_blocked', 'refund', 'new_offers']);
 
 export const happeningSchema = z.discriminatedUnion('kind', [
   z.object({

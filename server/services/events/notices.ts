@@ -3,7 +3,7 @@ import { type Day, formatDay } from '@loyalty/core/calendar';
 import { formatCents } from '@loyalty/core/money';
 
 export type Notice =
-  | { topic: 'payment' | 'refund' | 'cashback'; amountCents: number }
+  | { topic: 'payment' | 'refund'; amountCents: number }
   | { topic: 'payment_failed'; amountCents: number; retryOn?: Day | null }
   | { topic: 'credit_blocked' }
   | { topic: 'new_offers'; count: number };
@@ -16,10 +16,6 @@ export const noticeText = (notice: Notice, language: Language): string => {
       return french ? `Paiement de ${amount} effectué.` : `Payment of ${amount} made.`;
     case 'refund':
       return french ? `Vous avez reçu un remboursement de ${amount}.` : `You have been refunded ${amount}.`;
-    case 'cashback':
-      return french
-        ? `Cashback confirmé\u00a0: ${amount} de plus dans votre cagnotte.`
-        : `Cashback confirmed: ${amount} added to your kitty.`;
     case 'payment_failed': {
       const day = notice.retryOn && formatDay(notice.retryOn, language);
       return french
