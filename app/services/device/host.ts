@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, and without it i18next counts as in English: "0 offres" for "0 offre".
+import 'intl-pluralrules';
 import * as SplashScreen from 'expo-splash-screen';
 import type { i18n as Translator } from 'i18next';
 
