@@ -41,7 +41,7 @@ export function composeFoundation(devices: Devices): FoundationServices {
   const probe = (): void => void api.call('GET /health', {}, { timeoutMs: PROBE_TIMEOUT_MS }).catch(onFault);
   const network = createNetworkStatus({ signals, probe });
 
-  const queryClient = createQueryClient(onFault);
+  const queryClient = createQueryClient(onFault, () => network.store.getState().online);
   session.onEnter(keepQueries({ queryClient, storage: shopperStorage, onFault }));
   session.onLeave(() => queryClient.clear());
 

@@ -2,8 +2,8 @@ import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../contexts/servicesContext';
-import type { StoredKey } from '../repositories/phoneStorage';
 import { type KeptCard, withCardWrite } from '../services/cards/cardWrites';
+import type { PhotoKey } from '../state/otherCards';
 import { useApiQuery } from './useApi';
 import { useWaitingWrites } from './useWaitingWrites';
 
@@ -11,7 +11,7 @@ export interface ShownCard extends KeptCard {
   /** It has changes that the server has not yet been sent. */
   waiting: boolean;
   /** A photo that is still only among the shopper's files. */
-  unsentPhoto?: StoredKey;
+  unsentPhoto?: PhotoKey;
 }
 
 /** The cards by retailer, with queued changes applied. */
@@ -41,7 +41,7 @@ export function useOtherCards(): { query: UseQueryResult<unknown>; cards: ShownC
 export function useCardPhotoUri(card: ShownCard | undefined): string | null | undefined {
   const { files } = useServices().shopperStorage;
   const key = card?.unsentPhoto;
-  const addressOf = async (file: StoredKey): Promise<string | null> => {
+  const addressOf = async (file: PhotoKey): Promise<string | null> => {
     const photo = await files.photo(file);
     return photo ? ('uri' in photo ? photo.uri : URL.createObjectURL(photo)) : null;
   };

@@ -10,9 +10,12 @@ export interface KnownPayMeans extends PayMeans {
   phonePayment: boolean;
 }
 
+const ASK_AGAIN_MS = 2_000;
+
 const usePayMeans = (): KnownPayMeans => {
   const phonePayment = usePhonePaymentOffered();
-  const cards = useApiQuery('GET /payment-methods').data?.items;
+  // No code is shown and no basket confirmed until the cards are known, so a failed read is not left for the shopper to repeat.
+  const cards = useApiQuery('GET /payment-methods', undefined, { refetchInterval: ({ state }) => !state.data && ASK_AGAIN_MS }).data?.items;
   const kitty = useApiQuery('GET /kitty').data;
   const vouchers = useApiPages('GET /vouchers', { query: { status: 'available' } }).items;
   const credit = useApiQuery('GET /payments/credit').data;

@@ -132,3 +132,26 @@ test('the receipt of a sale is fetched before the lists that the sale changed', 
   await waitFor(() => expect(phone.requests).toContain('GET /api/receipts'));
   expect(phone.requests.find(request => request.includes('/receipts'))).toMatch(/receipts\/./);
 });
+
+test('where the group takes no payment by phone, a shopper with a bank card gets the loyalty barcode', async () => {
+  const phone = await phoneWithCard();
+  phone.intercept = async (request, send) => {
+    const answer = await send();
+    return request.url === '/api/settings' ? { ...answer, data: { ...JSON.parse(answer.data), phonePayment: false } } : answer;
+  };
+  await renderApp(phone, '/pay');
+  await screen.findByText(/You pay at the till\.$/);
+  expect(screen.queryByRole('radio', { name: /^Deferred/ })).toBeNull();
+  expect(screen.queryByText(/^Add a bank card/)).toBeNull();
+});
+
+test('a code comes by itself after the bank cards could not be read', async () => {
+  const phone = await phoneWithCard();
+  let failures = 2;
+  phone.intercept = async (request, send) => {
+    const answer = await send();
+    return request.url === '/api/payment-methods' && failures-- > 0 ? { ...answer, data: 'Bad gateway' } : answer;
+  };
+  await renderApp(phone, '/pay');
+  expect(await shownToken()).toHaveLength(20);
+});

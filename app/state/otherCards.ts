@@ -1,7 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { i18n as Translator } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { StoredKey } from '../repositories/phoneStorage';
 import type { ApiClient } from '../services/api/apiClient';
 import { type CardDetails, type CardWrite, type KeptCard, withCardWrite } from '../services/cards/cardWrites';
 import type { PhotoPicker } from '../services/media/photoPicker';
@@ -11,12 +10,15 @@ import type { Toasts } from '../services/toasts/toasts';
 import { errorText } from '../services/wording/errorText';
 import { isRefusal, unreachableError } from '../utils/apiError';
 import type { OutgoingQueue, WriteLane } from './outgoingQueue';
-import type { Session, SessionStorage } from './session';
+import type { SessionStorage } from './session';
 
-/** `file` names the photo among the shopper's files. Null removes the card's photo. */
+/** Names a photo among the shopper's files. */
+export type PhotoKey = `photo-${string}.v1`;
+
+/** A null `file` removes the card's photo. */
 export interface PhotoWrite {
   cardId: string;
-  file: StoredKey | null;
+  file: PhotoKey | null;
 }
 
 export interface OtherCards {
@@ -35,7 +37,6 @@ interface Dependencies {
   i18n: Translator;
   queryClient: QueryClient;
   queue: OutgoingQueue;
-  session: Session;
   shopperStorage: SessionStorage;
   toasts: Toasts;
   newId(): string;
@@ -45,7 +46,7 @@ interface Dependencies {
 const queryKey = apiKey('GET /cards');
 
 export function createOtherCards(dependencies: Dependencies, picker: PhotoPicker): OtherCards {
-  const { api, i18n, queryClient, queue, session, toasts, newId, onFault } = dependencies;
+  const { api, i18n, queryClient, queue, toasts, newId, onFault } = dependencies;
   const { files } = dependencies.shopperStorage;
   const dropFile = ({ file }: PhotoWrite): void => void (file && files.remove(file).catch(onFault));
   const upload = createStore<{ cardId?: string }>(() => ({}));
@@ -97,18 +98,13 @@ export function createOtherCards(dependencies: Dependencies, picker: PhotoPicker
     onRefused: (_, error) => void (isGone(error) || warn(i18n.t('wallet.photo.refused', { reason: errorText(i18n, error) }))),
   });
 
-  const isWaiting = (file: StoredKey | null): boolean => photos.store.getState().waiting.some(write => write.file === file);
+  const isWaiting = (file: PhotoKey | null): boolean => photos.store.getState().waiting.some(write => write.file === file);
 
-  async function shelve(uri: string): Promise<StoredKey> {
-    const file: StoredKey = `photo-${newId()}.v1`;
+  async function shelve(uri: string): Promise<PhotoKey> {
+    const file: PhotoKey = `photo-${newId()}.v1`;
     await files.putPhoto(file, picker.fileAt(uri));
     return file;
   }
-
-  // Fetched unasked, so that the cards open offline on a phone where the wallet was never visited.
-  session.store.subscribe(({ account }, before) => {
-    if (account && account.user.id !== before.account?.user.id) void fetchCards();
-  });
 
   return {
     writes,

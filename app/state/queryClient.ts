@@ -1,7 +1,10 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
-import { ApiError } from '../utils/apiError';
+import { ApiError, isUnreachable } from '../utils/apiError';
 
-export function createQueryClient(onFault: (error: unknown) => void): QueryClient {
+export function createQueryClient(onFault: (error: unknown) => void, isOnline: () => boolean): QueryClient {
+  // Offline, a read is made again on reconnecting. One that is lost while others get through has no such moment.
+  const isWorthRetrying = (error: unknown): boolean =>
+    isUnreachable(error) ? isOnline() : error instanceof ApiError && error.status >= 500;
   return new QueryClient({
     queryCache: new QueryCache({ onError: onFault }),
     defaultOptions: {
@@ -9,7 +12,7 @@ export function createQueryClient(onFault: (error: unknown) => void): QueryClien
       queries: {
         networkMode: 'always',
         staleTime: 30_000,
-        retry: (failures, error) => failures < 1 && error instanceof ApiError && error.status >= 500,
+        retry: (failures, error) => failures < 1 && isWorthRetrying(error),
       },
       mutations: { networkMode: 'always', gcTime: 0 },
     },

@@ -118,14 +118,16 @@ test.each([200, 401, 403])('a page with status %i from a proxy drops no queued w
   expect((await phone.shopper.call('GET /account')).user.preferredCategories).toEqual(['Fromages']);
 });
 
-test('one answer that is too slow for the link does not put the whole app offline', async () => {
+test('one answer that is too slow for the link is asked for again, and does not put the whole app offline', async () => {
   const phone = await openPhone({ shopper: 'new' });
-  const { api, network } = phone.services;
+  const { api, network, queryClient } = phone.services;
   const changed = jest.fn();
   network.store.subscribe(changed);
   phone.intercept = (request, send) =>
     request.url === '/api/receipts' ? api.call('GET /kitty').then(() => Promise.reject(noAnswer(request))) : send();
-  await expect(api.call('GET /receipts')).rejects.toMatchObject({ code: 'unreachable' });
+  const reading = queryClient.fetchQuery({ queryKey: ['slow'], queryFn: () => api.call('GET /receipts'), retryDelay: 0 });
+  await expect(reading).rejects.toMatchObject({ code: 'unreachable' });
+  expect(phone.requests.filter(request => request.endsWith('/receipts'))).toHaveLength(2);
   expect(changed).not.toHaveBeenCalled();
 });
 

@@ -12,7 +12,7 @@ afterEach(() => jest.useRealTimers());
 async function relaunchAfter(answers: [readonly unknown[], unknown][]) {
   const stored = new Map<string, string>();
   const launch = async () => {
-    const queryClient = createQueryClient(jest.fn());
+    const queryClient = createQueryClient(jest.fn(), () => true);
     const storage = createShopperStorage(memoryDisk(stored), memoryShelf(stored));
     storage.open('anna');
     await keepQueries({ queryClient, storage, onFault: jest.fn() })();
