@@ -2,10 +2,10 @@ import type { Instalment, PayMode } from './api/payments';
 import { addDays, type Day } from './calendar';
 import { sumOf } from './money';
 
-export const INSTALMENT_DAYS = [0, 30, 60, 90] as const;
-export const RETRY_AFTER_DAYS = 3;
-export const MAX_TRIES = 4;
-export const FAILURES_THAT_BLOCK = 2;
+const INSTALMENT_DAYS = [0, 30, 60, 90] as const;
+const RETRY_AFTER_DAYS = 3;
+const MAX_TRIES = 4;
+const FAILURES_THAT_BLOCK = 2;
 
 export type Debit = Pick<Instalment, 'dueDate' | 'amountCents'>;
 

@@ -54,7 +54,7 @@ export function unitsShare(cents: number, qty: number, taken: number, count: num
   return ((cents - odd) / qty) * count + Math.max(0, Math.min(odd - taken, count));
 }
 
-export interface VatBand {
+interface VatBand {
   vatPct: number;
   grossCents: number;
   vatCents: number;

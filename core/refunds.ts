@@ -13,7 +13,7 @@ export interface ReturnedLine {
   earnedCents: number;
 }
 
-export interface RefundSources {
+interface RefundSources {
   tender: 'card' | 'till';
   /** What the receipt left to pay by card or at the till. */
   dueCents: number;

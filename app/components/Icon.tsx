@@ -14,8 +14,6 @@ const Glyph = lazyPart<GlyphProps>(async () => {
   return icons;
 });
 
-export const prefetchIcons = Glyph.prefetch;
-
 /** Decoration: whatever holds it carries the label. */
 export function Icon({ name, size = 24, color }: { name: IconName; size?: number; color?: string }): ReactElement {
   const { colors } = useTheme();

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 
-export type LazyPart<Props> = ((props: Props) => ReactNode) & { prefetch(): Promise<void> };
+type LazyPart<Props> = ((props: Props) => ReactNode) & { prefetch(): Promise<void> };
 
 export interface LoadFailure {
   error: unknown;

@@ -7,7 +7,7 @@ import type { CardFacts } from '../utils/cardEntry';
 import { cardName } from '../utils/payChoice';
 import { useRefresh } from './useApi';
 
-export interface BankCardChange {
+interface BankCardChange {
   kind: 'default' | 'delete';
   card: BankCard;
 }

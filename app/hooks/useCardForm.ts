@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useServices } from '../contexts/servicesContext';
 import type { ShownCard } from './useOtherCards';
 
-export interface CardDraft {
+interface CardDraft {
   retailer: string;
   number: string;
   /** Unset until a scan or the shopper decides it; until then it follows the number. */
@@ -14,7 +14,7 @@ export interface CardDraft {
   photo?: string | null;
 }
 
-export interface CardForm {
+interface CardForm {
   draft: CardDraft & { format: OtherCardFormat };
   change(change: Partial<CardDraft>): void;
   changed: boolean;

@@ -10,7 +10,7 @@ const RECENT_MS = 15 * 60_000;
 /** Events bring the news. Asking as well covers a long poll that died without saying so. */
 const POLL_MS = 4_000;
 
-export interface SaleNews {
+interface SaleNews {
   sale?: LatestSale;
   /** It came to this state after the screen was opened. */
   happenedHere: boolean;

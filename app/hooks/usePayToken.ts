@@ -4,7 +4,7 @@ import { useServices } from '../contexts/servicesContext';
 import type { TokenState } from '../services/payments/tokenRotation';
 import { usePhoneLock } from './usePhoneLock';
 
-export type PayToken = TokenState | { status: 'unlocking' } | { status: 'locked' };
+type PayToken = TokenState | { status: 'unlocking' } | { status: 'locked' };
 
 /** Dragging the slider makes many choices; only the one that it rests on gets a token. */
 const SETTLE_MS = 250;

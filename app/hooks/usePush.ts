@@ -3,7 +3,7 @@ import { useServices } from '../contexts/servicesContext';
 import type { PushMessage } from '../services/push/pushService';
 import { useAccount, useChangeAccount } from './useAccount';
 
-export interface PushSetting {
+interface PushSetting {
   optedIn: boolean;
   setOptedIn(wanted: boolean): Promise<void>;
   sendTest?(): void;

@@ -9,7 +9,7 @@ export interface CardEntry {
 }
 
 export type CardFacts = Omit<TokenizedCard, 'providerToken'>;
-export type CardEntryErrors = { number?: 'number'; expiry?: 'expiry' | 'expired'; securityCode?: 'securityCode' };
+type CardEntryErrors = { number?: 'number'; expiry?: 'expiry' | 'expired'; securityCode?: 'securityCode' };
 
 const BRANDS: [RegExp, string][] = [
   [/^4/, 'Visa'],

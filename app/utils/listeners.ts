@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-export interface Listeners<Value> {
+interface Listeners<Value> {
   add(listener: (value: Value) => void): Unsubscribe;
   emit(value: Value): void;
 }

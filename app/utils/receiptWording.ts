@@ -3,7 +3,7 @@ import type { TotalsLine } from '@loyalty/core/api/totals';
 import { formatPercent, sumOf } from '@loyalty/core/money';
 import { quantityText, type AmountRow, type Wording } from './totalsWording';
 
-export interface ReceiptSection {
+interface ReceiptSection {
   title: string;
   rows: AmountRow[];
 }

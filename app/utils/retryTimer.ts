@@ -1,4 +1,4 @@
-export interface RetryTimer {
+interface RetryTimer {
   /** Runs the task later, waiting twice as long as last time, up to the longest wait. */
   schedule(): void;
   /** Cancels the wait, and starts the next one from the shortest. */

@@ -15,7 +15,7 @@ export interface AmountRow {
   emphasis?: 'total' | 'strong' | 'saving' | 'earning';
 }
 
-export interface OfferRemark {
+interface OfferRemark {
   offerId: string;
   title: string;
   text: string;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { centsSchema, idSchema } from './common';
 
-export const lineOfferSchema = z.object({
+const lineOfferSchema = z.object({
   offerId: idSchema,
   title: z.string(),
   discountCents: centsSchema,
@@ -44,7 +44,6 @@ export const totalsSchema = z.object({
   kittyEarnedCents: centsSchema,
 });
 
-export type LineOffer = z.infer<typeof lineOfferSchema>;
 export type TotalsLine = z.infer<typeof totalsLineSchema>;
 export type OfferOutcome = z.infer<typeof offerOutcomeSchema>;
 export type Totals = z.infer<typeof totalsSchema>;

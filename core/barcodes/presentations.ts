@@ -3,7 +3,7 @@ import { parseProductCode, type ProductCode } from './productCode';
 /** A pack that has not been read for this long has left the camera's view. Cameras repeat a steady code at least every 500 ms. */
 const GONE_AFTER_MS = 1500;
 
-export interface CameraRead {
+interface CameraRead {
   code: string;
   symbology?: string;
 }

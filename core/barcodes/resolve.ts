@@ -21,7 +21,7 @@ export interface ResolvedItem<Product> {
   labelCode?: string;
 }
 
-export type Resolution<Product> = ResolvedItem<Product> | { outcome: 'needs_weighing'; product: Product } | { outcome: 'unknown' };
+type Resolution<Product> = ResolvedItem<Product> | { outcome: 'needs_weighing'; product: Product } | { outcome: 'unknown' };
 
 /** Every listed code that `resolveCode` may ask for, so that a caller can fetch them first. */
 export const candidateEans = (code: ProductCode, templates: ScaleTemplates): string[] =>

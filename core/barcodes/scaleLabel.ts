@@ -13,7 +13,7 @@ export const DEFAULT_SCALE_TEMPLATES: ScaleTemplates = [
   ...['21', '23', '25', '27'].map(prefix => `${prefix}AAAAAGGGGG`),
 ];
 
-export interface ScaleLabel {
+interface ScaleLabel {
   /** The code under which the article is listed: the label's own, with a value of zero. */
   articleEan: string;
   grams?: number;

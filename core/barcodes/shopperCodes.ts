@@ -2,7 +2,7 @@ import { hasCheckDigit, withCheckDigit } from './gtin';
 import { withoutSymbologyPrefix } from './productCode';
 
 /** A source of cryptographically strong bytes. */
-export type RandomBytes = (count: number) => Uint8Array;
+type RandomBytes = (count: number) => Uint8Array;
 
 export const DEFAULT_LOYALTY_PREFIX = '299';
 

@@ -1,7 +1,6 @@
 import type { BasketEdit } from '../api/baskets';
 import { parseProductCode } from '../barcodes/productCode';
-import { candidateEans, resolveCode } from '../barcodes/resolve';
-import type { ScaleTemplates } from '../barcodes/scaleLabel';
+import { resolveCode } from '../barcodes/resolve';
 import { LIMITS } from '../limits';
 import { lineFromItem, type ScannedLine, type ShelfPrices } from './lines';
 
@@ -43,13 +42,6 @@ export const applyEdit = (lines: readonly ScannedLine[], edit: BasketEdit, price
   if (edit.op === 'remove') return { lines: lines.filter(line => line !== old) };
   if (edit.qty > old.qty && prices.find(old.ean)?.recalled) return { refused: 'item_recalled', label: old.label };
   return withQty(lines, old, edit.qty);
-};
-
-/** The products that `applyEdit` may look up for an edit. */
-export const eansOfEdit = (edit: BasketEdit, templates: ScaleTemplates): string[] => {
-  if (edit.op === 'remove') return [];
-  const code = edit.op === 'add' ? parseProductCode(edit.code, edit.symbology) : parseProductCode(edit.lineId, 'ean8');
-  return code ? candidateEans(code, templates) : [];
 };
 
 /** The edit that adds a line again, in the shortest code that can only mean that line. */

@@ -15,7 +15,7 @@ export interface WorkingLine {
   place: number;
 }
 
-export interface WorkingLines {
+interface WorkingLines {
   /** As first entered: the order shown. */
   entered: WorkingLine[];
   /** By code, then price: an order that owes nothing to the scanning. */

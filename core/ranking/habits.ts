@@ -19,7 +19,7 @@ export interface Habits {
   categories: [category: string, weeks: number][];
 }
 
-export interface ShoppingWeeks {
+interface ShoppingWeeks {
   weeks: number;
   categories: ReadonlyMap<string, number>;
 }

@@ -1,7 +1,7 @@
 import type { OfferWhy } from '../api/offers';
 import { categoryKey, weeksBefore, type Habits, type RankingSettings } from './habits';
 
-export interface Taste {
+interface Taste {
   preferredCategories: readonly string[];
   /** Absent when the shopper has no receipts, or has turned their use off. */
   habits: Habits | undefined;
@@ -10,7 +10,7 @@ export interface Taste {
   settings: RankingSettings;
 }
 
-export interface CategoryStanding {
+interface CategoryStanding {
   why: OfferWhy;
   /** The chance of buying the category in a shopping week, plus 2 if it is preferred, which puts it ahead of any chance. */
   score: number;
@@ -20,7 +20,7 @@ const PREFERRED_LEAD = 2;
 const NATIONAL: CategoryStanding = { why: 'national', score: 0 };
 
 /** Where a category stands for one shopper, and the reason to give them. */
-export function standingsFor({ preferredCategories, habits, groupShares, week, settings }: Taste): (category: string) => CategoryStanding {
+function standingsFor({ preferredCategories, habits, groupShares, week, settings }: Taste): (category: string) => CategoryStanding {
   if (!habits && preferredCategories.length === 0) return () => NATIONAL;
   const preferred = new Set(preferredCategories.map(categoryKey));
   const own = habits && weeksBefore(habits, week, settings.halfLifeWeeks);

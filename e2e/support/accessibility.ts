@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-export const accessibilityFaults = async (page: Page) => {
+const accessibilityFaults = async (page: Page) => {
   // Otherwise axe opens a second page for each run, which only frames from another origin need.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()

@@ -24,7 +24,7 @@ export interface StormPlan {
   command?: string;
 }
 
-export interface StormOutcome {
+interface StormOutcome {
   kills: number;
   databaseCrashes: number;
   sales: number;

@@ -15,7 +15,7 @@ export const postgresProgram = (name: string): string => {
   return join(process.env.PG_BIN ?? (newest ? join(DEBIAN_HOME, newest, 'bin') : ''), name);
 };
 
-export const freePort = async (): Promise<number> => {
+const freePort = async (): Promise<number> => {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address() as AddressInfo;
@@ -23,7 +23,7 @@ export const freePort = async (): Promise<number> => {
   return port;
 };
 
-export interface PostgresCluster {
+interface PostgresCluster {
   url: string;
   /** Stops it as a crash would, with no checkpoint, and starts it again. */
   crashAndRestart(): void;

@@ -9,7 +9,7 @@ const BEGIN = statement('begin')();
 const COMMIT = statement('commit')();
 
 /** What the lock on a shopper's row brings back with it. */
-export interface LockedShopper {
+interface LockedShopper {
   readonly userId: string;
   readonly cardNumber: string | null;
   readonly cardStatus: 'active' | 'blocked';

@@ -5,7 +5,7 @@ export interface HabitsRow {
   habits: Habits;
 }
 
-export interface TasteRow {
+interface TasteRow {
   preferredCategories: string[];
   habits: Habits | null;
 }

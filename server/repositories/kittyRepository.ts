@@ -5,8 +5,8 @@ import type { KittyEntriesTable } from '../database/tables/money';
 import type { ShopperTransaction } from '../database/transaction';
 import { PAGE_LIMIT } from '../utils/paging';
 
-export type KittyEntryRow = Omit<KittyEntriesTable, 'userId'>;
-export type NewKittyEntry = Omit<KittyEntryRow, 'id' | 'status'>;
+type KittyEntryRow = Omit<KittyEntriesTable, 'userId'>;
+type NewKittyEntry = Omit<KittyEntryRow, 'id' | 'status'>;
 type Status = KittyEntry['status'];
 
 const COLUMNS = 'id, type, amount_cents, status, source_id, label, created_at';

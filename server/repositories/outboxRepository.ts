@@ -1,6 +1,6 @@
 import { statement } from '../database/statement';
 
-export interface OutboxRow {
+interface OutboxRow {
   to: string;
   text: string;
   createdAt: Date;

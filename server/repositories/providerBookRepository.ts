@@ -5,7 +5,7 @@ import type { ProviderBookTable } from '../database/tables/money';
 export type BookRow = ProviderBookTable;
 export type BookResult = Pick<BookRow, 'key' | 'status' | 'amountCents'>;
 
-export interface MovedRow {
+interface MovedRow {
   key: string;
   orderId: string;
   kind: 'capture' | 'refund';

@@ -16,13 +16,12 @@ interface Callers {
 }
 
 /** A body that is not JSON is left unread: take it from `request.raw`, or `request.file()` if it is multipart. */
-export type Call<Key extends RouteKey> = RouteRequest<Key> &
-  Callers[Routes[Key]['role']] & { request: FastifyRequest; reply: FastifyReply };
+type Call<Key extends RouteKey> = RouteRequest<Key> & Callers[Routes[Key]['role']] & { request: FastifyRequest; reply: FastifyReply };
 
 /** A route whose answer is `{}` may return nothing. */
 type Answer<Key extends RouteKey> = RouteAnswer<Key> | (Record<string, never> extends RouteAnswer<Key> ? void : never);
 
-export type Handler<Key extends RouteKey> = (call: Call<Key>) => Answer<Key> | Promise<Answer<Key>>;
+type Handler<Key extends RouteKey> = (call: Call<Key>) => Answer<Key> | Promise<Answer<Key>>;
 
 /** Mounts handlers on the route table, which decides each one's path, role and validation. Only the demo mounts demo routes. */
 export class Api {

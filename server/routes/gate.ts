@@ -21,7 +21,7 @@ declare module 'fastify' {
   }
 }
 
-export interface GateServices {
+interface GateServices {
   installation: Installation;
   sessions: SessionService;
   tills: TillKeyService;

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { SECOND_MS } from '../utils/clock';
 
-export interface Levels {
+interface Levels {
   queuedRequests(): number;
   waitingShoppers(): number;
 }

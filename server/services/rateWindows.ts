@@ -4,7 +4,7 @@ import { type Refusal, tooOften } from '../utils/refusal';
 import { sha256 } from '../utils/secrets';
 import type { Platform } from './platform';
 
-export interface RateWindow {
+interface RateWindow {
   count: number;
   endsAt: Date;
   leftMs: number;

@@ -7,7 +7,7 @@ import { TestClient } from './testClient';
 import { newTestDatabase, type TestDatabase } from './testDatabase';
 
 /** A Tuesday morning in Paris. The clock runs on from here, so no test depends on the real date. */
-export const TEST_START = '2030-03-12T09:00:00.000Z';
+const TEST_START = '2030-03-12T09:00:00.000Z';
 export const TEST_ADMIN_KEY = 'the-admin-key-of-the-tests';
 
 export interface TestServerOptions extends StartOptions {

@@ -6,7 +6,7 @@ import { recogniseShopperCode, type ShopperCode } from '@loyalty/core/barcodes/s
 import { weighedCents } from '@loyalty/core/money';
 import type { TicketRow } from './ticket';
 
-export type Entry = { kind: 'product'; row: TicketRow } | { kind: 'unreadable'; why: string } | ShopperCode;
+type Entry = { kind: 'product'; row: TicketRow } | { kind: 'unreadable'; why: string } | ShopperCode;
 
 /** What the demo's scale reads for everything sold by the kilo. */
 export const SAMPLE_GRAMS = 750;

@@ -6,7 +6,7 @@ import type { ServerClock } from '../../services/clock/serverClock';
 import { isPassing, isRefusal, type ApiError } from '../../utils/apiError';
 import type { BasketState, TripStore } from './tripStore';
 
-export interface TripSync {
+interface TripSync {
   /** Sends all that waits, then brings the basket up to date. Rejects if the server did not answer. */
   sync(): Promise<void>;
   /** Sends all that waits, then makes a call that answers with the basket. */

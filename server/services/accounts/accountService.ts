@@ -17,7 +17,7 @@ import type { ShopperHooks } from './shopperHooks';
 
 const LINK_TRIES_PER_HOUR = 10;
 
-export interface Onboarding {
+interface Onboarding {
   favouriteStoreId?: string | null;
   pushOptIn: boolean;
   cardNumber?: string;

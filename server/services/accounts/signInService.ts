@@ -11,9 +11,9 @@ import { Passwords } from './passwords';
 import type { SessionService } from './sessionService';
 import { SignInGuards } from './signInGuards';
 
-export type SignedIn = ShopperAccount & { token: string };
+type SignedIn = ShopperAccount & { token: string };
 
-export interface SignUp {
+interface SignUp {
   email: string;
   password?: string;
   language?: Language;

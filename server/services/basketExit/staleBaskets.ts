@@ -5,7 +5,7 @@ import type { Job } from '../../utils/job';
 import type { Platform } from '../platform';
 import { hasLapsed, openAgain, saveBasket } from './exitBasket';
 
-export const IDLE_BASKET_MS = 3 * HOUR_MS;
+const IDLE_BASKET_MS = 3 * HOUR_MS;
 
 /** Opens a basket again once its exit code has died, and abandons one that has been idle for three hours. */
 export const staleBasketJob = (platform: Platform): Job => ({

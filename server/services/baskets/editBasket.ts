@@ -25,12 +25,12 @@ const MESSAGES: Record<RefusalCode, string> = {
   basket_closed: 'The basket is paid or abandoned',
 };
 
-export const refusalOf = (code: RefusalCode, label?: string): EditRefusal => ({ code, message: MESSAGES[code], ...(label && { label }) });
+const refusalOf = (code: RefusalCode, label?: string): EditRefusal => ({ code, message: MESSAGES[code], ...(label && { label }) });
 
 export const notOpenRefusal = ({ status }: StoredBasket): EditRefusal =>
   refusalOf(status === 'awaiting_payment' ? 'basket_finished' : 'basket_closed');
 
-export interface EditedBasket {
+interface EditedBasket {
   lines: readonly ScannedLine[];
   /** The same text as the row's when there is nothing to save. */
   editLog: string;

@@ -9,7 +9,7 @@ import type { EditRefusalCode } from '@loyalty/core/basket/edits';
 const KEPT_EDITS = 1000;
 const ID_LENGTH = 8;
 
-export type LoggedResult = 'applied' | EditRefusalCode;
+type LoggedResult = 'applied' | EditRefusalCode;
 
 const RESULTS: readonly LoggedResult[] = [
   'applied',

@@ -5,7 +5,7 @@ import type { AuditedSale } from '../../repositories/auditRepository';
 import { hasReceipt, isCharging, owedOn } from '../sales/sale';
 
 /** What other tables say of a sale. */
-export interface SaleTraces {
+interface SaleTraces {
   kittyCents: number;
   voucherCents: number;
   /** Whether its reference and its receipt's number lead to it. */

@@ -11,7 +11,7 @@ import { Wakeups } from './wakeups';
 /** A shopper keeps between one and two times this many events, so no job has to scan the table. */
 const EVENTS_KEPT = 100;
 
-export interface EventPage {
+interface EventPage {
   items: ShopperEvent[];
   next: string;
 }

@@ -20,7 +20,7 @@ import { runCalls } from './runCalls';
 import { attemptInFlight, startHoldRelease } from './startCalls';
 import { killTokens } from './tokens';
 
-export const MAX_BANK_CARDS = 20;
+const MAX_BANK_CARDS = 20;
 
 const bankCardOf = ({ providerToken: _, ...card }: BankCardRow, today: Day): BankCard => ({ ...card, expired: isExpired(card, today) });
 

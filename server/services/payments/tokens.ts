@@ -12,7 +12,7 @@ import type { Platform } from '../platform';
 import type { Money } from '../sales/money';
 import { checkChoice } from './choice';
 
-export const TOKEN_MS = 60 * SECOND_MS;
+const TOKEN_MS = 60 * SECOND_MS;
 /** For this long an expired code is still known, and does not count as a guess against the till that presents it. */
 const EXPIRED_CODE_KEPT_MS = HOUR_MS;
 

@@ -14,7 +14,7 @@ import type { Sale } from './sale';
 import { quotedItems, type SaleItem, saleItemsOf } from './saleItems';
 
 /** The cached tables that pricing reads. Fetch them before the transaction. */
-export interface PriceBooks {
+interface PriceBooks {
   shelf: Shelf;
   offers: OfferBook;
 }

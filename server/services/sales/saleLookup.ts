@@ -10,7 +10,7 @@ export interface Till {
   storeId: string;
 }
 
-export const RECEIPT_NUMBER_DIGITS = 18;
+const RECEIPT_NUMBER_DIGITS = 18;
 const RECEIPT_NUMBERS = 10n ** BigInt(RECEIPT_NUMBER_DIGITS);
 
 /** A version 8 UUID made from a till's reference, so that a repeated request names the same row on any process. */

@@ -6,7 +6,7 @@ import { around, distance } from 'geokdbush';
 import KDBush from 'kdbush';
 import { compareNames, firstMatches, searchWords } from '../../utils/nameSearch';
 
-export interface StoreSearch {
+interface StoreSearch {
   q?: string;
   banner?: StoreBanner;
   service?: string;

@@ -7,7 +7,7 @@ const HEADER_SEARCH_CHARS = 64 * 1024;
 const LONGEST_ROW_CHARS = 1024 * 1024;
 const LINE_BREAKS = /\r\n|\r|\n/g;
 
-export interface CsvReader {
+interface CsvReader {
   header: Header;
   /** Hands over each record under the header, and waits for `afterSlice` before it reads on. */
   read(onRecord: (cells: string[], line: number) => void, afterSlice?: () => Promise<void>): Promise<void>;
