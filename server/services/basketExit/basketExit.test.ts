@@ -81,6 +81,8 @@ describe('an exit code', () => {
     expect((await basket.read()).status).toBe('open');
     await server.advance(5 * MINUTES);
     expect((await basket.read()).status).toBe('abandoned');
+    await server.advance(48 * 60 * MINUTES);
+    await expectRefusal(shop.newSale().quote({ code }), 409, 'code_expired');
   });
 
   it('can be taken over in its own store, which voids the first sale', async () => {

@@ -23,7 +23,7 @@ import { claimingSaleOf, exitEndsAt, hasLapsed, isConfirmedFor, openAgain, saleP
 
 type Step = (tx: ShopperTransaction, basket: StoredBasket, pricer: Pricer) => void | Promise<void>;
 
-/** The basket decides when its code dies. The look-up row lasts longer, so that a till can say "expired" and not "unknown". */
+/** The basket decides when its code dies. The look-up row lasts longer, so that a late shopper does not count among a till's invalid codes. */
 const EXIT_LOOKUP_MS = DAY_MS;
 
 const basketClosed = (): Refusal => conflict('basket_closed', 'This basket has been paid or abandoned');

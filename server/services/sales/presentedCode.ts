@@ -20,9 +20,9 @@ export interface PresentedCode extends ShopperCode {
 
 const EXPIRED = ['code_expired', 'This code is no longer valid; ask the shopper for a fresh one'] as const;
 
-/** A token with our prefix and a right check digit is an old one, such as a screenshot, that has been cleaned away. */
+/** A well-formed token or exit code that has no row is an old one, such as a screenshot, that has been cleaned away. */
 export const unknownCode = (kind?: ShopperCode['kind']): Refusal =>
-  kind === 'token'
+  kind === 'token' || kind === 'exit'
     ? new UnknownCode(409, ...EXPIRED)
     : new UnknownCode(404, 'unknown_code', 'This is not a loyalty number, a payment token or an exit code of ours');
 export const codeExpired = (): Refusal => conflict(...EXPIRED);
