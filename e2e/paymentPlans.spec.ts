@@ -29,6 +29,9 @@ test('check 6: Instalment split, followed through its 90 days', async ({ page, s
     '30 January 2041€25.011 March 2041€25.0031 March 2041€25.0030 April 2041€25.00'
   );
 
+  // The push names the first debit alone, which would contradict the amount on this screen.
+  expect(await page.getByText('Payment of €25.01').count()).toBe(0);
+
   await page.goto('/plans');
   await expect(instalments(page)).toHaveText([
     '30 Jan 2041Paid€25.01',

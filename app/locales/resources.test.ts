@@ -14,6 +14,10 @@ test('French fills in the same values as English', () => {
   expect(blanksOf(WORDS.fr)).toEqual(blanksOf(WORDS.en));
 });
 
+test('French punctuation cannot be left alone at the start of a line', () => {
+  expect(sentences(WORDS.fr).filter(([, text]) => / [:;?!»]|« /.test(text))).toEqual([]);
+});
+
 test('no two domains translate the same refusal', () => {
   const codes = Object.values(WORDS.en).flatMap(domain => Object.keys('refusals' in domain ? domain.refusals : {}));
   expect(codes.filter((code, index) => codes.indexOf(code) !== index)).toEqual([]);

@@ -17,7 +17,7 @@ import { themedStyles } from '../contexts/themeContext';
 import { useReceipt } from '../hooks/useReceipts';
 import { useShareReceipt } from '../hooks/useShareReceipt';
 import type { ScreenProps } from '../navigation/routes';
-import { lineDetail, receiptSections, savedCentsOf } from '../utils/receiptWording';
+import { lineDetail, receiptSections, refundedCentsOf, savedCentsOf } from '../utils/receiptWording';
 import { space } from '../utils/theme';
 
 function ReceiptBody({ receipt }: { receipt: Receipt }): ReactElement {
@@ -26,6 +26,7 @@ function ReceiptBody({ receipt }: { receipt: Receipt }): ReactElement {
   const { t, format } = wording;
   const voided = receipt.status === 'voided';
   const savedCents = savedCentsOf(receipt);
+  const refundedCents = refundedCentsOf(receipt);
 
   return (
     <>
@@ -36,6 +37,7 @@ function ReceiptBody({ receipt }: { receipt: Receipt }): ReactElement {
         <AppText tone="muted">{format.instant(receipt.datetime)}</AppText>
       </View>
       {voided && <Banner tone="danger" title={t('receipts.voided')} text={t('receipts.voidedText')} />}
+      {refundedCents > 0 && <Banner icon="undo" title={t('receipts.refunded', { amount: format.money(refundedCents) })} />}
       {!voided && savedCents > 0 && <Banner tone="saving" title={t('receipts.youSaved', { amount: format.money(savedCents) })} />}
 
       <Card>

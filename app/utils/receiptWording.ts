@@ -12,14 +12,19 @@ const REFUND_PARTS = ['debtReducedCents', 'cardCents', 'tillCents', 'kittyCents'
 
 export const savedCentsOf = ({ discountCents, voucherCents }: Receipt): number => discountCents + voucherCents;
 
+export const refundedCentsOf = ({ refunds }: Receipt): number => sumOf(refunds, refund => refund.refundCents);
+
 /** The small print under a line's name: its quantity, and how much of it has come back. */
 export function lineDetail(line: TotalsLine, { refunds }: Receipt, wording: Wording): string {
   const count = sumOf(refunds, refund => sumOf(refund.lines, ({ id, qty }) => (id === line.id ? qty : 0)));
   return [quantityText(line, wording), count > 0 && wording.t('receipts.returned', { count })].filter(Boolean).join(' · ');
 }
 
-function paymentSection({ mode, dueCents, cardLast4: last4, schedule }: Receipt, { t, format }: Wording): ReceiptSection {
-  const debits = mode === 'immediate' ? [] : schedule;
+function paymentSection(receipt: Receipt, { t, format }: Wording): ReceiptSection {
+  const { status, mode, dueCents, cardLast4: last4, schedule, refunds } = receipt;
+  // A cancelled sale has no debit to come, and a refund shrinks those that the sale set.
+  const debits = mode === 'immediate' || status === 'voided' ? [] : schedule;
+  const reduced = debits.length > 0 && refunds.some(refund => refund.debtReducedCents > 0);
   return {
     title: t('receipts.payment.title'),
     rows: [
@@ -29,6 +34,7 @@ function paymentSection({ mode, dueCents, cardLast4: last4, schedule }: Receipt,
         label: t('receipts.payment.debit', { day: format.day(dueDate) }),
         amount: format.money(amountCents),
       })),
+      ...(reduced ? [{ label: t('receipts.payment.reduced') }] : []),
     ],
   };
 }

@@ -59,8 +59,6 @@ export const payEn = {
   paid: {
     title: 'Paid',
     saved: 'You saved',
-    kittySpent: 'Paid from your kitty',
-    kittyEarned: 'Added to your kitty',
     debits: 'Debits, no fee',
     receipt: 'See the receipt',
     receiptLater: 'Your receipt will be in your Wallet.',

@@ -49,6 +49,7 @@ export const receiptsEn = {
     nothingDue: 'Nothing left to pay',
     card: 'Card ending {{last4}}',
     debit: 'Debit on {{day}}',
+    reduced: 'These were the debits on the day. A refund has since reduced them.',
   },
   vat: { title: 'VAT included', band: '{{rate}} on {{amount}}' },
   refund: {

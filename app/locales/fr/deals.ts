@@ -2,13 +2,14 @@ import type { dealsEn } from '../en/deals';
 
 export const dealsFr: typeof dealsEn = {
   title: 'Bons plans',
-  search: 'Chercher un marchand',
+  search: 'Rechercher un marchand',
   all: 'Tous',
   amount: 'Montant de la commande, pour une estimation (€)',
   amountProblem: 'Indiquez un montant en euros, par exemple 49,90.',
-  howItWorks: 'Passez par « Acheter » : le cashback rejoint votre cagnotte une fois la commande confirmée, sous 30 à 90 jours.',
+  howItWorks:
+    'Passez par «\u00a0Acheter\u00a0»\u00a0: le cashback rejoint votre cagnotte une fois la commande confirmée, sous 30 à 90 jours.',
   rate: '{{rate}} de cashback',
-  estimate: 'Estimation : {{amount}}',
+  estimate: 'Estimation\u00a0: {{amount}}',
   shop: 'Acheter',
   shopAt: 'Acheter chez {{merchant}}',
   offline: 'Les achats avec cashback nécessitent une connexion.',

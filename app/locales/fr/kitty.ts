@@ -7,7 +7,7 @@ export const kittyFr: typeof kittyEn = {
   negative: 'Un cashback déjà dépensé a été annulé. Vos prochains gains le compenseront.',
   spend: 'L’utiliser en caisse',
   empty: 'Votre cagnotte démarre à votre prochain passage',
-  emptyHint: 'Montrez votre code-barres en caisse : une part de vos achats revient ici.',
+  emptyHint: 'Montrez votre code-barres en caisse\u00a0: une part de vos achats revient ici.',
   opening: 'Solde de départ',
   type: { till_credit: 'Gagné en magasin', cashback: 'Cashback', spend: 'Dépensé', reversal: 'Retour ou achat annulé' },
   status: { pending: 'En attente', cancelled: 'Annulé' },

@@ -22,7 +22,7 @@ export const receiptsFr: typeof receiptsEn = {
     subtotal: 'Sous-total',
     offers: 'Offres',
     total: 'Total',
-    vouchers: 'Bons de réduction',
+    vouchers: 'Bons d’achat',
     kittySpent: 'Réglé avec la cagnotte',
     due: 'À payer',
     paid: 'Montant réglé',
@@ -56,6 +56,7 @@ export const receiptsFr: typeof receiptsEn = {
     nothingDue: 'Aucun reste à payer',
     card: 'Carte se terminant par {{last4}}',
     debit: 'Prélèvement le {{day}}',
+    reduced: 'Prélèvements prévus le jour de l’achat. Un remboursement les a réduits depuis.',
   },
   vat: { title: 'TVA incluse', band: '{{rate}} sur {{amount}}' },
   refund: {

@@ -46,7 +46,7 @@ export const storesFr: typeof storesEn = {
     opensToday: 'Fermé, ouvre à {{time}}',
     opensTomorrow: 'Fermé, ouvre demain à {{time}}',
     opensLater: 'Fermé, ouvre {{day}} à {{time}}',
-    today: 'Aujourd’hui : {{hours}}',
+    today: 'Aujourd’hui\u00a0: {{hours}}',
     closedToday: 'Fermé aujourd’hui',
   },
   days: { mon: 'lundi', tue: 'mardi', wed: 'mercredi', thu: 'jeudi', fri: 'vendredi', sat: 'samedi', sun: 'dimanche' },

@@ -16,7 +16,7 @@ export const walletFr: typeof walletEn = {
   goneTitle: 'Cette carte n’est plus dans votre pochette',
   backToCards: 'Voir mes cartes',
   delete: 'Supprimer la carte',
-  deleteTitle: 'Supprimer la carte {{retailer}} ?',
+  deleteTitle: 'Supprimer la carte {{retailer}}\u00a0?',
   deleteText: 'Son numéro et sa photo seront retirés de votre pochette.',
   refused: 'La carte {{retailer}} n’a pas pu être enregistrée. {{reason}}',
   form: {
@@ -29,7 +29,7 @@ export const walletFr: typeof walletEn = {
     format: 'Type de code',
     save: 'Enregistrer la carte',
     notSaved: 'La carte n’a pas pu être enregistrée sur ce téléphone. Réessayez.',
-    discardTitle: 'Quitter sans enregistrer ?',
+    discardTitle: 'Quitter sans enregistrer\u00a0?',
     discard: 'Quitter',
     stay: 'Continuer',
     problems: {

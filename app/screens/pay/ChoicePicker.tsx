@@ -1,3 +1,4 @@
+import type { Voucher } from '@loyalty/core/api/kitty';
 import type { Choice } from '@loyalty/core/api/payments';
 import { debitsOf } from '@loyalty/core/instalments';
 import { useNavigation } from '@react-navigation/native';
@@ -17,6 +18,8 @@ import { CardOptions } from './CardOptions';
 import { CreditBlockedBanner } from './CreditBlockedBanner';
 import { DebitDates } from './DebitDates';
 import { DeferDays } from './DeferDays';
+
+const soonestToExpire = (vouchers: readonly Voucher[]): Voucher[] => [...vouchers].sort((a, b) => a.expiresAt.localeCompare(b.expiresAt));
 
 interface Props {
   choice: Choice;
@@ -85,7 +88,7 @@ export function ChoicePicker({ choice, onChange, means, amountCents }: Props): R
               onPress={() => change({ useKitty: !choice.useKitty })}
             />
           )}
-          {means.vouchers.map(({ id, label, valueCents, expiresAt }) => (
+          {soonestToExpire(means.vouchers).map(({ id, label, valueCents, expiresAt }) => (
             <OptionRow
               key={id}
               multiple

@@ -10,19 +10,20 @@ import { Spinner } from '../../components/Spinner';
 import { AmountLine } from '../../components/totals/AmountLine';
 import { useFormat } from '../../contexts/wordingContext';
 import { useApiQuery } from '../../hooks/useApi';
+import { savedCentsOf } from '../../utils/receiptWording';
 import { DebitDates } from './DebitDates';
 import { OutcomeHeading } from './OutcomeHeading';
 
 function Benefits({ receipt }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const savedCents = receipt.discountCents + receipt.voucherCents;
+  const savedCents = savedCentsOf(receipt);
   return (
     <Card>
       {receipt.cardLast4 && <AmountLine label={t(`pay.choice.${receipt.mode}`)} amount={`••••\u00a0${receipt.cardLast4}`} />}
       {savedCents > 0 && <AmountLine label={t('pay.paid.saved')} amount={money(savedCents)} emphasis="saving" />}
-      {receipt.kittySpentCents > 0 && <AmountLine label={t('pay.paid.kittySpent')} amount={money(receipt.kittySpentCents)} />}
-      <AmountLine label={t('pay.paid.kittyEarned')} amount={`+${money(receipt.kittyEarnedCents)}`} emphasis="earning" />
+      {receipt.kittySpentCents > 0 && <AmountLine label={t('receipts.totals.kittySpent')} amount={money(receipt.kittySpentCents)} />}
+      <AmountLine label={t('receipts.totals.kittyEarned')} amount={`+${money(receipt.kittyEarnedCents)}`} emphasis="earning" />
     </Card>
   );
 }

@@ -10,7 +10,7 @@ import { PagedList } from '../../components/PagedList';
 import { AmountLine } from '../../components/totals/AmountLine';
 import { useWording } from '../../components/totals/useWording';
 import { useReceipts } from '../../hooks/useReceipts';
-import { savedCentsOf } from '../../utils/receiptWording';
+import { refundedCentsOf, savedCentsOf } from '../../utils/receiptWording';
 import { space } from '../../utils/theme';
 
 const ReceiptCard = memo(function ReceiptCard({ receipt }: { receipt: Receipt }): ReactElement {
@@ -18,7 +18,7 @@ const ReceiptCard = memo(function ReceiptCard({ receipt }: { receipt: Receipt })
   const navigation = useNavigation();
   const voided = receipt.status === 'voided';
   const savedCents = voided ? 0 : savedCentsOf(receipt);
-  const refundedCents = sumOf(receipt.refunds, refund => refund.refundCents);
+  const refundedCents = refundedCentsOf(receipt);
 
   return (
     <Card onPress={() => navigation.navigate('ReceiptDetail', { receiptId: receipt.id })}>

@@ -25,14 +25,17 @@ export function StoreRow({ store, mark, onPress }: StoreRowProps): ReactElement 
     metres < 995
       ? t('stores.metres', { distance: Math.round(metres / 10) * 10 })
       : t('stores.kilometres', { distance: format.number(metres / 1000, metres < 10_000 ? 1 : 0) });
-  const facts = [t(`stores.banners.${store.banner}`), store.distanceMetres !== undefined && distanceWords(store.distanceMetres)];
+  const facts = [
+    store.banner !== 'other' && t(`stores.banners.${store.banner}`),
+    store.distanceMetres !== undefined && distanceWords(store.distanceMetres),
+  ].filter(Boolean);
 
   return (
     <Card onPress={() => onPress(store)} style={styles.row}>
       <View style={styles.words}>
         {mark && <Badge label={mark} tone="primary" />}
         <AppText variant="strong">{store.name}</AppText>
-        <AppText variant="small">{facts.filter(Boolean).join(' · ')}</AppText>
+        {facts.length > 0 && <AppText variant="small">{facts.join(' · ')}</AppText>}
         {store.address ? (
           <AppText variant="small" tone="muted">
             {store.address}
