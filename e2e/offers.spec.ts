@@ -26,6 +26,17 @@ test('check 2: Offer activation', async ({ page, server }) => {
   await expect(button(page, /^1\s*active offer/)).toBeVisible();
 });
 
+test('after scrolling, the offers are still read in the order that they are shown', async ({ page, server }) => {
+  await openAs(page, await server.newShopper(), '/offers');
+  const cards = page.getByTestId(/^offer-/);
+  const first = await cards.first().getAttribute('data-testid');
+  await cards.first().hover();
+  await page.mouse.wheel(0, 1_000);
+  await expect(page.getByTestId(first!)).not.toBeInViewport();
+  const tops = await cards.evaluateAll(all => all.map(card => card.getBoundingClientRect().top));
+  expect(tops).toEqual([...tops].sort((a, b) => a - b));
+});
+
 test('check 3: Expired offer', async ({ page, server }) => {
   const { word, titles } = await publishCampaign(server);
   await openAs(page, await server.newShopper(), '/offers');

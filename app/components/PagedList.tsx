@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../utils/theme';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { LongList } from './LongList';
 import { NoDataYet, type QueryLike } from './QueryState';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -45,14 +45,13 @@ export function PagedList<Item>({
   const whenEmpty = 'icon' in empty ? <EmptyState {...empty} /> : empty;
 
   return (
-    <FlashList
+    <LongList
       data={items}
       renderItem={renderRow}
       keyExtractor={keyOf}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={NO_ANCHOR}
       contentContainerStyle={styles.content}
       refreshControl={refreshControl}
       onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
@@ -65,8 +64,5 @@ export function PagedList<Item>({
     />
   );
 }
-
-// FlashList would otherwise hold the old first row in place, and hide a new one above it.
-const NO_ANCHOR = { disabled: true };
 
 const styles = StyleSheet.create({ content: { padding: space.md }, header: { gap: space.sm, paddingBottom: space.md } });
