@@ -1,18 +1,21 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
 import { ServicesContext, type AppServices } from './contexts/servicesContext';
 import { AppThemeContext } from './contexts/themeContext';
 import { FormatsProvider } from './contexts/wordingContext';
-import { DARK_THEME, LIGHT_THEME } from './utils/theme';
+import { useTextScale } from './hooks/useTextScale';
+import { themeFor } from './utils/theme';
 
 // Without first metrics, the provider draws nothing until it has measured.
 const NO_INSETS: Metrics = { frame: { x: 0, y: 0, width: 0, height: 0 }, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
 
 export function AppProviders({ services, children }: { services: AppServices; children: ReactNode }): ReactElement {
-  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const dark = useColorScheme() === 'dark';
+  const textScale = useTextScale();
+  const theme = useMemo(() => themeFor(dark, textScale), [dark, textScale]);
   return (
     <ServicesContext value={services}>
       <AppThemeContext value={theme}>

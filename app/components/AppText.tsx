@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
-import { themedStyles } from '../contexts/themeContext';
-import { textStyles, type TextVariant, type Tone } from '../utils/theme';
+import { useContext, type ReactElement } from 'react';
+import { Platform, Text, type TextProps } from 'react-native';
+import { themedStyles, useTheme } from '../contexts/themeContext';
+import { FACES, textStyles, type TextVariant, type Tone } from '../utils/theme';
+import { TextLimitContext } from './BarText';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -9,9 +10,21 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export function AppText({ variant = 'body', tone, centered, style, ...text }: Props): ReactElement {
+export function AppText({ variant = 'body', tone, centered, style, maxFontSizeMultiplier, ...text }: Props): ReactElement {
   const styles = useStyles();
-  return <Text {...text} style={[styles[variant], styles[tone ?? 'plain'], centered && styles.centered, style]} />;
+  const { textScale } = useTheme();
+  const barLimit = useContext(TextLimitContext);
+  const { points, leading, mostScale } = FACES[variant];
+  const most = maxFontSizeMultiplier ?? barLimit ?? mostScale;
+  // react-native-web ignores maxFontSizeMultiplier.
+  const held = Platform.OS === 'web' && most && textScale > most ? { fontSize: points * most, lineHeight: leading * most } : undefined;
+  return (
+    <Text
+      {...text}
+      maxFontSizeMultiplier={most}
+      style={[styles[variant], styles[tone ?? 'plain'], centered && styles.centered, held, style]}
+    />
+  );
 }
 
 const useStyles = themedStyles(({ colors, tones }) => ({

@@ -24,7 +24,7 @@ export interface ButtonSpec {
 
 export function Button(props: ButtonSpec): ReactElement {
   const { label, onPress, variant = 'filled', tone = 'primary', icon, busy, disabled, compact, style, ...rest } = props;
-  const { colors, tones } = useTheme();
+  const { colors, tones, largeText } = useTheme();
   const shades = disabled ? { solid: tones.neutral.soft, onSolid: colors.muted, text: colors.muted } : tones[tone];
   const color = variant === 'filled' ? shades.onSolid : shades.text;
   const paint = {
@@ -40,7 +40,7 @@ export function Button(props: ButtonSpec): ReactElement {
       aria-busy={busy}
       style={[styles.button, compact && styles.compact, paint, style]}
     >
-      {busy ? <Spinner color={color} silent /> : icon && <Icon name={icon} size={20} color={color} />}
+      {busy ? <Spinner color={color} silent /> : icon && !largeText && <Icon name={icon} size={20} color={color} />}
       <AppText variant={compact ? 'label' : 'strong'} centered style={[styles.label, { color }]}>
         {label}
       </AppText>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { themedStyles, useTheme } from '../contexts/themeContext';
-import { radius, size, space } from '../utils/theme';
+import { size, space } from '../utils/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -32,7 +32,7 @@ export function Chip({ label, selected = false, onPress, icon }: Props): ReactEl
 }
 
 const useStyles = themedStyles(({ colors, tones }) => ({
-  target: { minHeight: size.target, minWidth: size.target, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: size.target, minWidth: size.target, maxWidth: '100%', justifyContent: 'center', paddingVertical: space.xs },
   chip: {
     minHeight: 36,
     flexDirection: 'row',
@@ -40,7 +40,8 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     justifyContent: 'center',
     gap: space.xs,
     paddingHorizontal: space.sm + space.xs,
-    borderRadius: radius.pill,
+    paddingVertical: space.xs,
+    borderRadius: size.control / 2,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

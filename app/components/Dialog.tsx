@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../contexts/themeContext';
 import { radius, space } from '../utils/theme';
 import { AppText } from './AppText';
+import { TextLimitContext } from './BarText';
 import { Button, type ButtonSpec } from './Button';
 
 interface Props {
@@ -21,31 +22,34 @@ export function Dialog({ visible, title, text, children, actions, onClose }: Pro
   const { top, bottom } = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, { marginTop: top + space.md, marginBottom: bottom + space.md }]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <AppText role="heading" variant="heading">
-              {title}
-            </AppText>
-            {text ? <AppText tone="muted">{text}</AppText> : null}
-            {children}
-            <View style={styles.actions}>
-              {actions.map((action, index) => (
-                <Button key={action.label} variant={index === 0 ? 'filled' : 'plain'} {...action} />
-              ))}
-            </View>
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+    // A dialog scrolls, even when it is opened from a bar.
+    <TextLimitContext value={undefined}>
+      <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View style={[styles.sheet, { marginTop: top + space.md, marginBottom: bottom + space.md }]}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <AppText role="heading" variant="heading">
+                {title}
+              </AppText>
+              {text ? <AppText tone="muted">{text}</AppText> : null}
+              {children}
+              <View style={styles.actions}>
+                {actions.map((action, index) => (
+                  <Button key={action.label} variant={index === 0 ? 'filled' : 'plain'} {...action} />
+                ))}
+              </View>
+            </ScrollView>
+          </View>
+        </KeyboardAvoidingView>
+      </Modal>
+    </TextLimitContext>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, largeText }) => ({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.md, backgroundColor: colors.scrim },
   sheet: { flexShrink: 1, width: '100%', maxWidth: 400, borderRadius: radius.lg, backgroundColor: colors.surface, overflow: 'hidden' },
-  content: { padding: space.lg, gap: space.md },
-  actions: { gap: space.sm },
+  content: { padding: largeText ? space.md : space.lg, gap: space.md },
+  actions: { gap: space.xs },
 }));

@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xl,
   },
   text: { maxWidth: '100%' },
-  action: { marginTop: space.sm },
+  action: { marginTop: space.sm, paddingHorizontal: space.lg },
 });

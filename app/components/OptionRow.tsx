@@ -23,7 +23,7 @@ const MARKS = {
 
 export function OptionRow({ title, subtitle, icon, selected, onPress, disabled, multiple }: Props): ReactElement {
   const styles = useStyles();
-  const { colors, tones } = useTheme();
+  const { colors, tones, largeText } = useTheme();
   const role = multiple ? 'checkbox' : 'radio';
   const color = selected ? tones.primary.text : colors.muted;
   return (
@@ -34,7 +34,7 @@ export function OptionRow({ title, subtitle, icon, selected, onPress, disabled, 
       onPress={() => onPress()}
       style={[styles.row, selected && styles.selected, disabled && styles.disabled]}
     >
-      {icon && <Icon name={icon} color={color} />}
+      {icon && !largeText && <Icon name={icon} color={color} />}
       <RowText title={title} subtitle={subtitle} variant="strong" tone={disabled ? 'muted' : undefined} />
       <Icon name={MARKS[role][selected ? 'on' : 'off']} color={disabled ? colors.border : color} />
     </Touchable>

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View, type Styl
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../contexts/themeContext';
 import { size, space } from '../utils/theme';
+import { BarText } from './BarText';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface Props {
@@ -49,7 +50,9 @@ export function Screen({ children, scroll = true, footer, hero, onRefresh, style
         )}
         {footer ? (
           <View style={styles.footer}>
-            <View style={[styles.column, styles.footerContent]}>{footer}</View>
+            <View style={[styles.column, styles.footerContent]}>
+              <BarText>{footer}</BarText>
+            </View>
           </View>
         ) : null}
       </KeyboardAvoidingView>

@@ -36,7 +36,7 @@ export function Segments<Value extends string>({ label, options, value, onChange
   );
 }
 
-const useStyles = themedStyles(({ colors, tones, shadow }) => ({
+const useStyles = themedStyles(({ dark, colors, tones, shadow }) => ({
   track: { flexDirection: 'row', flexWrap: 'wrap', padding: 2, borderRadius: radius.md + 2, backgroundColor: tones.neutral.soft },
   segment: {
     flexGrow: 1,
@@ -46,5 +46,6 @@ const useStyles = themedStyles(({ colors, tones, shadow }) => ({
     paddingHorizontal: space.sm,
     borderRadius: radius.md,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: shadow },
+  // In the dark a card is darker than the track, and would look like the hole and not the choice.
+  selected: { backgroundColor: dark ? tones.primary.soft : colors.surface, boxShadow: shadow },
 }));

@@ -5,6 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { themedStyles } from '../contexts/themeContext';
 import { radius, size, space, type Tone } from '../utils/theme';
 import { Banner } from './Banner';
+import { BarText } from './BarText';
 
 interface Message {
   text: string;
@@ -20,7 +21,9 @@ function ToastCard({ text, tone, action, hide }: Message & { hide(): void }): Re
   };
   return (
     <View style={[styles.frame, !action && styles.seeThrough]}>
-      <Banner tone={tone} text={text} actions={action && [{ label: action.label, onPress: act }]} style={styles.card} />
+      <BarText>
+        <Banner tone={tone} text={text} actions={action && [{ label: action.label, onPress: act }]} style={styles.card} />
+      </BarText>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
+import { BarText } from '../components/BarText';
 import { IconButton } from '../components/IconButton';
 import { themedStyles, useTheme } from '../contexts/themeContext';
 import { size, space } from '../utils/theme';
@@ -28,17 +29,19 @@ export function Header({ title, branded, onBack, leading, trailing }: Props): Re
     <View role="banner" style={[branded ? styles.branded : styles.plain, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       {focused && <StatusBar style={branded || dark ? 'light' : 'dark'} />}
       <View style={styles.bar}>
-        {onBack && <IconButton icon="arrow-back" label={t('common.back')} color={colors.text} onPress={onBack} />}
-        {leading}
-        <AppText
-          role="heading"
-          variant={branded ? 'heading' : 'subheading'}
-          numberOfLines={2}
-          style={[styles.title, branded && styles.onBrand]}
-        >
-          {title}
-        </AppText>
-        {trailing}
+        <BarText>
+          {onBack && <IconButton icon="arrow-back" label={t('common.back')} color={colors.text} onPress={onBack} />}
+          {leading}
+          <AppText
+            role="heading"
+            variant={branded ? 'heading' : 'subheading'}
+            numberOfLines={2}
+            style={[styles.title, branded && styles.onBrand]}
+          >
+            {title}
+          </AppText>
+          {trailing}
+        </BarText>
       </View>
     </View>
   );

@@ -71,8 +71,8 @@ function CatalogueRow({ catalogue, onPress }: { catalogue: Catalogue; onPress():
   );
 }
 
-const useStyles = themedStyles(({ tones }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+const useStyles = themedStyles(({ tones, largeText }) => ({
+  row: largeText ? { gap: space.sm } : { flexDirection: 'row', alignItems: 'center', gap: space.md },
   cover: { width: 84, height: 118, borderRadius: radius.md / 2, backgroundColor: tones.neutral.soft },
-  words: { flex: 1, gap: space.xs },
+  words: { flexShrink: 1, gap: space.xs },
 }));

@@ -81,12 +81,7 @@ function CardActions({ card }: { card: ShownCard }): ReactElement {
 
   return (
     <View style={styles.actions}>
-      <Button
-        variant="outline"
-
-        label={t('wallet.edit')}
-        onPress={() => navigation.navigate('OtherCardForm', { cardId: card.id })}
-      />
+      <Button variant="outline" label={t('wallet.edit')} onPress={() => navigation.navigate('OtherCardForm', { cardId: card.id })} />
       <Button variant="plain" tone="danger" label={t('wallet.delete')} onPress={() => setAsking(true)} />
       <Dialog
         visible={asking}

@@ -3,6 +3,7 @@ import { SELF_SCAN_SERVICE } from '@loyalty/core/storeServices';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BarText } from '../components/BarText';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { SearchField } from '../components/SearchField';
@@ -49,7 +50,9 @@ export function StoreFinderScreen({ navigation, route }: ScreenProps<'StoreFinde
             />
           )}
         </View>
-        <StoreFilterChips filters={filters} services={[...services]} onChange={change} />
+        <BarText>
+          <StoreFilterChips filters={filters} services={[...services]} onChange={change} />
+        </BarText>
       </View>
       {mapWanted && stores.items.length > 0 ? (
         // Other stores get a new map, framed around them.

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BarText } from '../components/BarText';
 import { Screen } from '../components/Screen';
 import { Segments } from '../components/Segments';
 import type { ScreenProps } from '../navigation/routes';
@@ -20,16 +21,18 @@ export function WalletScreen({ navigation, route }: ScreenProps<'Wallet'>): Reac
   return (
     <Screen scroll={false}>
       <View style={styles.segments}>
-        <Segments
-          label={t('wallet.segmentsLabel')}
-          options={SEGMENTS.map(value => ({ value, label: t(`wallet.segments.${value}`) }))}
-          value={segment}
-          onChange={chosen => navigation.setParams({ segment: chosen })}
-        />
+        <BarText>
+          <Segments
+            label={t('wallet.segmentsLabel')}
+            options={SEGMENTS.map(value => ({ value, label: t(`wallet.segments.${value}`) }))}
+            value={segment}
+            onChange={chosen => navigation.setParams({ segment: chosen })}
+          />
+        </BarText>
       </View>
       <List />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ segments: { paddingHorizontal: space.md, paddingTop: space.md } });
+const styles = StyleSheet.create({ segments: { paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.xs } });

@@ -55,7 +55,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         {lapsed && <Banner text={t('account.welcome.lapsed')} />}
         {BENEFITS.map(({ key, icon, tone }) => (
           <View key={key} style={styles.benefit}>
-            <IconTile name={icon} tone={tone} size={48} />
+            <IconTile name={icon} tone={tone} />
             <RowText variant="strong" title={t(`account.welcome.${key}`)} subtitle={t(`account.welcome.${key}Hint`)} />
           </View>
         ))}

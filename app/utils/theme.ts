@@ -11,25 +11,38 @@ const scalable = (points: number): number => (Platform.OS === 'web' ? (`${points
 /** A length that grows with the text size, for a box that is sized to hold text. */
 export const withText = (points: number): number => (Platform.OS === 'web' ? scalable(points) : points * PixelRatio.getFontScale());
 
-const face = (points: number, leading: number, fontWeight: TextStyle['fontWeight']): TextStyle => ({
-  fontSize: scalable(points),
-  lineHeight: scalable(leading),
-  fontWeight,
-});
+export type TextVariant = 'display' | 'title' | 'heading' | 'subheading' | 'strong' | 'body' | 'label' | 'small' | 'caption';
 
-export const textStyles = {
-  display: face(30, 36, '700'),
-  title: face(24, 30, '700'),
-  heading: face(20, 26, '600'),
-  subheading: face(18, 24, '600'),
-  strong: face(16, 22, '600'),
-  body: face(16, 22, '400'),
-  label: face(14, 20, '600'),
-  small: face(14, 20, '400'),
-  caption: face(12, 16, '400'),
+interface Face {
+  points: number;
+  leading: number;
+  fontWeight: TextStyle['fontWeight'];
+  /** Headings grow less than body text, as they do in both platforms' own large sizes: a long word must still fit on a line. */
+  mostScale?: number;
+}
+
+export const FACES: Record<TextVariant, Face> = {
+  display: { points: 30, leading: 36, fontWeight: '700', mostScale: 1.6 },
+  title: { points: 24, leading: 30, fontWeight: '700', mostScale: 1.6 },
+  heading: { points: 20, leading: 26, fontWeight: '600', mostScale: 1.7 },
+  subheading: { points: 18, leading: 24, fontWeight: '600', mostScale: 1.8 },
+  strong: { points: 16, leading: 22, fontWeight: '600' },
+  body: { points: 16, leading: 22, fontWeight: '400' },
+  label: { points: 14, leading: 20, fontWeight: '600' },
+  small: { points: 14, leading: 20, fontWeight: '400' },
+  caption: { points: 12, leading: 16, fontWeight: '400' },
 };
 
-export type TextVariant = keyof typeof textStyles;
+export const textStyles = Object.fromEntries(
+  Object.entries(FACES).map(([variant, { points, leading, fontWeight }]) => [
+    variant,
+    { fontSize: scalable(points), lineHeight: scalable(leading), fontWeight },
+  ])
+) as Record<TextVariant, TextStyle>;
+
+/** From this text size on, a row drops its decoration and what stood side by side is stacked. */
+const LARGE_TEXT_SCALE = 1.5;
+
 export type Tone = 'primary' | 'success' | 'saving' | 'danger' | 'neutral';
 
 export interface ToneColors {
@@ -68,6 +81,9 @@ const lightPalette = {
 
 export interface AppTheme {
   dark: boolean;
+  /** The shopper's text size; 1 is the standard. */
+  textScale: number;
+  largeText: boolean;
   colors: typeof lightPalette;
   tones: Record<Tone, ToneColors>;
   /** The `boxShadow` of a card. */
@@ -76,6 +92,8 @@ export interface AppTheme {
 
 export const LIGHT_THEME: AppTheme = {
   dark: false,
+  textScale: 1,
+  largeText: false,
   colors: lightPalette,
   tones: {
     primary: { solid: '#1565C0', onSolid: '#FFFFFF', soft: '#E3F0FD', text: '#1565C0' },
@@ -88,6 +106,7 @@ export const LIGHT_THEME: AppTheme = {
 };
 
 export const DARK_THEME: AppTheme = {
+  ...LIGHT_THEME,
   dark: true,
   colors: {
     ...fixedColors,
@@ -111,3 +130,9 @@ export const DARK_THEME: AppTheme = {
   },
   shadow: '0 1px 3px rgba(0, 0, 0, 0.4)',
 };
+
+export const themeFor = (dark: boolean, textScale: number): AppTheme => ({
+  ...(dark ? DARK_THEME : LIGHT_THEME),
+  textScale,
+  largeText: textScale >= LARGE_TEXT_SCALE,
+});

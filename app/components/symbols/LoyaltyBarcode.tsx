@@ -11,7 +11,7 @@ export function LoyaltyBarcode({ number, label, height }: { number: string; labe
   return (
     <View style={styles.paper}>
       <LinearBarcode format="ean13" value={number} label={label} height={height} />
-      <AppText variant="subheading" centered style={styles.digits}>
+      <AppText variant="subheading" centered maxFontSizeMultiplier={1.3} style={styles.digits}>
         {number.replace(/^(.)(.{6})/, '$1 $2 ')}
       </AppText>
     </View>

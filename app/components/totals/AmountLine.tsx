@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { themedStyles } from '../../contexts/themeContext';
 import { space } from '../../utils/theme';
 import type { AmountRow } from '../../utils/totalsWording';
 import { AppText } from '../AppText';
@@ -22,6 +23,7 @@ const LOOKS: Record<NonNullable<AmountRow['emphasis']> | 'plain', [label: Look, 
 
 /** A label and its amount, read out as one. With large text the amount moves under the label. */
 export function AmountLine({ label, amount, emphasis }: AmountRow): ReactElement {
+  const styles = useStyles();
   const [labelLook, amountLook] = LOOKS[emphasis ?? 'plain'];
   return (
     <View accessible style={styles.row}>
@@ -37,8 +39,8 @@ export function AmountLine({ label, amount, emphasis }: AmountRow): ReactElement
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ largeText }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.md },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: largeText ? 'auto' : '55%' },
   amount: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
-});
+}));

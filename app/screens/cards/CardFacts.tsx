@@ -22,7 +22,7 @@ export function CardFacts({ card }: { card: ShownCard }): ReactElement {
   return (
     <>
       <View style={styles.words}>
-        <AppText variant="heading" centered selectable>
+        <AppText variant="heading" centered selectable maxFontSizeMultiplier={1.4}>
           {card.number}
         </AppText>
         <AppText variant="small" tone="muted" centered>

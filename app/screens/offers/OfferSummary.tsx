@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useWording } from '../../components/totals/useWording';
+import { useTheme } from '../../contexts/themeContext';
 import type { OfferEntry } from '../../utils/offerEntries';
 import { space } from '../../utils/theme';
 import { OfferPicture } from './OfferPicture';
@@ -13,7 +14,7 @@ export function OfferSummary({ offer, state, large = false }: Pick<OfferEntry, '
   const over = state === 'expired' || state === 'used';
   const terms = large ? 'small' : 'caption';
   // Beside the picture, very large text would have room for a word a line.
-  const stacked = useWindowDimensions().fontScale >= 1.5 || large;
+  const stacked = useTheme().largeText || large;
   return (
     <View style={[styles.summary, stacked && styles.stacked, large && styles.centred]}>
       <OfferPicture offer={offer} size={large ? 144 : 80} faded={over} />

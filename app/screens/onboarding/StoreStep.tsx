@@ -1,11 +1,9 @@
 import type { Store } from '@loyalty/core/api/stores';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
-import { space } from '../../utils/theme';
 import { StorePicker } from '../stores/StorePicker';
 import { StepTrail } from './StepTrail';
 
@@ -28,17 +26,18 @@ export function StoreStep({ store, onPick, onNext }: Props): ReactElement {
     <Button label={t('account.onboarding.skip')} variant="outline" onPress={onNext} />
   );
 
+  const intro = (
+    <>
+      <StepTrail step={1} />
+      <AppText role="heading" aria-level={2} variant="heading" centered>
+        {t('account.onboarding.storeTitle')}
+      </AppText>
+    </>
+  );
+
   return (
     <Screen scroll={false} footer={footer}>
-      <View style={styles.intro}>
-        <StepTrail step={1} />
-        <AppText role="heading" aria-level={2} variant="heading" centered>
-          {t('account.onboarding.storeTitle')}
-        </AppText>
-      </View>
-      <StorePicker selectedId={store?.id} onPick={onPick} />
+      <StorePicker header={intro} selectedId={store?.id} onPick={onPick} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ intro: { gap: space.sm, paddingHorizontal: space.md, paddingTop: space.md } });

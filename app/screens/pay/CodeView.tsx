@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { BarText } from '../../components/BarText';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -36,7 +37,9 @@ export function CodeView({ payment }: { payment: TillPayment }): ReactElement {
           <View style={styles.code}>
             <View testID="till-code" onLayout={event => setCodeHeight(event.nativeEvent.layout.height)}>
               {code.kind === 'token' || code.kind === 'preparing' ? (
-                <TokenPanel {...code} choice={choice} means={means} onRenew={payment.showAgain} />
+                <BarText>
+                  <TokenPanel {...code} choice={choice} means={means} onRenew={payment.showAgain} />
+                </BarText>
               ) : (
                 number && <LoyaltyPanel number={number} code={code} onShowAgain={payment.showAgain} />
               )}

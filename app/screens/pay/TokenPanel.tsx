@@ -43,7 +43,7 @@ export function TokenPanel({ token, secondsLeft = 0, choice, means, onRenew }: P
             <Spinner large silent color={colors.ink} />
           )}
         </View>
-        <AppText variant="strong" centered testID={token && 'token-digits'} style={styles.digits}>
+        <AppText variant="strong" centered maxFontSizeMultiplier={1.3} testID={token && 'token-digits'} style={styles.digits}>
           {token ? groupInFours(token) : t('pay.code.preparing')}
         </AppText>
       </View>

@@ -16,11 +16,13 @@ interface Props {
   /** Undefined when there is no camera to go back to. */
   typing?: boolean;
   finishing: boolean;
+  /** A notice above says why Finish failed, and what was not sent. */
+  blocked: boolean;
   onToggleTyping(): void;
   onFinish(): void;
 }
 
-export function BasketFooter({ totalCents, discountCents, typing, finishing, onToggleTyping, onFinish }: Props): ReactElement {
+export function BasketFooter({ totalCents, discountCents, typing, finishing, blocked, onToggleTyping, onFinish }: Props): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormat();
   const styles = useStyles();
@@ -30,18 +32,20 @@ export function BasketFooter({ totalCents, discountCents, typing, finishing, onT
 
   return (
     <View style={styles.footer}>
-      {keptOnPhone && (
+      {keptOnPhone && !blocked && (
         <AppText variant="caption" tone="muted">
           {t('common.offline.queued')}
         </AppText>
       )}
       <View style={styles.totals}>
-        <AppText variant="subheading">{t('scan.basket.total')}</AppText>
-        {discountCents > 0 && (
-          <AppText variant="label" tone="saving">
-            {t('scan.basket.saved', { amount: money(discountCents) })}
-          </AppText>
-        )}
+        <View style={styles.words}>
+          <AppText variant="subheading">{t('scan.basket.total')}</AppText>
+          {discountCents > 0 && (
+            <AppText variant="label" tone="saving" style={styles.saved}>
+              {t('scan.basket.saved', { amount: money(discountCents) })}
+            </AppText>
+          )}
+        </View>
         <AppText variant="title" tone="primary" testID="basket-total" style={styles.total}>
           {money(totalCents)}
         </AppText>
@@ -71,8 +75,10 @@ const useStyles = themedStyles(({ colors }) => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.border,
   },
-  totals: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
-  total: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
+  totals: { flexDirection: 'row', alignItems: 'baseline', columnGap: space.sm },
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  saved: { maxWidth: '100%' },
+  total: { fontVariant: ['tabular-nums'] },
   actions: { flexDirection: 'row', gap: space.sm },
   toggle: { width: 56, height: 'auto', minHeight: size.control, borderRadius: radius.md },
   finish: { flex: 1 },

@@ -1,5 +1,5 @@
 import type { OfferOutcome, Totals, TotalsLine } from '@loyalty/core/api/totals';
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, type NativeScrollEvent } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
@@ -7,6 +7,13 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { useBasket, useSelfScan } from '../../hooks/useBasket';
 import { ScannedRow } from './ScannedRow';
+
+interface Props {
+  totals: Totals;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+  onEdit(lineId: string): void;
+}
 
 /** No row is shorter. */
 const ROW_HEIGHT = 86;
@@ -48,11 +55,12 @@ function NoLines(): ReactElement | null {
  * The latest scan is on top, right under the camera, and changing a quantity moves nothing. Only a screenful of rows is drawn
  * until the shopper scrolls. A recycling list would redraw every cell for each new first row, and read them out of order.
  */
-export function BasketList({ totals, onEdit }: { totals: Totals; onEdit(lineId: string): void }): ReactElement {
+export function BasketList({ totals, header, onEdit }: Props): ReactElement {
   const list = useRef<ScrollView>(null);
   const offset = useRef(0);
   const lines = useBasket(state => state.lines);
   const scanOrder = useBasket(state => state.scanOrder);
+  const notice = useBasket(({ result }) => (header && result?.kind !== 'added' ? result : undefined));
   const screenful = Math.max(4, Math.ceil((useWindowDimensions().height - AROUND_THE_LIST) / ROW_HEIGHT) + 1);
   const [scrolled, setScrolled] = useState({ scanOrder, rows: 0 });
   const count = screenful + (scrolled.scanOrder === scanOrder ? scrolled.rows : 0);
@@ -60,6 +68,11 @@ export function BasketList({ totals, onEdit }: { totals: Totals; onEdit(lineId: 
   useEffect(() => {
     if (offset.current > 0) list.current?.scrollTo({ y: 0, animated: false });
   }, [scanOrder]);
+
+  // A refusal, or the way to undo a removal, is shown in the header and must not be missed.
+  useEffect(() => {
+    if (notice) list.current?.scrollTo({ y: 0, animated: false });
+  }, [notice]);
 
   const onScroll = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }: { nativeEvent: NativeScrollEvent }): void => {
     offset.current = contentOffset.y;
@@ -79,6 +92,7 @@ export function BasketList({ totals, onEdit }: { totals: Totals; onEdit(lineId: 
       scrollEventThrottle={50}
       style={styles.list}
     >
+      {header}
       <UnpricedRows />
       {lines.length === 0 && <NoLines />}
       {newestFirst.slice(0, count).map(line => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
+import { BarText } from '../../components/BarText';
 import { Card } from '../../components/Card';
 import { QrCode } from '../../components/symbols/QrCode';
 import { themedStyles } from '../../contexts/themeContext';
@@ -18,7 +19,9 @@ export function ExitCodeCard({ code, expiresAt }: { code: string; expiresAt?: nu
   return (
     <Card style={styles.card}>
       <View style={styles.badge}>
-        <Badge tone="saving" label={t('scan.exit.notPaid')} />
+        <BarText>
+          <Badge tone="saving" label={t('scan.exit.notPaid')} />
+        </BarText>
       </View>
       <View style={styles.paper}>
         <QrCode value={code} label={t('scan.exit.code')} maxSize={208} />

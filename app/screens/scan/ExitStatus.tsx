@@ -2,10 +2,12 @@ import type { SelfScanBasket } from '@loyalty/core/api/baskets';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { useTheme } from '../../contexts/themeContext';
 
-/** Where things stand between the phone, the till and the staff. `code` goes right under the first banner, to stay in view. */
+/** Where things stand between the phone, the till and the staff. `code` stays in view: under the first banner, or above it in large text. */
 export function ExitStatus({ basket, code }: { basket: SelfScanBasket; code?: ReactElement }): ReactElement {
   const { t } = useTranslation();
+  const { largeText } = useTheme();
   const { till, confirmed, checks, exitCode } = basket;
   if (till === 'pending') return <Banner busy title={t('scan.exit.pendingTitle')} text={t('scan.exit.pending')} />;
   if (!exitCode) return <Banner icon="point-of-sale" title={t('scan.exit.atTill')} text={t('scan.exit.atTillHint')} />;
@@ -27,8 +29,9 @@ export function ExitStatus({ basket, code }: { basket: SelfScanBasket; code?: Re
 
   return (
     <>
+      {largeText && code}
       {staffFirst ? staff : step}
-      {code}
+      {!largeText && code}
       {!staffFirst && staff}
     </>
   );

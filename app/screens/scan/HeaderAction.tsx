@@ -21,7 +21,7 @@ export function HeaderAction({ text, label, onPress }: Props): null {
   useLayoutEffect(() => {
     const button = (
       <Touchable aria-label={label} onPress={() => press()} style={styles.button}>
-        <AppText variant="strong" maxFontSizeMultiplier={1.5} style={styles.text}>
+        <AppText variant="strong" style={styles.text}>
           {text}
         </AppText>
       </Touchable>

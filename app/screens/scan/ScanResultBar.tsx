@@ -58,12 +58,12 @@ export const ScanResultBar = memo(function ScanResultBar(): ReactElement {
       {result && (
         <>
           {icon ? <Icon name={icon} size={20} color={color} /> : <Spinner color={color} silent />}
-          <AppText variant="label" maxFontSizeMultiplier={1.5} style={[styles.text, { color }]}>
+          <AppText variant="label" style={[styles.text, { color }]}>
             {text}
           </AppText>
           {result.kind === 'removed' && (
             <Touchable onPress={undoRemoval} style={styles.undo}>
-              <AppText variant="strong" maxFontSizeMultiplier={1.5} style={{ color }}>
+              <AppText variant="strong" style={{ color }}>
                 {t('common.undo')}
               </AppText>
             </Touchable>

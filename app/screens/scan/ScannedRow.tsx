@@ -40,9 +40,17 @@ function Row({ line, outcomes, isLabel, minAge, onEdit }: Props): ReactElement {
     <View style={styles.row} testID="basket-row">
       <View style={styles.line}>
         <AppText style={styles.name}>{label}</AppText>
-        <AppText variant="strong" style={styles.amount}>
-          {money(line.totalCents)}
-        </AppText>
+        <View style={styles.amounts}>
+          {/* Without it, the offer's line below reads as still to be taken off. */}
+          {line.discountCents > 0 && (
+            <AppText aria-hidden variant="small" tone="muted" style={styles.before}>
+              {money(line.totalCents + line.discountCents)}
+            </AppText>
+          )}
+          <AppText variant="strong" style={styles.amount}>
+            {money(line.totalCents)}
+          </AppText>
+        </View>
       </View>
       <View style={styles.controls}>
         <AppText variant="small" tone="muted">
@@ -84,7 +92,7 @@ function Row({ line, outcomes, isLabel, minAge, onEdit }: Props): ReactElement {
 /** Pricing makes every line anew, so rows are compared by what they show. */
 export const ScannedRow = memo(Row, (a, b) => a.onEdit === b.onEdit && JSON.stringify(a) === JSON.stringify(b));
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, largeText }) => ({
   row: {
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
@@ -93,8 +101,10 @@ const useStyles = themedStyles(({ colors }) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,
   },
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  name: { flex: 1, minWidth: 0 },
+  line: { flexDirection: largeText ? 'column' : 'row', columnGap: space.md },
+  name: { flexGrow: 1, flexShrink: 1 },
+  amounts: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'flex-end', gap: space.sm },
+  before: { textDecorationLine: 'line-through' },
   amount: { fontVariant: ['tabular-nums'] },
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   stepper: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center' },

@@ -1,5 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
+import { BarText } from '../../components/BarText';
 import { Screen } from '../../components/Screen';
+import { useTheme } from '../../contexts/themeContext';
 import { useFinish } from '../../hooks/useBasketExit';
 import { useBasketTotals } from '../../hooks/useBasketTotals';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
@@ -22,21 +24,32 @@ export function Shopping(): ReactElement {
   const toggleTyping = useCallback(() => setTyping(on => !on), []);
   const edited = totals.lines.find(line => line.id === editedId);
 
+  // Large text would leave the rows no room under a fixed camera, so there it scrolls with them. A scan brings it back.
+  const { largeText } = useTheme();
+  const scanner = (
+    <BarText>
+      <StatusStrip />
+      <ScanArea camera={camera} typing={typing} paused={finish.isPending || edited !== undefined} />
+    </BarText>
+  );
+
   return (
     <Screen scroll={false}>
       <DiscardAction />
-      <StatusStrip />
-      <ScanArea camera={camera} typing={typing} paused={finish.isPending || edited !== undefined} />
-      <BasketList totals={totals} onEdit={setEditedId} />
+      {!largeText && scanner}
+      <BasketList header={largeText && scanner} totals={totals} onEdit={setEditedId} />
       <TripNotices>{finish.error && <FinishBlocker error={finish.error} onDismiss={finish.reset} />}</TripNotices>
-      <BasketFooter
-        totalCents={totals.totalCents}
-        discountCents={totals.discountCents}
-        typing={camera.permission === 'denied' ? undefined : typing}
-        finishing={finish.isPending}
-        onToggleTyping={toggleTyping}
-        onFinish={() => finish.mutate(totals)}
-      />
+      <BarText>
+        <BasketFooter
+          totalCents={totals.totalCents}
+          discountCents={totals.discountCents}
+          typing={camera.permission === 'denied' ? undefined : typing}
+          finishing={finish.isPending}
+          blocked={finish.isError}
+          onToggleTyping={toggleTyping}
+          onFinish={() => finish.mutate(totals)}
+        />
+      </BarText>
       {edited && <QuantityDialog line={edited} onClose={() => setEditedId(undefined)} />}
     </Screen>
   );

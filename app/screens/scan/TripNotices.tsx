@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { BarText } from '../../components/BarText';
 import { useErrorText, useFormat } from '../../contexts/wordingContext';
 import { useBasket, useSelfScan } from '../../hooks/useBasket';
 import { useDiscardOther } from '../../hooks/useBasketExit';
@@ -64,11 +65,13 @@ export function TripNotices({ children }: { children?: ReactNode }): ReactElemen
       style={styles.notices}
       contentContainerStyle={styles.content}
     >
-      {children}
-      {openRefusal && <OpenRefusal refusal={openRefusal} />}
-      {refusals && <Refusals refusals={refusals} />}
-      {changes && <Changes changes={changes} />}
-      {unsaved && <Banner tone="danger" text={t('scan.notices.unsaved')} />}
+      <BarText>
+        {children}
+        {openRefusal && <OpenRefusal refusal={openRefusal} />}
+        {refusals && <Refusals refusals={refusals} />}
+        {changes && <Changes changes={changes} />}
+        {unsaved && <Banner tone="danger" text={t('scan.notices.unsaved')} />}
+      </BarText>
     </ScrollView>
   );
 }
