@@ -1,9 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-const accessibilityFaults = async (page: Page) => {
-  // Otherwise axe opens a second page for each run, which only frames from another origin need.
-  const { violations } = await new AxeBuilder({ page })
+export const accessibilityFaults = async (page: Page) => {
+  // Sending axe's source again is a large part of a run.
+  const axeSource = page.frames().length === 1 && (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  // Outside its legacy mode axe opens a second page for each run, which only frames from another origin need.
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();

@@ -2,7 +2,7 @@ import type { Visit } from './visit';
 
 /** A guest looks around, makes an account, and finds every list empty. */
 export const arriving = async ({ page, server, t, stop, press, tab, button }: Visit) => {
-  const email = `new.${Date.now()}@example.test`;
+  const email = 'alex@example.test';
   await page.goto('/');
   await stop('welcome', t('account.welcome.promise'));
   await press(t('account.welcome.guest'));

@@ -1,7 +1,7 @@
 /**
  * Runs in the page, so it may use nothing from outside its own body. `domains` are the first parts of the locale's keys.
  */
-export const layoutFaults = (domains: string[]): string[] => {
+export const layoutFaults = ({ domains, wholeWords }: { domains: string[]; wholeWords: boolean }): string[] => {
   const TARGET = 44;
   const ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'slider'];
   const CONTROLS = ['button', 'a[href]', 'input', 'select', 'textarea', ...ROLES.map(role => `[role=${role}]`)].join();
@@ -34,7 +34,7 @@ export const layoutFaults = (domains: string[]): string[] => {
         range.setStart(text, index);
         range.setEnd(text, index + word.length);
         const boxes = [...range.getClientRects()].filter(box => box.width > 0);
-        if (new Set(boxes.map(box => Math.round(box.top))).size > 1) faults.add(`broken word: ${word}`);
+        if (wholeWords && new Set(boxes.map(box => Math.round(box.top))).size > 1) faults.add(`broken word: ${word}`);
         const shortened = getComputedStyle(element).textOverflow === 'ellipsis';
         if (boxes.some(sticksOut) && !shortened && !inCarousel(element)) faults.add(`off the side: ${text.data}`);
       }

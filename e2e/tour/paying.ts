@@ -83,4 +83,10 @@ export const paying = async ({ page, server, t, stop, press, tab, enterAsRegular
   await stop('plans-overdue', t('pay.plans.instalment.failed'));
   await press(t('pay.plans.payNow'));
   await stop('pay-now', page.getByRole('dialog'));
+
+  await page.goto('/pay');
+  await stop('code-credit-on-hold', t('pay.choice.blocked'));
+  await server.admin('PUT /admin/cards/:number/status', { params: { number: shopper.cardNumber }, body: { status: 'blocked' } });
+  await page.goto('/');
+  await stop('home-card-blocked', t('home.blockedHint'));
 };

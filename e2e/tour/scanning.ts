@@ -32,6 +32,7 @@ export const scanning = async (visit: Visit) => {
   await press(t('common.close'));
   await press(t('scan.entry.useCamera'));
   await stop('basket', t('scan.camera.hint'));
+  await expect(page.getByTestId('basket-row').first().getByText(label)).toBeInViewport({ ratio: 0.9 });
   await press(t('scan.basket.quantityOf', { label, qty: 2 }));
   await stop('basket-quantity', t('scan.basket.removeLine'));
   await press(t('common.cancel'));
@@ -45,6 +46,7 @@ export const scanning = async (visit: Visit) => {
 
   await press(t('scan.basket.finish'));
   await stop('exit-code', t('scan.exit.confirmTitle'));
+  await expect(page.getByRole('img', { name: t('scan.exit.code') })).toBeInViewport({ ratio: 0.9 });
   await tab(t('common.tabs.home'));
   await stop('home-resume', t('scan.resume.finished'));
   await press(t('scan.resume.showCode'));

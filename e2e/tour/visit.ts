@@ -14,10 +14,13 @@ const settle = (page: Page, loading: string) =>
       const { top, left, right } = element.getBoundingClientRect();
       return top < innerHeight && left < innerWidth && right > 0 && !element.parentElement?.closest('[aria-hidden=true]');
     };
-    const waiting = [...document.querySelectorAll(`[aria-label="${label}"]`), ...[...document.images].filter(image => !image.complete)];
+    const blankIcon = 'div[aria-hidden=true][style*=width]:empty';
+    const waiting = [
+      ...document.querySelectorAll(`[aria-label="${label}"], ${blankIcon}`),
+      ...[...document.images].filter(image => !image.complete),
+    ];
     return (
       !waiting.some(inView) &&
-      [...document.fonts].some(font => font.status === 'loaded') &&
       document.getAnimations().every(each => each.playState !== 'running' || each.effect?.getTiming().iterations === Infinity)
     );
   }, loading);
