@@ -53,7 +53,7 @@ test.describe('with the provider’s switch', () => {
     await press('Decline');
     await page.getByText('Every card payment is refused.').waitFor();
     await press('Take payment by phone');
-    await expect(notice).toContainText('Nothing was charged');
+    await expect(notice).toContainText('declined. Nothing was charged');
     await press('Approve');
     await phone.getByRole('button', { name: 'Try again' }).click();
     await readPhone();

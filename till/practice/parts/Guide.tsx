@@ -5,7 +5,7 @@ export const Guide = ({ shopper }: { shopper: PracticeSetup['shopper'] }): React
   <ol className="guide" aria-label="Try a shopping trip">
     <li>
       <p>
-        <strong>Sign in on the phone</strong> as <code>{shopper.email}</code> with the code from the mailbox, or the password{' '}
+        <strong>Sign in on the phone</strong> as <code>{shopper.email}</code> with the code from the mailbox below, or the password{' '}
         <code>{shopper.password}</code>
       </p>
     </li>

@@ -8,6 +8,8 @@ interface Props {
   onTakeBasket(): void;
 }
 
+const asSentence = (message: string): string => message.replace(/\.?$/, '.');
+
 const describe = ({ sale }: LaneState): [tone: string, text: string] => {
   if (!sale) return ['neutral', 'Read the shopper’s code to apply their offers. It can come before or after the goods.'];
   switch (sale.status) {
@@ -30,7 +32,7 @@ const describe = ({ sale }: LaneState): [tone: string, text: string] => {
 
 export const SaleNotice = ({ state, onTakeOver, onTakeBasket }: Props): ReactElement => {
   const { sale, refusal, rows, presented } = state;
-  const [tone, text] = refusal ? ['error', `${refusal.message} ${NEXT_STEP_WORDS[refusal.nextStep]}`] : describe(state);
+  const [tone, text] = refusal ? ['error', `${asSentence(refusal.message)} ${NEXT_STEP_WORDS[refusal.nextStep]}`] : describe(state);
   const onlyIdentified = sale?.status === 'open' && presented?.kind === 'loyalty' && !sale.basketId && rows.length === 0;
 
   return (
