@@ -7,7 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Button, type ButtonSpec } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useFormat } from '../../contexts/wordingContext';
-import { space } from '../../utils/theme';
+import { space, withText } from '../../utils/theme';
 
 interface MerchantRowProps {
   merchant: Merchant;
@@ -48,5 +48,5 @@ export function MerchantRow({ merchant, categoryName, orderCents, shop }: Mercha
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 128, gap: space.xs / 2 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: withText(128), gap: space.xs / 2 },
 });
