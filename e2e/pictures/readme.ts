@@ -68,7 +68,7 @@ test.describe(() => {
     await phone.getByRole('button', { name: t('home.pay') }).click();
 
     const keys = page.getByRole('group', { name: 'Products' }).getByRole('button');
-    for (const place of [0, 3, 4, 4, 7, 10]) await keys.nth(place).click();
+    for (const place of [0, 3, 4, 4, 7]) await keys.nth(place).click();
     await phone
       .getByRole('img', { name: t('pay.code.token') })
       .locator('svg')
