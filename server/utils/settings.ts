@@ -26,7 +26,7 @@ const settingsSchema = z.object({
   loyaltyUrl: z.url({ protocol: /^https?$/ }).optional(),
   dataDir: z.string().default('.data'),
   databaseUrl: z.string().optional(),
-  databaseConnections: whole(1, 500).default(10),
+  databaseConnections: whole(1, 500).default(16),
   adminKey: z.string().regex(/^\S+$/, 'must have no spaces').optional(),
   smtpUrl: z
     .url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an address such as smtps://user:password@mail.internal' })
