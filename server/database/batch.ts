@@ -1,5 +1,6 @@
 import pg from 'pg';
 import utils from 'pg/lib/utils.js';
+import { serialize } from 'pg-protocol';
 import { parserOf } from './columnTypes';
 import type { Call } from './statement';
 
@@ -11,10 +12,14 @@ interface Column {
 type Prepared = Map<string, readonly Column[]>;
 type Done = (error: Error | null, results: unknown[][]) => void;
 
+const DESCRIBE = serialize.describe({ type: 'P' });
+const EXECUTE = serialize.execute();
+
 const preparedByConnection = new WeakMap<pg.Connection, Prepared>();
 
 const camelCase = (name: string): string => name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
-const toWire = (value: unknown): Buffer | string | null => (value instanceof Date ? value.toISOString() : utils.prepareValue(value));
+const toWire = (value: unknown): Buffer | string | null =>
+  typeof value === 'string' ? value : value instanceof Date ? value.toISOString() : utils.prepareValue(value);
 
 /**
  * Several statements behind one Sync: one write, one reply, and nothing runs after one that fails.
@@ -38,20 +43,15 @@ class Batch extends pg.Query {
   override submit = (connection: pg.Connection): void => {
     if (!preparedByConnection.has(connection)) preparedByConnection.set(connection, new Map());
     this.prepared = preparedByConnection.get(connection) as Prepared;
-    connection.stream.cork();
+    const messages: Buffer[] = [];
     this.calls.forEach(({ name, text }, index) => {
-      const isNew = !this.prepared.has(name);
-      if (isNew) {
-        // An earlier batch may have prepared it and then failed.
-        connection.close({ type: 'S', name }, true);
-        connection.parse({ name, text, types: [] }, true);
-      }
-      connection.bind({ statement: name, values: this.values[index] }, true);
-      if (isNew) connection.describe({ type: 'P', name: '' }, true);
-      connection.execute(null, true);
+      const bind = serialize.bind({ statement: name, values: this.values[index] });
+      if (this.prepared.has(name)) messages.push(bind, EXECUTE);
+      // It is closed first, since an earlier batch may have prepared it and then failed.
+      else messages.push(serialize.close({ type: 'S', name }), serialize.parse({ name, text }), bind, DESCRIBE, EXECUTE);
     });
-    connection.sync();
-    connection.stream.uncork();
+    messages.push(serialize.sync());
+    if (connection.stream.writable) connection.stream.write(Buffer.concat(messages));
   };
 
   private get running(): Call {
