@@ -14,7 +14,7 @@ interface Rider {
 const keyOf = ({ call }: Rider): string => `${call.name} ${call.values[0]}`;
 
 /**
- * Gathers the calls of one turn of the event loop into one round trip, and so one commit. They are either reads, or inserts of one
+ * Gathers the calls of one turn of the event loop into one round trip, and so one commit. They are reads, or writes of one
  * row, keyed by their first value, that are safe to repeat: if one fails, all are reported as failed.
  */
 export class SharedTrips {
@@ -25,7 +25,7 @@ export class SharedTrips {
 
   constructor(
     private readonly db: Queries,
-    private readonly kind: 'reads' | 'inserts' = 'reads'
+    private readonly kind: 'reads' | 'writes' = 'reads'
   ) {}
 
   add<Row>(call: Call<Row>): Promise<Row[]> {
@@ -41,7 +41,7 @@ export class SharedTrips {
     while (this.waiting.length > 0) {
       const riders = this.waiting.splice(0, CALLS_PER_TRIP);
       // Two trips that took the same two keys in opposite orders would deadlock.
-      if (this.kind === 'inserts') riders.sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
+      if (this.kind === 'writes') riders.sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
       try {
         const results = await this.db.together(...riders.map(rider => rider.call));
         results.forEach((rows, index) => riders[index]?.resolve(rows));

@@ -4,6 +4,7 @@ import { ticketItemsOf, type ShelfPrices } from '@loyalty/core/basket/lines';
 import { dayOf } from '@loyalty/core/calendar';
 import { priceTicket } from '@loyalty/core/pricing/priceTicket';
 import { LRUCache } from 'lru-cache';
+import { SharedTrips } from '../../database/sharedTrips';
 import type { StoredBasket } from '../../database/tables/baskets';
 import {
   abandonOpenBasket,
@@ -62,6 +63,8 @@ export const createBasketKeeper = (money: Money): BasketKeeper => {
     ttl: REMEMBERED_MS,
   });
 
+  const scans = new SharedTrips(db, 'writes');
+
   const answer = async ({ row, uses, cardStatus }: Reading): Promise<SelfScanBasket> => {
     if (row.status === 'open') lastSeen.set(row.userId, row);
     else lastSeen.delete(row.userId);
@@ -81,13 +84,13 @@ export const createBasketKeeper = (money: Money): BasketKeeper => {
     return { row: { ...row, lines, editLog, editedAt, version: row.version + 1 }, refusals, save };
   };
 
-  /** One round trip and no lock, when the basket is as this process left it. */
+  /** No lock, and one round trip and commit shared with other scans, when the basket is as this process left it. */
   const editLastSeen = async (userId: string, id: string, edits: BasketEdit[], logRefusals: boolean): Promise<Edited | undefined> => {
     const guess = lastSeen.get(userId);
     if (guess?.id !== id) return undefined;
     const { save, ...edited } = await applyTo(guess, edits, logRefusals);
     if (!save) return undefined;
-    const [saved, uses, [card]] = await db.together(save, offerUsesOf(userId), cardStatusOf(userId));
+    const [saved, uses, [card]] = await Promise.all([scans.add(save), scans.add(offerUsesOf(userId)), scans.add(cardStatusOf(userId))]);
     return saved.length > 0 ? { ...edited, uses, ...card } : undefined;
   };
 

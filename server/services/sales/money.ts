@@ -28,7 +28,7 @@ export async function openMoney(platform: Platform, reference: ReferenceData): P
     ...platform,
     reference,
     provider,
-    lookups: new SharedTrips(platform.db, 'inserts'),
+    lookups: new SharedTrips(platform.db, 'writes'),
     recentSales: new LRUCache({ max: REMEMBERED_SALES }),
   };
 }
