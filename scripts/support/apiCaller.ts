@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { RouteAnswer, RouteInput, RouteKey, Routes } from '@loyalty/core/api/routeTable';
 import { routeTarget } from '@loyalty/core/api/routeTarget';
-import { FormData, request } from 'undici';
+import { Agent, type Dispatcher, FormData } from 'undici';
+
+const AGENT = new Agent();
 
 export class UnexpectedAnswer extends Error {
   constructor(
@@ -18,24 +20,41 @@ type Upload<Key extends RouteKey> = Routes[Key] extends { consumes: string } ? {
 /** Calls a route and gives its answer, as bytes if it is not JSON; any status but 2xx throws `UnexpectedAnswer`. */
 export type ApiCaller = <Key extends RouteKey>(key: Key, input?: RouteInput<Key> & Upload<Key>) => Promise<RouteAnswer<Key>>;
 
+/** undici's lowest level, with no stream for each answer: a load generator shares the server's cores. */
+const exchange = (options: Dispatcher.DispatchOptions): Promise<{ status: number; isJson: boolean; bytes: Buffer }> =>
+  new Promise((resolve, reject) => {
+    const chunks: Buffer[] = [];
+    let head = { status: 0, isJson: false };
+    AGENT.dispatch(options, {
+      onRequestStart: () => {},
+      onResponseStart: (_, status, headers) =>
+        void (head = { status, isJson: String(headers['content-type']).includes('application/json') }),
+      onResponseData: (_, chunk) => void chunks.push(chunk),
+      onResponseEnd: () => resolve({ ...head, bytes: Buffer.concat(chunks) }),
+      onResponseError: (_, error) => reject(error),
+    });
+  });
+
 const send = async (
   origin: string,
   bearer: string | undefined,
-  target: { method: string; url: string },
+  { method, url }: { method: string; url: string },
   body: unknown
 ): Promise<unknown> => {
   const isCsv = typeof body === 'string';
   const isForm = body instanceof FormData;
   const headers: Record<string, string> = bearer ? { authorization: `Bearer ${bearer}` } : {};
   if (body !== undefined && !isForm) headers['content-type'] = isCsv ? 'text/csv' : 'application/json';
-  const answer = await request(origin + target.url, {
-    method: target.method,
+  const { status, isJson, bytes } = await exchange({
+    origin,
+    path: url,
+    method,
     headers,
     body: isCsv || isForm ? body : JSON.stringify(body),
   });
-  if (answer.statusCode < 300 && !answer.headers['content-type']?.includes('application/json')) return answer.body.bytes();
-  const json = (await answer.body.json()) as { code?: string };
-  if (answer.statusCode >= 300) throw new UnexpectedAnswer(`${target.method} ${target.url}`, answer.statusCode, json);
+  if (status < 300 && !isJson) return bytes;
+  const json = JSON.parse(bytes.toString()) as { code?: string };
+  if (status >= 300) throw new UnexpectedAnswer(`${method} ${url}`, status, json);
   return json;
 };
 
