@@ -26,9 +26,8 @@ export const lockShopper = statement<[userId: string], LockedShopper>(`
   select user_id, card_number, card_status, language, push_opt_in, use_receipts, kitty_balance_cents, kitty_pending_cents, event_seq, checkout
   from users where user_id = $1 for no key update`);
 
-const addToShopper = statement<[userId: string, balanceCents: number, pendingCents: number, events: number, checkout: string | null]>(`
-  update users set kitty_balance_cents = kitty_balance_cents + $2, kitty_pending_cents = kitty_pending_cents + $3,
-    event_seq = event_seq + $4, checkout = coalesce($5, checkout)
+const addToShopper = statement<[userId: string, balanceCents: number, events: number, checkout: string | null]>(`
+  update users set kitty_balance_cents = kitty_balance_cents + $2, event_seq = event_seq + $3, checkout = coalesce($4, checkout)
   where user_id = $1`);
 
 /** Statements wait here, BEGIN among them, until something needs an answer; then they all leave together. */
@@ -36,7 +35,6 @@ export class Transaction extends LentQueries {
   private waiting: Call[] = [BEGIN];
   private readonly whenCommitted: (() => void)[] = [];
 
-  /** `client` is for COPY. Await a query first, so that BEGIN has been sent. */
   constructor(readonly client: pg.ClientBase) {
     super(async use => {
       if (this.waiting.length > 0) await this.together();
@@ -70,15 +68,12 @@ export class Transaction extends LentQueries {
 export class ShopperTransaction extends Transaction {
   shopper!: LockedShopper;
   private balanceChange = 0;
-  private pendingChange = 0;
   private eventsAdded = 0;
   private checkoutChanged = false;
 
-  addToKitty(balanceCents: number, pendingCents = 0): void {
+  addToKitty(balanceCents: number): void {
     this.shopper.kittyBalanceCents += balanceCents;
-    this.shopper.kittyPendingCents += pendingCents;
     this.balanceChange += balanceCents;
-    this.pendingChange += pendingCents;
   }
 
   setCheckout(checkout: CheckoutState): void {
@@ -93,7 +88,7 @@ export class ShopperTransaction extends Transaction {
 
   override commit(): Promise<void> {
     const checkout = this.checkoutChanged ? JSON.stringify(this.shopper.checkout) : null;
-    const changes = [this.balanceChange, this.pendingChange, this.eventsAdded, checkout] as const;
+    const changes = [this.balanceChange, this.eventsAdded, checkout] as const;
     if (changes.some(Boolean)) this.write(addToShopper(this.shopper.userId, ...changes));
     return super.commit();
   }
