@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { cpSync, existsSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import pg from 'pg';
 import { Database } from '../database/database';
 import { openEmbedded } from '../database/embedded/embeddedEngine';
@@ -20,11 +20,14 @@ export interface TestDatabase {
 export const temporaryFolder = () => mkdtempSync(join(tmpdir(), 'loyalty-test-'));
 export const removeFolder = (folder: string) => rmSync(folder, { recursive: true, force: true });
 
+const CACHE = resolve('node_modules/.cache/loyalty');
+
 /** Made once for each state of the migrations, since a copy opens much faster than a new database. */
 const migratedTemplate = async () => {
-  const template = join(tmpdir(), `loyalty-template-${sha256(JSON.stringify(MIGRATIONS)).toString('hex', 0, 8)}`);
+  const template = join(CACHE, `template-${sha256(JSON.stringify(MIGRATIONS)).toString('hex', 0, 8)}`);
   if (existsSync(template)) return template;
-  const draft = temporaryFolder();
+  mkdirSync(CACHE, { recursive: true });
+  const draft = mkdtempSync(join(CACHE, 'draft-'));
   const db = new Database(await openEmbedded(draft));
   await migrate(db).finally(() => db.engine.close());
   try {
