@@ -14,7 +14,15 @@ const blobOf = async (text: string): Promise<Blob> => {
   return new Blob(slices);
 };
 
+/** Decoding them at once would hold it too. */
+const textOf = async (blob: Blob): Promise<string> => {
+  const slices: string[] = [];
+  for (let start = 0; start < blob.size; start += SLICE_LENGTH) slices.push(await blob.slice(start, start + SLICE_LENGTH).text());
+  return slices.join('');
+};
+
 export const createPriceListFile = (): PriceListKeeper => ({
+  textOf,
   read: async () => (await (await caches.open(CACHE)).match(ENTRY))?.text(),
   write: async text => (await caches.open(CACHE)).put(ENTRY, new Response(await blobOf(text))),
 });

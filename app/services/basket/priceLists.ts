@@ -41,20 +41,21 @@ export const createPriceLists = (api: ApiClient, keeper: PriceListKeeper): Price
   };
 
   const download = async (storeId: string, onLoaded: () => void): Promise<void> => {
-    const { status, headers, data } = await api.http.get<string>(
+    const { status, headers, data } = await api.http.get<string | Blob>(
       routeTarget('GET /stores/:id/price-list', { params: { id: storeId } }).url,
       {
-        responseType: 'text',
+        responseType: keeper.textOf ? 'blob' : 'text',
         timeout: DOWNLOAD_TIMEOUT_MS,
         headers: held?.storeId === storeId ? { 'If-None-Match': held.etag } : {},
         validateStatus: code => code === 200 || code === 304,
       }
     );
     if (status === 304) return;
-    if (!hold(storeId, String(headers.etag), data)) throw new Error('Not the price list that is wanted');
+    const text = keeper.textOf ? await keeper.textOf(data as Blob) : (data as string);
+    if (!hold(storeId, String(headers.etag), text)) throw new Error('Not the price list that is wanted');
     onLoaded();
     // With no room to save it, the list still serves from memory.
-    await keeper.write(`${storeId}\t${headers.etag}\n${data}`).catch(() => undefined);
+    await keeper.write(`${storeId}\t${headers.etag}\n${text}`).catch(() => undefined);
   };
 
   return {
