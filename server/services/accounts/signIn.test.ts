@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { useTestServer } from '../../testing/testServer';
+import { SignInGuards } from './signInGuards';
 
 const server = useTestServer();
 
@@ -32,6 +33,17 @@ describe('one-time codes', () => {
     const code = await server.mailedCode(email);
     const answers = await Promise.all(Array.from({ length: 6 }, () => verify(email, code)));
     expect(answers.filter(answer => answer.status === 200)).toHaveLength(1);
+  });
+
+  test('the database alone cannot confirm a code, and any process with the admin key can', async () => {
+    const email = newEmail();
+    const code = await server.mailedCode(email);
+    const { platform } = server.services;
+    const redeemWith = (adminKey?: string) =>
+      new SignInGuards({ ...platform, settings: { ...platform.settings, adminKey } }).redeemCode(email, code);
+    await expect(redeemWith(undefined)).rejects.toMatchObject({ code: 'wrong_code' });
+    await expect(redeemWith('another-key')).rejects.toMatchObject({ code: 'wrong_code' });
+    await expect(redeemWith(platform.settings.adminKey)).resolves.toBeUndefined();
   });
 
   test('a code lasts 10 minutes', async () => {

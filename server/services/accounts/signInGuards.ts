@@ -1,4 +1,4 @@
-import { timingSafeEqual } from 'node:crypto';
+import { createHmac, timingSafeEqual } from 'node:crypto';
 import { type GuardChanges, lockGuard, type SignInGuard, updateGuard } from '../../repositories/guardRepository';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../utils/clock';
 import { badRequest, type Refusal } from '../../utils/refusal';
@@ -20,8 +20,6 @@ const withOneMore = (times: Date[], now: Date, limit: typeof CODES_SENT): Date[]
   return [...recent, now];
 };
 
-const codeHashOf = (email: string, code: string): Buffer => sha256(`${email} ${code}`);
-
 /** One-time codes and the limits on guessing. Kept by address, account or not, so no answer tells whether one exists. */
 export class SignInGuards {
   constructor(private readonly platform: Platform) {}
@@ -30,7 +28,7 @@ export class SignInGuards {
     const code = randomDigits(6);
     await this.change(email, (guard, now) => ({
       codesSentAt: withOneMore(guard.codesSentAt, now, CODES_SENT),
-      codeHash: codeHashOf(email, code),
+      codeHash: this.codeHashOf(email, code),
       codeTries: 0,
     }));
     return code;
@@ -41,7 +39,7 @@ export class SignInGuards {
       const wrongCodesAt = withOneMore(guard.wrongCodesAt, now, WRONG_CODES);
       const isLive = guard.codeTries < TRIES_PER_CODE && +now - Number(guard.codesSentAt.at(-1)) < CODE_LIFE_MS;
       if (!guard.codeHash || !isLive) throw badRequest('code_expired', 'This code no longer works; ask for a new one');
-      if (timingSafeEqual(guard.codeHash, codeHashOf(email, code))) return { codeHash: null, passwordTriesAt: [] };
+      if (timingSafeEqual(guard.codeHash, this.codeHashOf(email, code))) return { codeHash: null, passwordTriesAt: [] };
       return { codeTries: guard.codeTries + 1, wrongCodesAt, refusal: badRequest('wrong_code', 'This is not the code that was sent') };
     });
     if (refusal) throw refusal;
@@ -54,6 +52,12 @@ export class SignInGuards {
 
   async forgetPasswordTries(email: string): Promise<void> {
     await updateGuard(this.platform.db, sha256(email), { passwordTriesAt: [] });
+  }
+
+  /** A million codes are soon tried, so the hash has a key that the database lacks. Only a demo, which stores its mail too, can have none. */
+  private codeHashOf(email: string, code: string): Buffer {
+    const { adminKey = '' } = this.platform.settings;
+    return createHmac('sha256', adminKey).update(`sign-in code ${email} ${code}`).digest();
   }
 
   /** A refusal that `decide` throws changes nothing; one that it returns comes back after the changes are saved. */
