@@ -33,6 +33,7 @@ export const importSummarySchema = z.object({
   unchanged: z.int(),
   skipped: z.int(),
   errors: z.array(importErrorSchema).describe('Why rows were skipped; only the first 10,000 causes are listed'),
+  warnings: z.array(importErrorSchema).describe("Rows that ask to unblock a card, or that name a deleted account's card"),
   ignoredColumns: z.array(z.string()),
   dryRun: z.boolean(),
 });

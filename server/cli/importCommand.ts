@@ -27,6 +27,7 @@ const describeSummary = (summary: ImportSummary): string[] => {
   const states = (['added', 'changed', 'unchanged'] as const).map(state => `${summary[state].toLocaleString('en')} ${state}`);
   return [
     ...describeErrors(summary.errors, summary.skipped),
+    ...summary.warnings.map(describeFault),
     summary.ignoredColumns.length > 0 && `Ignored columns: ${summary.ignoredColumns.join(', ')}`,
     `${countOf(summary.rows, 'row')}: ${states.join(', ')}.${summary.skipped > 0 ? ` ${countOf(summary.skipped, 'row')} skipped.` : ''}`,
     summary.dryRun && 'This was a dry run: nothing has changed.',

@@ -54,3 +54,13 @@ export const deleteLookups = async (q: Queries, { email, cardNumber }: UserRow):
     .where('cardNumber', '=', cardNumber ?? '')
     .execute();
 };
+
+export const markCardErased = (q: Queries, numberHash: Buffer): Promise<unknown> =>
+  q.kysely
+    .insertInto('creditedCards')
+    .values({ numberHash, erased: true })
+    .onConflict(on => on.column('numberHash').doUpdateSet({ erased: true }))
+    .execute();
+
+export const wasCardErased = async (q: Queries, numberHash: Buffer): Promise<boolean> =>
+  (await q.kysely.selectFrom('creditedCards').select('erased').where('numberHash', '=', numberHash).executeTakeFirst())?.erased ?? false;

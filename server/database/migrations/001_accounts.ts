@@ -24,6 +24,7 @@ create table users (
   use_receipts boolean not null default true,
   card_number text,
   card_status text not null default 'active' check (card_status in ('active', 'blocked')),
+  card_blocked_by_hand boolean not null default false,
   card_email text,
   kitty_balance_cents bigint not null default 0,
   kitty_pending_cents bigint not null default 0,

@@ -61,9 +61,10 @@ create table reference_stamps (
   stamp uuid not null
 );
 
--- Cards whose opening balance has been credited. It outlives a deleted account, so it holds only a hash of the number.
+-- Cards that get no further opening balance: they have had one, or were erased with their account. It holds only a hash of the number.
 create table credited_cards (
-  number_hash bytea primary key
+  number_hash bytea primary key,
+  erased boolean not null default false
 );
 
 -- Likewise, so that a voucher that went with its account is not issued again.

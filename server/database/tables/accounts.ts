@@ -18,6 +18,8 @@ export interface UsersTable {
   useReceipts: Generated<boolean>;
   cardNumber: string | null;
   cardStatus: Generated<'active' | 'blocked'>;
+  /** By `loyalty card block`, so that no import lifts it. */
+  cardBlockedByHand: Generated<boolean>;
   /** Given by the import: only the account with this address may link the card. */
   cardEmail: string | null;
   kittyBalanceCents: Generated<number>;

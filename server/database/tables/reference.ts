@@ -11,6 +11,6 @@ export interface ReferenceTables {
   prices: { storeCode: string; ean: number; priceCents: number };
   offers: Offer;
   referenceStamps: { part: string; stamp: string };
-  creditedCards: { numberHash: Buffer };
+  creditedCards: { numberHash: Buffer; erased: boolean };
   issuedVouchers: { code: string };
 }

@@ -34,6 +34,7 @@ export interface Rejection {
 export interface Changes {
   added: number;
   changed: number;
+  warnings?: ImportError[];
 }
 
 export const LISTED_FAULTS = 10_000;
@@ -80,14 +81,18 @@ export const fillStage = async (stage: Stage, batches: AsyncIterable<string[]>):
   await analyze(stage, `staged (${list(stage.key)})`);
 };
 
+/** The first of the rows that `remarks` selects, as `line`, `column` and `message`. */
+export const listByLine = async ({ queries }: Stage, remarks: RawBuilder<unknown>): Promise<ImportError[]> =>
+  (await sql<ImportError>`${remarks} order by line limit ${LISTED_FAULTS}`.execute(queries.kysely)).rows;
+
 /** Takes out the rows that `faults` selects, as `line`, `column` and `message`. */
 export const rejectRows = async (stage: Stage, faults: RawBuilder<unknown>): Promise<Rejection> => {
   await scratchTable(stage, 'faults', '(line integer, "column" text, message text)');
   if ((await affected(stage, sql`insert into faults ${faults}`)) === 0) return { rows: 0, errors: [] };
-  const listed = await sql<ImportError>`select * from faults order by line limit ${LISTED_FAULTS}`.execute(stage.queries.kysely);
+  const errors = await listByLine(stage, sql`select * from faults`);
   const rows = await affected(stage, 'delete from staged where line in (select line from faults)');
   await affected(stage, 'delete from faults');
-  return { rows, errors: listed.rows };
+  return { rows, errors };
 };
 
 /** Most files repeat no key, and sorting the keys' hashes shows that at a fraction of the cost of grouping by them. */

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { findHolders } from './cards';
+import { findHolders, IS_ERASED, listErasedCards, STAGED_CARDS } from './cards';
 import { affected, analyze, scratchTable, rejectRows, type Changes, type Rejection, type Stage } from './stage';
 
 export const rejectStrayVouchers = async (stage: Stage): Promise<Rejection> => {
@@ -8,8 +8,8 @@ export const rejectStrayVouchers = async (stage: Stage): Promise<Rejection> => {
     stage,
     sql`select line, 'card', case when holders.user_id is null then 'No card has this number. Load the cards first'
         else 'This voucher was issued to another card, and cannot move. Give it a new code' end
-      from staged left join holders using (card_number) left join vouchers using (code)
-      where holders.user_id is null or vouchers.user_id <> holders.user_id`
+      from ${sql.raw(STAGED_CARDS)} left join vouchers using (code)
+      where (holders.user_id is null and not ${sql.raw(IS_ERASED)}) or vouchers.user_id <> holders.user_id`
   );
 };
 
@@ -25,6 +25,7 @@ export const mergeVouchers = async (stage: Stage, now: Date): Promise<Changes> =
        and row(vouchers.label, vouchers.value_cents, vouchers.expires_at) <> row(staged.label, staged.value_cents, staged.expires_at))`
   );
   await analyze(stage, 'edits');
+  const warnings = await listErasedCards(stage, 'card');
   // Takes each shopper's lock, as a sale does before it reads their vouchers.
   await affected(stage, 'update users set event_seq = event_seq where user_id in (select user_id from edits)');
   const changed = await affected(
@@ -38,5 +39,5 @@ export const mergeVouchers = async (stage: Stage, now: Date): Promise<Changes> =
       select user_id, gen_random_uuid(), code, label, value_cents, expires_at, ${now} from edits join users using (user_id) where fresh`
   );
   await affected(stage, 'insert into issued_vouchers select code from edits where fresh');
-  return { added, changed };
+  return { added, changed, warnings };
 };

@@ -2,13 +2,22 @@ import { randomBytes } from 'node:crypto';
 import type { AccountChanges, LoyaltyCard, ShopperAccount } from '@loyalty/core/api/accounts';
 import { makeLoyaltyNumber } from '@loyalty/core/barcodes/shopperCodes';
 import type { ShopperTransaction } from '../../database/transaction';
-import { claimCardNumber, deleteLookups, findUser, updateUser, userIdOfCard, type UserRow } from '../../repositories/accountRepository';
+import {
+  claimCardNumber,
+  deleteLookups,
+  findUser,
+  markCardErased,
+  updateUser,
+  userIdOfCard,
+  type UserRow,
+} from '../../repositories/accountRepository';
 import { deleteDemoMailsTo } from '../../repositories/outboxRepository';
 import { deleteSessionsOf } from '../../repositories/sessionRepository';
 import { deleteShopperRows } from '../../repositories/shopperRows';
 import { findStoreId } from '../../repositories/tillRepository';
 import { HOUR_MS } from '../../utils/clock';
 import { conflict, notFound, shopperGone } from '../../utils/refusal';
+import { sha256 } from '../../utils/secrets';
 import type { Platform } from '../platform';
 import { type RateWindows, tryLater } from '../rateWindows';
 import { accountView } from './accountView';
@@ -62,7 +71,7 @@ export class AccountService {
     const { db } = this.platform;
     const userId = await userIdOfCard(db, cardNumber);
     if (!userId) throw unknownCard();
-    await db.forShopper(userId, tx => updateUser(tx, userId, { cardStatus }));
+    await db.forShopper(userId, tx => updateUser(tx, userId, { cardStatus, cardBlockedByHand: cardStatus === 'blocked' }));
   }
 
   /** Answers with the account as it was. */
@@ -71,6 +80,7 @@ export class AccountService {
       for (const hooks of this.hooks) await hooks.erase?.(tx);
       await deleteShopperRows(tx, userId);
       await deleteLookups(tx, user);
+      if (user.cardNumber) await markCardErased(tx, sha256(user.cardNumber));
       tx.write(deleteSessionsOf(userId, null));
       tx.write(deleteDemoMailsTo(user.email as string));
       return accountView(user);

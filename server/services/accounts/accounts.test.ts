@@ -212,5 +212,6 @@ describe('deleting an account', () => {
     await (await server.newShopper({ email, cardNumber })).call('DELETE /account');
     await importCard({ email, balance: '20', number: cardNumber });
     expect(await (await server.newShopper({ email, cardNumber })).call('GET /kitty')).toMatchObject({ balanceCents: 0, items: [] });
+    expect((await onboard(await newcomer(), cardNumber)).body.code).toBe('card_claimed');
   });
 });

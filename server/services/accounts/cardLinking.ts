@@ -1,9 +1,18 @@
 import { lockShopper, type ShopperTransaction } from '../../database/transaction';
-import { findUser, pointEmailAt, updateUser, userIdOfCard, type UserRow } from '../../repositories/accountRepository';
+import {
+  claimCardNumber,
+  findUser,
+  pointEmailAt,
+  updateUser,
+  userIdOfCard,
+  wasCardErased,
+  type UserRow,
+} from '../../repositories/accountRepository';
 import { anyVoucherOrReceiptOf } from '../../repositories/saleRepository';
 import { moveSessions } from '../../repositories/sessionRepository';
 import { copyShopperRows, deleteShopperRows, tablesWithRowsOf } from '../../repositories/shopperRows';
 import { conflict, notFound, type Refusal } from '../../utils/refusal';
+import { sha256 } from '../../utils/secrets';
 import type { ShopperHooks } from './shopperHooks';
 
 export const unknownCard = (): Refusal => notFound('unknown_card', 'No loyalty card has this number');
@@ -33,6 +42,10 @@ export const linkCard = async (
   cardNumber: string,
   hooks: readonly ShopperHooks[]
 ): Promise<UserRow> => {
+  // No import brings back a deleted account's card. Whoever still holds it can, and it starts empty.
+  if ((await wasCardErased(tx, sha256(cardNumber))) && (await claimCardNumber(tx, cardNumber, account.userId))) {
+    return updateUser(tx, account.userId, { cardNumber });
+  }
   const card = await lockLinkableCard(tx, cardNumber, account.email);
   const { userId, email, passwordHash, createdAt, favouriteStoreId, preferredCategories, language, useReceipts } = account;
 

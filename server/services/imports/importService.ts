@@ -92,7 +92,7 @@ export class ImportService {
       );
 
       const total = checked.rows + faults.rows;
-      const { added, changed } = await this.inTurn(() => this.apply(plan, checked, faults, options));
+      const { added, changed, warnings = [] } = await this.inTurn(() => this.apply(plan, checked, faults, options));
       const rows = total - faults.rows;
       return {
         rows,
@@ -101,6 +101,7 @@ export class ImportService {
         unchanged: rows - added - changed,
         skipped: faults.rows,
         errors: faults.byLine(),
+        warnings,
         ignoredColumns: ignoredColumns(header),
         dryRun: options.dryRun ?? false,
       };

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { withCheckDigit } from '@loyalty/core/barcodes/gtin';
+import { everyRow } from '../../../testing/everyRow';
 import { useTestServer, type TestShopper } from '../../../testing/testServer';
 import { importer, placesOf } from '../testing/importer';
 
@@ -36,8 +37,21 @@ describe('cards', () => {
     expect(await kittyOf(shopper)).toEqual({ balanceCents: 1250, pendingCents: 0, entries: 1 });
 
     await shopper.call('DELETE /account');
-    expect((await load('cards', file)).body).toMatchObject({ added: 1 });
-    expect(await kittyOf(await link())).toEqual({ balanceCents: 0, pendingCents: 0, entries: 0 });
+    const returning = await link();
+    await server.importCsv('cards', file);
+    expect(await kittyOf(returning)).toEqual({ balanceCents: 0, pendingCents: 0, entries: 0 });
+  });
+
+  it.each(['12.50', ''])("brings back neither a deleted account's number nor its e-mail (balance: '%s')", async balance => {
+    const { file, link } = await newHolder(balance);
+    const shopper = await link();
+    const { cardNumber, email } = shopper;
+    await shopper.call('DELETE /account');
+
+    expect((await load('cards', `${file}\n${newNumber()},,`)).body).toMatchObject({ added: 1, warnings: [{ line: 2, column: 'number' }] });
+    const vouchers = await load('vouchers', `code,card,label,value,expiresAt\nV${serial},${cardNumber},Merci,3,31/12/2030`);
+    expect(vouchers.body).toMatchObject({ added: 0, warnings: [{ line: 2, column: 'card' }] });
+    expect(JSON.stringify(await everyRow(server.db))).not.toMatch(new RegExp(`${cardNumber}|${email}`));
   });
 
   it('credits once when one file is sent several times at once, and not in a dry run', async () => {
@@ -49,11 +63,29 @@ describe('cards', () => {
     expect((await kittyOf(shopper)).balanceCents).toBe(500);
   });
 
-  it('leaves a card blocked when a file says nothing of its status', async () => {
+  const loadStatus = async (shopper: TestShopper, status: string) => {
+    const { warnings } = (await load('cards', `number,status\n${shopper.cardNumber},${status}`)).body;
+    return [(await shopper.call('GET /account')).card?.status, ...warnings.map(warning => warning.message)];
+  };
+
+  it("lifts a file's block only for the word active, and says so", async () => {
     const shopper = await server.newShopper();
-    await server.importCsv('cards', `number,status\n${shopper.cardNumber},Blocked`);
+    expect(await loadStatus(shopper, 'Blocked')).toEqual(['blocked']);
     await server.importCsv('cards', `number\n${shopper.cardNumber}`);
-    expect((await shopper.call('GET /account')).card?.status).toBe('blocked');
+    expect(await loadStatus(shopper, '')).toEqual(['blocked']);
+    expect(await loadStatus(shopper, 'active')).toEqual(['active', expect.stringContaining('unblocks')]);
+  });
+
+  it('never lifts a block that was made by hand', async () => {
+    const shopper = await server.newShopper();
+    const byHand = (status: 'active' | 'blocked') =>
+      server.admin.call('PUT /admin/cards/:number/status', { params: { number: shopper.cardNumber }, body: { status } });
+    await byHand('blocked');
+    await loadStatus(shopper, 'blocked');
+    expect(await loadStatus(shopper, 'active')).toEqual(['blocked', expect.stringContaining('loyalty card unblock')]);
+    await byHand('active');
+    expect(await loadStatus(shopper, 'active')).toEqual(['active']);
+    expect(await loadStatus(shopper, 'blocked')).toEqual(['blocked']);
   });
 });
 
@@ -81,16 +113,16 @@ describe('vouchers', () => {
   });
 
   it('gives a code to one card, once', async () => {
-    const { file, link } = await newHolder();
+    const { link } = await newHolder();
     const [shopper, other] = [await link(), await server.newShopper()];
     await server.importCsv('vouchers', voucherFile('ONCE', shopper.cardNumber));
     expect(placesOf(await load('vouchers', voucherFile('ONCE', other.cardNumber)))).toEqual(['2 card']);
     expect(placesOf(await load('vouchers', voucherFile('LOST', newNumber())))).toEqual(['2 card']);
 
     await shopper.call('DELETE /account');
-    await server.importCsv('cards', file);
+    const returning = await link();
     await server.importCsv('vouchers', voucherFile('ONCE', shopper.cardNumber));
-    expect(await vouchersOf(await link())).toEqual([]);
+    expect(await vouchersOf(returning)).toEqual([]);
   });
 });
 

@@ -14,7 +14,7 @@ export const cardsPlan: PlanMaker = ({ clock }) =>
       number: cardNumber,
       email: optional(emailAddress, null),
       balance: optional(amount, 0),
-      status: optional(oneOf(loyaltyCardSchema.shape.status.options), 'active'),
+      status: optional(oneOf(loyaltyCardSchema.shape.status.options), null),
     },
     key: ['number'],
     storedAs: { number: 'card_number', email: 'card_email', status: 'card_status' },
