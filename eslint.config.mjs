@@ -7,7 +7,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import reactNative from 'eslint-plugin-react-native';
 import ts from 'typescript-eslint';
 
-const TESTS = ['**/*.{test,spec,perf-test}.{ts,tsx}', '**/testing/**', 'e2e/**'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
 /** Each layer, and the layers that it may import besides itself and `core`. */
 const LAYERS = {

@@ -40,11 +40,9 @@ function readZone(ms: number, timeZone: string): ZoneReading {
 
 export const dayOf = (instant: Instant, timeZone: string): Day => readZone(+instant, timeZone).day;
 
-/** What the clocks of `timeZone` show, as a date to be read with its `getUTC…` methods. */
-export const wallClockOf = (instant: Instant, timeZone: string): Date => new Date(+instant + readZone(+instant, timeZone).offsetMs);
-
 /** "14:05" on the clocks of `timeZone`. */
-export const timeOf = (instant: Instant, timeZone: string): string => wallClockOf(instant, timeZone).toISOString().slice(11, 16);
+export const timeOf = (instant: Instant, timeZone: string): string =>
+  new Date(+instant + readZone(+instant, timeZone).offsetMs).toISOString().slice(11, 16);
 
 /** The first instant of `day`, also where the clocks change at midnight. */
 export function startOfDay(day: Day, timeZone: string): Date {

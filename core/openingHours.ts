@@ -1,7 +1,7 @@
 import type { Weekday, WeekHours } from './api/stores';
-import { wallClockOf } from './calendar';
+import { dayOf, timeOf, weekdayOf } from './calendar';
 
-export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const satisfies readonly Weekday[];
+export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 
 export interface OpeningTime {
   day: Weekday;
@@ -27,11 +27,6 @@ const DAY_MINUTES = 24 * 60;
 const minutesOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 const weekdayAt = (index: number): Weekday => WEEKDAYS[(index + 7) % 7] as Weekday;
 
-const wallClock = (timeZone: string, now: Date): { dayIndex: number; minutes: number } => {
-  const wall = wallClockOf(now, timeZone);
-  return { dayIndex: (wall.getUTCDay() + 6) % 7, minutes: wall.getUTCHours() * 60 + wall.getUTCMinutes() };
-};
-
 /** From yesterday, whose hours may run past midnight, to this day next week; in minutes from today's midnight. */
 const spansAround = (hours: WeekHours, dayIndex: number): (OpeningTime & { from: number; to: number; closesAt: string })[] =>
   Array.from({ length: 9 }, (_, index) => index - 1)
@@ -47,7 +42,7 @@ const spansAround = (hours: WeekHours, dayIndex: number): (OpeningTime & { from:
 
 export const hasKnownHours = (hours: WeekHours): boolean => Object.keys(hours).length > 0;
 
-export const storeWeekday = (timeZone: string, now: Date): Weekday => weekdayAt(wallClock(timeZone, now).dayIndex);
+export const storeWeekday = (timeZone: string, now: Date): Weekday => weekdayAt(weekdayOf(dayOf(now, timeZone)));
 
 /** Today's `[open, close]` pairs: none when closed all day, undefined when the hours are unknown. */
 export const hoursToday = ({ hours, timeZone }: StoreTimes, now: Date): [string, string][] | undefined =>
@@ -55,8 +50,8 @@ export const hoursToday = ({ hours, timeZone }: StoreTimes, now: Date): [string,
 
 export const openingState = ({ hours, timeZone }: StoreTimes, now: Date): OpeningState => {
   if (!hasKnownHours(hours)) return { status: 'unknown' };
-  const { dayIndex, minutes } = wallClock(timeZone, now);
-  const [first, ...later] = spansAround(hours, dayIndex).filter(span => span.to > minutes);
+  const minutes = minutesOf(timeOf(now, timeZone));
+  const [first, ...later] = spansAround(hours, weekdayOf(dayOf(now, timeZone))).filter(span => span.to > minutes);
   if (!first) return { status: 'closed' };
   if (first.from > minutes) return { status: 'closed', opens: { day: first.day, inDays: first.inDays, time: first.time } };
   const last = later.reduce((open, span) => (span.from <= open.to && span.to > open.to ? span : open), first);

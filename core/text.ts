@@ -9,3 +9,6 @@ export const searchKey = (text: string): string =>
     .replace(/[œæ]/g, ligature => LIGATURES[ligature]!)
     .replace(/[\s'’.,-]+/g, ' ')
     .trim();
+
+/** What a name's `searchKey` must contain, each word anywhere, to match a search. */
+export const searchWords = (search = ''): string[] => searchKey(search).split(' ').filter(Boolean);

@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { WEEKDAYS } from '../openingHours';
 import { cursorQuery, idParams, idSchema, listOf, textSchema } from './common';
 import type { RouteTable } from './route';
 
 export const bannerSchema = z.enum(['hyper', 'supermarket', 'proximity', 'other']);
-export const weekdaySchema = z.enum(['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun']);
+export const weekdaySchema = z.enum(WEEKDAYS);
 
 /** Times are `HH:MM` in the store's zone. A close at or before its open is on the next day. */
 export const weekHoursSchema = z.partialRecord(weekdaySchema, z.array(z.tuple([z.string(), z.string()])));

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-const NOT_SOURCE = /^(node_modules|dist|testing|android|ios|\..*)$|\.(test|perf-test)\.tsx?$|\.tsbuildinfo$/;
+const NOT_SOURCE = /^(node_modules|dist|testing|android|ios|\..*)$|\.test\.tsx?$|\.tsbuildinfo$/;
 const STAMPS = 'dist/.built';
 
 const sourcesIn = (folder: string): string[] =>

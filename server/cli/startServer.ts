@@ -23,7 +23,7 @@ import { Installation } from '../services/installation';
 import { type Mailer, smtpMailer } from '../services/mail/mailer';
 import { Scheduler } from '../services/scheduler';
 import { OffsetClock } from '../utils/clock';
-import { DIST_FOLDER } from '../utils/installation';
+import { DIST_FOLDER } from '../utils/buildPaths';
 import type { Settings } from '../utils/settings';
 import { findAdminKey, makeAdminKey } from './adminKey';
 import { composeServices, type Services } from './composeServices';

@@ -2,6 +2,7 @@ import { DEFAULT_SCALE_TEMPLATES, SCALE_TEMPLATE_PATTERN } from '@loyalty/core/b
 import { DEFAULT_LOYALTY_PREFIX } from '@loyalty/core/barcodes/shopperCodes';
 import { DEFAULT_TIME_ZONE } from '@loyalty/core/calendar';
 import { DEFAULT_EARN_PCT } from '@loyalty/core/pricing/ticket';
+import { DEFAULT_RANKING } from '@loyalty/core/ranking/habits';
 import { z } from 'zod';
 import { OperatorError } from './refusal';
 
@@ -40,8 +41,8 @@ const settingsSchema = z.object({
   timeZone: z.string().refine(isTimeZone, 'must be a zone such as Europe/Paris').default(DEFAULT_TIME_ZONE),
   earnPct: z.coerce.number().min(0).max(100).multipleOf(0.01).default(DEFAULT_EARN_PCT),
   creditCapCents: whole(0).default(200_000),
-  rankingHalfLifeWeeks: z.coerce.number().positive().default(26),
-  rankingGroupWeeks: z.coerce.number().min(0).default(8),
+  rankingHalfLifeWeeks: z.coerce.number().positive().default(DEFAULT_RANKING.halfLifeWeeks),
+  rankingGroupWeeks: z.coerce.number().min(0).default(DEFAULT_RANKING.groupWeeks),
   cardPrefix: z
     .string()
     .regex(/^\d{1,5}$/, 'must be 1 to 5 digits')

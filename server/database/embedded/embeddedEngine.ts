@@ -3,7 +3,7 @@ import { join, resolve } from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 import pg from 'pg';
-import { RUNS_FROM_SOURCE, WORKER_FILE } from '../../utils/installation';
+import { RUNS_FROM_SOURCE, WORKER_FILE } from '../../utils/buildPaths';
 import { CLIENT_CONFIG, type Engine, lenderOf } from '../engine';
 import type { Lender } from '../queries';
 import { lockFolder } from './folderLock';

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Merchant } from '@loyalty/core/api/deals';
 import type { RouteAnswer, RouteRequest } from '@loyalty/core/api/routeTable';
-import { searchKey } from '@loyalty/core/text';
+import { searchKey, searchWords } from '@loyalty/core/text';
 import type { VersionLease } from '../../database/versionLease';
 import { everyMerchant, insertClick } from '../../repositories/dealRepository';
 import { pageByOffset } from '../../utils/offsetPaging';
 import { notFound } from '../../utils/refusal';
-import { compareNames, firstMatches, searchWords } from '../../utils/nameSearch';
+import { compareNames, firstMatches } from '../../utils/nameSearch';
 import type { Platform } from '../platform';
 
 interface MerchantBook {

@@ -1,10 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Store, StoreBanner } from '@loyalty/core/api/stores';
 import { servicesOf } from '@loyalty/core/storeServices';
-import { searchKey } from '@loyalty/core/text';
+import { searchKey, searchWords } from '@loyalty/core/text';
 import { around, distance } from 'geokdbush';
 import KDBush from 'kdbush';
-import { compareNames, firstMatches, searchWords } from '../../utils/nameSearch';
+import { compareNames, firstMatches } from '../../utils/nameSearch';
 
 interface StoreSearch {
   q?: string;

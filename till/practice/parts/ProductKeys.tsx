@@ -1,4 +1,5 @@
 import type { PracticeSetup } from '@loyalty/core/api/demo';
+import { searchKey, searchWords } from '@loyalty/core/text';
 import { useState, type ReactElement } from 'react';
 import { sampleCode } from '../entry';
 import { ProductBadges } from './ProductBadges';
@@ -12,14 +13,13 @@ interface Props {
 
 const ON_OFFER = 'On offer';
 const EVERYTHING = 'All products';
-const plain = (text: string): string => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 
 export const ProductKeys = ({ products, disabled, onCode }: Props): ReactElement => {
   const [aisle, setAisle] = useState(ON_OFFER);
   const [search, setSearch] = useState('');
   const aisles = [ON_OFFER, EVERYTHING, ...[...new Set(products.map(product => product.category))].sort()];
   const shown = products.filter(product => {
-    if (search) return plain(`${product.label} ${product.offerTitle ?? ''}`).includes(plain(search.trim()));
+    if (search) return searchWords(search).every(word => searchKey(`${product.label} ${product.offerTitle ?? ''}`).includes(word));
     return aisle === ON_OFFER ? product.offerTitle : aisle === EVERYTHING || product.category === aisle;
   });
 

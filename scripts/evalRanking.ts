@@ -71,7 +71,7 @@ program
   .name('npm run eval:ranking --')
   .description(`Scores the ranking on the last ${TEST_WEEKS} whole weeks of a history, and fits its settings on the ${FIT_WEEKS} before`)
   .argument('<file>', 'CSV with the columns household, date and category')
-  .option('--skip <categories...>', 'categories that are not goods', ['COUPON/MISC ITEMS'])
+  .option('--skip <categories...>', 'categories that are not goods', [])
   .option('--encoding <name>', "the file's encoding", 'utf-8')
   .action(evaluate)
   .parseAsync()
