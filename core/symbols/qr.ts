@@ -8,7 +8,7 @@ const utf8 = (text: string): string => unescape(encodeURIComponent(text));
 
 export const qrSymbol = (text: string): SymbolOutline => {
   const code = qrcode(0, 'M');
-  code.addData(utf8(text), /^\d+$/.test(text) ? 'Numeric' : 'Byte');
+  code.addData(utf8(text), /^\d+$/.test(text) ? 'Numeric' : /^[\dA-Z]+$/.test(text) ? 'Alphanumeric' : 'Byte');
   code.make();
   const places = Array.from({ length: code.getModuleCount() }, (_, place) => place);
   const rows = places.map(row => places.map(column => (code.isDark(row, column) ? '1' : '0')).join(''));

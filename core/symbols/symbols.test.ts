@@ -55,6 +55,12 @@ describe('QR codes', () => {
       { ...RUNS, examples: [['Café €12'], ['0001']] }
     ));
 
+  it('draws an exit code in 25 modules, where bytes would take 29', async () => {
+    const code = 'X0123456789ABCDEF0123456789ABCDEF';
+    expect(qrSymbol(code).width).toBe(25 + 8);
+    expect(await decodeSymbol(qrSymbol(code), 'qr')).toBe(code);
+  });
+
   it('has four blank modules all round', () => {
     expect(qrSymbol('12345678901234567890')).toMatchObject({ width: 29, height: 29, path: expect.stringMatching(/^M4 4h7/) });
   });
