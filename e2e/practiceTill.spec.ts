@@ -158,3 +158,9 @@ test('a weighed label on the barcode sheet decodes, and the server prices it as 
   await expect(label).toContainText(`${euros(subtotalCents)} for 0.750`);
   await expectAccessible(page);
 });
+
+test('a visitor from another machine is told where to open the till', async ({ page }) => {
+  await page.setExtraHTTPHeaders({ 'x-forwarded-for': '192.168.1.20' });
+  await page.goto('/till');
+  await expect(page.getByRole('alert')).toContainText('on the machine that runs the demo');
+});
