@@ -9,8 +9,8 @@ export interface Position {
   request(): void;
 }
 
-/** Looks once on mount, prompting for the permission only with `ask`. */
-export function usePosition({ ask }: { ask: boolean }): Position {
+/** Looks on mount and each time it is `enabled` again, prompting for the permission only with `ask`. */
+export function usePosition({ ask, enabled = true }: { ask: boolean; enabled?: boolean }): Position {
   const { location } = useServices();
   const [found, setFound] = useState<Omit<Position, 'request'>>({ status: 'locating' });
 
@@ -21,7 +21,7 @@ export function usePosition({ ask }: { ask: boolean }): Position {
     },
     [location]
   );
-  useEffect(() => void look(ask), [look, ask]);
+  useEffect(() => void (enabled && look(ask)), [look, ask, enabled]);
 
   const request = useCallback(() => {
     setFound({ status: 'locating' });

@@ -5,6 +5,7 @@ import { useCallback } from 'react';
 import { useServices } from '../contexts/servicesContext';
 import { apiKey } from '../services/query/queryKeys';
 import { type ApiPages, useApiPages, useApiQuery } from './useApi';
+import { useInView } from './useInView';
 import { type Position, usePosition } from './usePosition';
 import { useSettled } from './useSettled';
 
@@ -25,7 +26,8 @@ export function useStoreSearch({ text = '', banner, service }: StoreFilters, nea
 
 /** Never prompts for the location: `position.request()` does. */
 export function useNearestStore({ selfScanOnly = false } = {}): { store: Store | undefined; position: Position } {
-  const position = usePosition({ ask: false });
+  // A tab stays mounted all the way from home to the store.
+  const position = usePosition({ ask: false, enabled: useInView() });
   const query = { service: selfScanOnly ? SELF_SCAN_SERVICE : undefined, ...position.coords };
   const { items } = useApiPages('GET /stores', { query }, { enabled: Boolean(position.coords) });
   return { store: position.coords && items[0], position };

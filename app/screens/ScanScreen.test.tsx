@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { stockShop, type TestShop } from '../../scripts/support/stockShop';
 import { openPhone, renderApp, server } from '../testing/renderApp';
 
@@ -92,4 +92,22 @@ test("a basket is confirmed only once the phone's lock is given", async () => {
   lock.authenticate.mockResolvedValue(true);
   await confirm();
   expect(await screen.findByText('Waiting for the till')).toBeOnTheScreen();
+});
+
+test('the store at hand is suggested, and the favourite from further than 2 km, wherever the tab was first opened', async () => {
+  const lng = Platform.OS === 'ios' ? -149.5 : -150.5;
+  await server.importCsv('stores', `code,name,banner,lat,lng,selfScan\nHARBOUR${lng},Test harbour ${lng},hyper,-17.5,${lng},yes`);
+  const phone = await openPhone({ shopper: { favouriteStoreId: shop.store.id } });
+  phone.whereabouts = { status: 'found', lat: -17.51, lng };
+  await renderApp(phone, '/scan');
+  await screen.findByText(`Test harbour ${lng}`);
+  expect(screen.getByText('Nearest store')).toBeVisible();
+
+  fireEvent.press(screen.getByRole('tab', { name: 'More' }));
+  phone.whereabouts = { status: 'found', lat: -17.53, lng };
+  fireEvent.press(screen.getByRole('tab', { name: 'Scan' }));
+  await waitFor(() => expect(phone.requests).toContainEqual(expect.stringContaining('lat=-17.53')));
+  await waitFor(() => expect(phone.services.queryClient.isFetching()).toBe(0));
+  expect(screen.getByText('Your favourite store')).toBeVisible();
+  expect(screen.getByText(shop.store.name)).toBeVisible();
 });
