@@ -9,8 +9,17 @@ const FILL: CSSProperties = { position: 'absolute', width: '100%', height: '100%
 
 const stop = (stream: MediaStream): void => stream.getTracks().forEach(track => track.stop());
 
+/** Where `drawn` lies on the camera's picture, which is centred and scaled to cover the video. */
+function areaUnder(drawn: Pick<DOMRect, 'x' | 'y' | 'width' | 'height'>, video: HTMLVideoElement): DOMRect {
+  const view = video.getBoundingClientRect();
+  const scale = Math.min(video.videoWidth / view.width, video.videoHeight / view.height);
+  const x = video.videoWidth / 2 + (drawn.x - view.x - view.width / 2) * scale;
+  const y = video.videoHeight / 2 + (drawn.y - view.y - view.height / 2) * scale;
+  return new DOMRect(x, y, drawn.width * scale, drawn.height * scale);
+}
+
 /** expo-camera's own web side decodes on the main thread, three times a second, with a decoder from a CDN. */
-export function CameraFeed({ symbologies, torch, onRead, onReady, onFailed }: CameraFeedProps): ReactElement {
+export function CameraFeed({ symbologies, torch, aim, onRead, onReady, onFailed }: CameraFeedProps): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
   const [track, setTrack] = useState<MediaStreamTrack>();
   const read = useEffectEvent(onRead);
@@ -50,9 +59,10 @@ export function CameraFeed({ symbologies, torch, onRead, onReady, onFailed }: Ca
     let wanted = true;
 
     const sendFrame = async (): Promise<void> => {
+      const area = video.current && aim.current && areaUnder(aim.current.getBoundingClientRect(), video.current);
       const frame = video.current && (await createImageBitmap(video.current).catch(() => undefined));
       if (!wanted) frame?.close();
-      else if (frame) decoder.postMessage({ frame, symbologies } satisfies FrameRequest, [frame]);
+      else if (frame && area) decoder.postMessage({ frame, symbologies, area } satisfies FrameRequest, [frame]);
       else sendSoon();
     };
     const sendSoon = (): void => {
@@ -74,7 +84,7 @@ export function CameraFeed({ symbologies, torch, onRead, onReady, onFailed }: Ca
       clearTimeout(timer);
       decoder.terminate();
     };
-  }, [symbologies]);
+  }, [symbologies, aim]);
 
   return <video ref={video} style={FILL} autoPlay muted playsInline aria-hidden />;
 }

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { themedStyles, useTheme } from '../../contexts/themeContext';
@@ -22,6 +22,7 @@ export const CodeCamera = memo(function CodeCamera({ active, hint, style, ...fee
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const aim = useRef<View>(null);
   const [failed, setFailed] = useState(false);
   const [hasTorch, setHasTorch] = useState(false);
   const [torch, setTorch] = useState(false);
@@ -39,11 +40,13 @@ export const CodeCamera = memo(function CodeCamera({ active, hint, style, ...fee
 
   return (
     <View style={[styles.view, style]} testID="camera">
-      {active && <CameraFeed {...feed} torch={torch} onReady={facts => setHasTorch(facts.hasTorch)} onFailed={() => setFailed(true)} />}
+      {active && (
+        <CameraFeed {...feed} aim={aim} torch={torch} onReady={facts => setHasTorch(facts.hasTorch)} onFailed={() => setFailed(true)} />
+      )}
       <View style={styles.above} />
       <View style={styles.middle}>
         <View style={styles.beside} />
-        <View style={styles.frame} />
+        <View ref={aim} style={styles.frame} />
         <View style={styles.beside} />
       </View>
       <View style={styles.below}>

@@ -17,6 +17,7 @@ const FORMATS: Record<Symbology, ReadInputBarcodeFormat> = {
 export interface FrameRequest {
   frame: ImageBitmap;
   symbologies: Symbology[];
+  area: DOMRect;
 }
 
 export interface DecodedCode {
@@ -36,10 +37,16 @@ const withOneEan = (found: ReadResult[]): ReadResult[] => {
   return found.filter(each => !lesser.includes(each));
 };
 
+/** Cropping the picture instead would lose a code that is held so close that it overflows the area. */
+const isCentredIn = ({ left, right, top, bottom }: DOMRect, { position: { topLeft: a, bottomRight: c } }: ReadResult): boolean => {
+  const [x, y] = [(a.x + c.x) / 2, (a.y + c.y) / 2];
+  return x >= left && x <= right && y >= top && y <= bottom;
+};
+
 /** The web build's decoder. The caller has told `prepareZXingModule` where its WebAssembly is. */
-export const decodePicture = async (picture: ImageData | Uint8Array, symbologies: Symbology[]): Promise<DecodedCode[]> => {
+export const decodePicture = async (picture: ImageData | Uint8Array, symbologies: Symbology[], area?: DOMRect): Promise<DecodedCode[]> => {
   const found = await readBarcodes(picture, { formats: symbologies.map(each => FORMATS[each]), textMode: 'Plain' });
-  return withOneEan(found).map(({ text, format }) => ({
+  return withOneEan(found.filter(code => !area || isCentredIn(area, code))).map(({ text, format }) => ({
     code: text,
     symbology: symbologies.find(each => FORMATS[each] === format) ?? format,
   }));
