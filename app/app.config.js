@@ -31,6 +31,7 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  primaryColor: BLUE,
   locales: { en: { ios: permissionTexts.en }, fr: { ios: permissionTexts.fr } },
   ios: {
     bundleIdentifier: appId,
