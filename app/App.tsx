@@ -5,6 +5,7 @@ import { ToastHost } from './components/ToastHost';
 import type { AppServices } from './contexts/servicesContext';
 import { AppNavigation } from './navigation/AppNavigation';
 import { prefetchScreens } from './navigation/prefetchScreens';
+import { OtherTabScreen } from './screens/OtherTabScreen';
 
 /** Long enough for the first screen to be painted and its own requests to have left. */
 const PREFETCH_AFTER_MS = 400;
@@ -13,12 +14,16 @@ interface Props {
   services: AppServices;
   /** Settles once what is kept on the phone has been read. */
   started: Promise<unknown>;
+  /** Resolves when another browser tab takes over. */
+  replaced: Promise<void>;
   onShown(): void;
 }
 
-export function App({ services, started, onShown }: Props): ReactElement | null {
+export function App({ services, started, replaced, onShown }: Props): ReactElement | null {
   const [ready, setReady] = useState(false);
+  const [isReplaced, setIsReplaced] = useState(false);
   useEffect(() => void started.finally(() => setReady(true)), [started]);
+  useEffect(() => void replaced.then(() => setIsReplaced(true)), [replaced]);
   if (!ready) return null;
 
   const onReady = (): void => {
@@ -31,9 +36,7 @@ export function App({ services, started, onShown }: Props): ReactElement | null 
   };
   return (
     <AppProviders services={services}>
-      <CrashBoundary onCrash={onCrash}>
-        <AppNavigation onReady={onReady} />
-      </CrashBoundary>
+      <CrashBoundary onCrash={onCrash}>{isReplaced ? <OtherTabScreen /> : <AppNavigation onReady={onReady} />}</CrashBoundary>
       <ToastHost />
     </AppProviders>
   );

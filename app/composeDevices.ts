@@ -1,6 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { CreateAxiosDefaults } from 'axios';
-import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { createFileShelf } from './repositories/fileShelf';
 import type { FileShelf } from './repositories/fileShelfTypes';
@@ -17,6 +15,7 @@ import type { CrashReporter } from './services/crashes/crashReporter';
 import { createHaptics, type Haptics } from './services/device/haptics';
 import { displayDevice } from './services/device/displayDevice';
 import { lockDevice } from './services/device/lockDevice';
+import { newId } from './services/device/newId';
 import { phoneLanguage } from './services/device/phoneLanguage';
 import { createPhoneSignals, type PhoneSignals } from './services/device/phoneSignals';
 import { canShowMap } from './services/links/mapSupport';
@@ -66,12 +65,12 @@ export interface Devices {
   newId(): string;
 }
 
-export function composeDevices(firstPaint?: Promise<void>): Devices {
+export function composeDevices(disk: KeyValueDisk, firstPaint?: Promise<void>): Devices {
   return {
     firstPaint,
     // The web build is served by the server that it talks to.
     serverAddress: Platform.OS === 'web' ? '' : checkedServerAddress(process.env.EXPO_PUBLIC_API_URL, { release: !__DEV__ }),
-    disk: AsyncStorage,
+    disk,
     shelf: createFileShelf(),
     vault: createVault(),
     signals: createPhoneSignals(),
@@ -98,6 +97,6 @@ export function composeDevices(firstPaint?: Promise<void>): Devices {
     links: createOutsideLinks(),
     hasMap: canShowMap(),
 
-    newId: () => randomUUID(),
+    newId,
   };
 }

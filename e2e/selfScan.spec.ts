@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { withCheckDigit } from '@loyalty/core/barcodes/gtin';
 import { makeScaleLabel } from '@loyalty/core/barcodes/scaleLabel';
+import { linearSymbol } from '@loyalty/core/symbols/linear';
 import type { Page } from '@playwright/test';
 import { stockShop, type TestShop } from '../scripts/support/stockShop';
 import { expectAccessible } from './support/accessibility';
@@ -52,6 +53,30 @@ test.describe('with the camera denied', () => {
     await expect(total(page)).toHaveText('€0.00');
     await button(page, 'Undo').click();
     await expect(total(page)).toHaveText('€2.00');
+  });
+
+  test('a second tab takes the unsent scans over, and gives them back, with no secure context', async ({ page, context, server }) => {
+    await context.addInitScript(() => Reflect.deleteProperty(Crypto.prototype, 'randomUUID'));
+    await context.route('**/api/baskets/*/edits', route => route.abort());
+    const shop = await stockShop(server);
+    const shopper = await startScanning(page, server, shop);
+    await typeCode(page, shop.milk.ean);
+    await expect(total(page)).toHaveText('€2.00');
+
+    const second = await context.newPage();
+    await second.goto('/scan');
+    await typeCode(second, shop.rice.ean);
+    await expect(total(second)).toHaveText('€3.50');
+    await expect(page.getByRole('heading', { name: 'Cabas is open in another tab' })).toBeVisible();
+    await expectAccessible(page);
+
+    await button(page, 'Use it here').click();
+    await typeCode(page, shop.wine.ean);
+    await expect(total(page)).toHaveText('€10.50');
+    await expect(button(second, 'Use it here')).toBeVisible();
+    await context.unroute('**/api/baskets/*/edits');
+    await page.reload();
+    await expect.poll(async () => (await shopper.call('GET /baskets/current')).totalCents).toBe(1050);
   });
 
   test('a store without self-scan says so, and links to the finder', async ({ page, server }) => {
@@ -152,6 +177,18 @@ test.describe('with the camera denied', () => {
 
 test.describe('with the camera', () => {
   test.use({ permissions: ['camera'] });
+
+  test('only the pack in the frame is added, though its neighbours look larger', async ({ page, camera, server }) => {
+    const shop = await stockShop(server);
+    await startScanning(page, server, shop);
+    const bars = (ean: string, top: number, scale: number) => {
+      const { path, width, height } = linearSymbol('ean13', ean);
+      return `<path transform="translate(${320 - (width * scale) / 2} ${top}) scale(${scale} ${80 / height})" d="${path}"/>`;
+    };
+    const shelf = bars(shop.wine.ean, 10, 4) + bars(shop.milk.ean, 190, 3) + bars(shop.rice.ean, 360, 4);
+    await camera.show(Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="640" height="480">${shelf}</svg>`));
+    await expect(page.getByTestId('basket-row')).toHaveText([new RegExp(shop.milk.label)]);
+  });
 
   test('a trip survives lost signal and a reload, and its exit code pays once', async ({ page, context, camera, server }) => {
     const shop = await stockShop(server);

@@ -64,14 +64,13 @@ export function standInDevices(overrides: Partial<Devices> = {}) {
   };
 
   const devices: Devices = {
-    ...composeDevices(),
+    ...composeDevices(memoryDisk(stored)),
     async httpAdapter(request) {
       hardware.requests.push(`${request.method?.toUpperCase()} ${request.url}`);
       const response = connected ? await hardware.intercept(request, () => nodeAdapter({ ...request, proxy: false })) : undefined;
       if (!response || !connected) throw noAnswer(request);
       return response;
     },
-    disk: memoryDisk(stored),
     shelf: memoryShelf(stored),
     vault: { read: keychain.getItem, write: keychain.setItem, remove: keychain.removeItem },
     signals: {

@@ -35,6 +35,11 @@ export const commonEn = {
     hint: 'Your basket and everything you saved are safe.',
     restart: 'Restart the app',
   },
+  otherTab: {
+    title: 'Cabas is open in another tab',
+    hint: 'It works in one tab at a time. Your basket and everything you saved come with you.',
+    useHere: 'Use it here',
+  },
   guest: {
     title: 'Sign in to use this',
     hint: 'With an account you get your loyalty card, weekly offers, self-scan and payment by phone.',

@@ -37,6 +37,11 @@ export const commonFr: typeof commonEn = {
     hint: 'Votre panier et vos données sont conservés.',
     restart: 'Relancer l’application',
   },
+  otherTab: {
+    title: 'Cabas est ouvert dans un autre onglet',
+    hint: 'Il fonctionne dans un seul onglet à la fois. Votre panier et vos données vous suivent.',
+    useHere: 'Utiliser ici',
+  },
   guest: {
     title: 'Connectez-vous pour continuer',
     hint: 'Avec un compte, profitez de votre carte de fidélité, des offres de la semaine, du scan en magasin et du paiement par téléphone.',

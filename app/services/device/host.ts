@@ -6,6 +6,7 @@ import type { i18n as Translator } from 'i18next';
 export interface HostNeeds {
   i18n: Translator;
   firstPaint: Promise<void>;
+  replaced: Promise<void>;
   onFault(error: unknown): void;
 }
 
