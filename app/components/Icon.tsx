@@ -1,18 +1,10 @@
-import type MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../contexts/themeContext';
-import { lazyPart } from './lazyPart';
+import { Glyph } from './Glyph';
+import type { GlyphProps } from './glyphProps';
 
-type GlyphProps = ComponentProps<typeof MaterialIcons>;
 export type IconName = GlyphProps['name'];
-
-// The table of 2,000 glyph names is of no use before the font has come, so it loads beside the font.
-const Glyph = lazyPart<GlyphProps>(async () => {
-  const { default: icons } = await import('@expo/vector-icons/MaterialIcons');
-  await icons.loadFont();
-  return icons;
-});
 
 /** Decoration: whatever holds it carries the label. */
 export function Icon({ name, size = 24, color }: { name: IconName; size?: number; color?: string }): ReactElement {

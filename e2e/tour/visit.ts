@@ -7,18 +7,14 @@ import type { DemoServer } from '../support/demoServer';
 import { openAs } from '../support/signIn';
 import type { Look } from './looks';
 
-/** Waits until nothing in view is loading or moving: no spinner, no picture on its way, no icon without its font. */
+/** Waits until nothing in view is loading or moving: no spinner, and no picture on its way. */
 const settle = (page: Page, loading: string) =>
   page.waitForFunction(label => {
     const inView = (element: Element) => {
       const { top, left, right } = element.getBoundingClientRect();
       return top < innerHeight && left < innerWidth && right > 0 && !element.parentElement?.closest('[aria-hidden=true]');
     };
-    const blankIcon = 'div[aria-hidden=true][style*=width]:empty';
-    const waiting = [
-      ...document.querySelectorAll(`[aria-label="${label}"], ${blankIcon}`),
-      ...[...document.images].filter(image => !image.complete),
-    ];
+    const waiting = [...document.querySelectorAll(`[aria-label="${label}"]`), ...[...document.images].filter(image => !image.complete)];
     return (
       !waiting.some(inView) &&
       document.getAnimations().every(each => each.playState !== 'running' || each.effect?.getTiming().iterations === Infinity)
