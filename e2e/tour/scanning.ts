@@ -41,6 +41,7 @@ export const scanning = async (visit: Visit) => {
   await press(t('scan.basket.more', { label }));
   await press(t('scan.basket.finish'));
   await stop('basket-offline', t('scan.notices.offline'));
+  await expect(button(t('scan.notices.showCard'))).toBeInViewport({ ratio: 1 });
   await page.context().setOffline(false);
   await expect(page.getByText(t('scan.notices.offline'))).toBeHidden();
 

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { Button, type ButtonSpec } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { themedStyles } from '../../contexts/themeContext';
 import { useFormat } from '../../contexts/wordingContext';
 import { itemCount, unsentCount, useBasket } from '../../hooks/useBasket';
 import { useOnline } from '../../hooks/useOnline';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { radius, size, space } from '../../utils/theme';
 
 interface Props {
@@ -16,23 +17,27 @@ interface Props {
   /** Undefined when there is no camera to go back to. */
   typing?: boolean;
   finishing: boolean;
-  /** A notice above says why Finish failed, and what was not sent. */
-  blocked: boolean;
+  /** Finish found no connection. A notice above says what was not sent, and the loyalty card is the way out. */
+  stranded: boolean;
   onToggleTyping(): void;
   onFinish(): void;
 }
 
-export function BasketFooter({ totalCents, discountCents, typing, finishing, blocked, onToggleTyping, onFinish }: Props): ReactElement {
+export function BasketFooter({ totalCents, discountCents, typing, finishing, stranded, onToggleTyping, onFinish }: Props): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormat();
   const styles = useStyles();
+  const openTab = useOpenTab();
   const online = useOnline();
   const empty = useBasket(state => itemCount(state) === 0);
   const keptOnPhone = useBasket(({ trip, unsaved }) => !online && !unsaved && trip !== undefined && unsentCount(trip) > 0);
+  const main: ButtonSpec = stranded
+    ? { label: t('scan.notices.showCard'), onPress: () => openTab('Home') }
+    : { label: t('scan.basket.finish'), tone: 'success', disabled: empty, busy: finishing, onPress: onFinish };
 
   return (
     <View style={styles.footer}>
-      {keptOnPhone && !blocked && (
+      {keptOnPhone && !stranded && (
         <AppText variant="caption" tone="muted">
           {t('common.offline.queued')}
         </AppText>
@@ -60,7 +65,7 @@ export function BasketFooter({ totalCents, discountCents, typing, finishing, blo
             style={styles.toggle}
           />
         )}
-        <Button tone="success" label={t('scan.basket.finish')} disabled={empty} busy={finishing} onPress={onFinish} style={styles.finish} />
+        <Button {...main} style={styles.main} />
       </View>
     </View>
   );
@@ -81,5 +86,5 @@ const useStyles = themedStyles(({ colors }) => ({
   total: { fontVariant: ['tabular-nums'] },
   actions: { flexDirection: 'row', gap: space.sm },
   toggle: { width: 56, height: 'auto', minHeight: size.control, borderRadius: radius.md },
-  finish: { flex: 1 },
+  main: { flex: 1 },
 }));

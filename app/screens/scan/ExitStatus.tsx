@@ -1,8 +1,10 @@
 import type { SelfScanBasket } from '@loyalty/core/api/baskets';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { useTheme } from '../../contexts/themeContext';
+import { space } from '../../utils/theme';
 
 /** Where things stand between the phone, the till and the staff. `code` stays in view: under the first banner, or above it in large text. */
 export function ExitStatus({ basket, code }: { basket: SelfScanBasket; code?: ReactElement }): ReactElement {
@@ -28,11 +30,14 @@ export function ExitStatus({ basket, code }: { basket: SelfScanBasket; code?: Re
   const staffFirst = Boolean(staff && confirmed && till);
 
   return (
-    <>
+    <View style={styles.status}>
       {largeText && code}
       {staffFirst ? staff : step}
       {!largeText && code}
       {!staffFirst && staff}
-    </>
+    </View>
   );
 }
+
+// Tight, so that a small phone shows the code's whole white margin, which a scanner needs.
+const styles = StyleSheet.create({ status: { gap: space.sm, marginTop: -space.sm } });

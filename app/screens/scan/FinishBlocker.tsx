@@ -4,14 +4,12 @@ import { Banner } from '../../components/Banner';
 import { useServices } from '../../contexts/servicesContext';
 import { useErrorText } from '../../contexts/wordingContext';
 import { unsentCount, useBasket, useSelfScan } from '../../hooks/useBasket';
-import { useOpenTab } from '../../hooks/useOpenTab';
 import { isUnreachable } from '../../utils/apiError';
 
 /** Why Finish did not go through. It leaves when its cause may have: on reconnecting, or on the next change to the basket. */
-export function FinishBlocker({ error, onDismiss }: { error: Error; onDismiss(): void }): ReactElement | null {
+export function FinishBlocker({ error, onRetry, onDismiss }: { error: Error; onRetry(): void; onDismiss(): void }): ReactElement | null {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const openTab = useOpenTab();
   const { network } = useServices();
   const { store } = useSelfScan();
   const count = useBasket(({ trip }) => (trip ? unsentCount(trip) : 0));
@@ -23,11 +21,11 @@ export function FinishBlocker({ error, onDismiss }: { error: Error; onDismiss():
   if (!isUnreachable(error)) return shownAlready ? null : <Banner tone="danger" text={errorText(error)} />;
   return (
     <Banner
-      tone="danger"
+      tone="saving"
       icon="cloud-off"
       title={t('scan.notices.offline')}
       text={[t('scan.notices.offlineHint'), count > 0 && t('scan.notices.offlineUnsent', { count })].filter(Boolean).join(' ')}
-      actions={[{ label: t('scan.notices.showCard'), onPress: () => openTab('Home') }]}
+      actions={[{ label: t('common.tryAgain'), onPress: onRetry }]}
     />
   );
 }

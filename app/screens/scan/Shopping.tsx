@@ -5,6 +5,7 @@ import { useTheme } from '../../contexts/themeContext';
 import { useFinish } from '../../hooks/useBasketExit';
 import { useBasketTotals } from '../../hooks/useBasketTotals';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
+import { isUnreachable } from '../../utils/apiError';
 import { BasketFooter } from './BasketFooter';
 import { BasketList } from './BasketList';
 import { DiscardAction } from './DiscardAction';
@@ -22,6 +23,7 @@ export function Shopping(): ReactElement {
   const [typing, setTyping] = useState(false);
   const [editedId, setEditedId] = useState<string>();
   const toggleTyping = useCallback(() => setTyping(on => !on), []);
+  const onFinish = (): void => finish.mutate(totals);
   const edited = totals.lines.find(line => line.id === editedId);
 
   // Large text would leave the rows no room under a fixed camera, so there it scrolls with them. A scan brings it back.
@@ -38,16 +40,16 @@ export function Shopping(): ReactElement {
       <DiscardAction />
       {!largeText && scanner}
       <BasketList header={largeText && scanner} totals={totals} onEdit={setEditedId} />
-      <TripNotices>{finish.error && <FinishBlocker error={finish.error} onDismiss={finish.reset} />}</TripNotices>
+      <TripNotices>{finish.error && <FinishBlocker error={finish.error} onRetry={onFinish} onDismiss={finish.reset} />}</TripNotices>
       <BarText>
         <BasketFooter
           totalCents={totals.totalCents}
           discountCents={totals.discountCents}
           typing={camera.permission === 'denied' ? undefined : typing}
           finishing={finish.isPending}
-          blocked={finish.isError}
+          stranded={isUnreachable(finish.error)}
           onToggleTyping={toggleTyping}
-          onFinish={() => finish.mutate(totals)}
+          onFinish={onFinish}
         />
       </BarText>
       {edited && <QuantityDialog line={edited} onClose={() => setEditedId(undefined)} />}

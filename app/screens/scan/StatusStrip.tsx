@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { themedStyles } from '../../contexts/themeContext';
+import { themedStyles, useTheme } from '../../contexts/themeContext';
 import { itemCount, unsentCount, useBasket } from '../../hooks/useBasket';
 import { useOnline } from '../../hooks/useOnline';
 import { useStore } from '../../hooks/useStores';
@@ -31,9 +31,10 @@ export const StatusStrip = memo(function StatusStrip(): ReactElement {
   const store = useBasket(state => state.trip?.store);
   const count = useBasket(itemCount);
   const online = useOnline();
+  const { largeText } = useTheme();
   return (
     <View style={styles.strip}>
-      {store && <StoreName {...store} />}
+      {store && (online || !largeText) && <StoreName {...store} />}
       {!online && (
         <View>
           <Unsent />
@@ -53,6 +54,7 @@ const useStyles = themedStyles(({ colors }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
+    justifyContent: 'space-between',
     columnGap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,

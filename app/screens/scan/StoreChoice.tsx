@@ -8,13 +8,21 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
 import { Spinner } from '../../components/Spinner';
 import { StoreHoursLine } from '../../components/stores/StoreHoursLine';
 import { useSelfScan } from '../../hooks/useBasket';
 import { useSuggestedStore } from '../../hooks/useSuggestedStore';
 import { space } from '../../utils/theme';
 import { StorePicker } from '../stores/StorePicker';
+
+const STEPS = [
+  ['scan', 'shopping-basket'],
+  ['finish', 'done-all'],
+  ['leave', 'qr-code-2'],
+] as const;
 
 export function StoreChoice({ wantedId }: { wantedId?: string }): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +49,7 @@ export function StoreChoice({ wantedId }: { wantedId?: string }): ReactElement {
     );
   }
 
-  const another = <Button variant="plain" label={t('scan.start.another')} onPress={() => setPicking(true)} />;
+  const another = { label: t('scan.start.another'), onPress: () => setPicking(true) };
   if (store && !store.selfScan) {
     const finder = <Button label={t('scan.start.finder')} onPress={() => navigation.navigate('StoreFinder', { service: 'self-scan' })} />;
     return (
@@ -49,7 +57,7 @@ export function StoreChoice({ wantedId }: { wantedId?: string }): ReactElement {
         footer={
           <>
             {finder}
-            {another}
+            <Button {...another} variant="plain" />
           </>
         }
       >
@@ -60,12 +68,7 @@ export function StoreChoice({ wantedId }: { wantedId?: string }): ReactElement {
 
   return (
     <Screen
-      footer={
-        <>
-          <Button icon="qr-code-scanner" label={t('scan.start.begin')} disabled={!store} onPress={() => store && begin(store)} />
-          {another}
-        </>
-      }
+      footer={<Button icon="qr-code-scanner" label={t('scan.start.begin')} disabled={!store} onPress={() => store && begin(store)} />}
     >
       <Card>
         {store ? (
@@ -78,8 +81,21 @@ export function StoreChoice({ wantedId }: { wantedId?: string }): ReactElement {
         ) : (
           <Spinner />
         )}
+        <Button {...another} variant="outline" compact />
       </Card>
-      <EmptyState icon="shopping-basket" title={t('scan.start.title')} hint={t('scan.start.hint')} />
+      <Section title={t('scan.start.title')}>
+        <Card flush>
+          {STEPS.map(([step, icon]) => (
+            <ListRow
+              key={step}
+              icon={icon}
+              title={t(`scan.start.${step}`)}
+              subtitle={t(`scan.start.${step}Hint`)}
+              last={step === 'leave'}
+            />
+          ))}
+        </Card>
+      </Section>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { BarText } from '../../components/BarText';
+import { useTheme } from '../../contexts/themeContext';
 import { useErrorText, useFormat } from '../../contexts/wordingContext';
 import { useBasket, useSelfScan } from '../../hooks/useBasket';
 import { useDiscardOther } from '../../hooks/useBasketExit';
@@ -51,6 +52,7 @@ function OpenRefusal({ refusal }: { refusal: ApiError }): ReactElement {
 /** What the shopper must know before paying. `children` is the screen's own notice, if it has one. */
 export function TripNotices({ children }: { children?: ReactNode }): ReactElement | null {
   const { t } = useTranslation();
+  const { largeText } = useTheme();
   const refusals = useBasket(({ trip }) => (trip?.refusals.length ? trip.refusals : undefined));
   const changes = useBasket(({ trip }) => (trip?.changes.length ? trip.changes : undefined));
   const openRefusal = useBasket(state => state.openRefusal);
@@ -62,7 +64,7 @@ export function TripNotices({ children }: { children?: ReactNode }): ReactElemen
       role="region"
       aria-label={t('scan.notices.title')}
       tabIndex={0}
-      style={styles.notices}
+      style={[styles.notices, largeText && styles.tall]}
       contentContainerStyle={styles.content}
     >
       <BarText>
@@ -76,4 +78,8 @@ export function TripNotices({ children }: { children?: ReactNode }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ notices: { flexGrow: 0, maxHeight: '40%' }, content: { padding: space.sm, gap: space.sm } });
+const styles = StyleSheet.create({
+  notices: { flexGrow: 0, maxHeight: '40%' },
+  tall: { maxHeight: '65%' },
+  content: { padding: space.sm, gap: space.sm },
+});
