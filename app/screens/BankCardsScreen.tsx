@@ -40,7 +40,7 @@ export function BankCardsScreen({ navigation }: ScreenProps<'BankCards'>): React
       <QueryState query={cards}>
         {({ items }) =>
           items.length === 0 ? (
-            <EmptyState icon="credit-card" title={t('pay.cards.empty')} hint={t('pay.cards.emptyHint')} />
+            <EmptyState icon="credit-card" title={t('pay.cards.empty')} hint={phonePayment ? t('pay.cards.emptyHint') : undefined} />
           ) : (
             items.map(card => (
               <BankCardTile

@@ -11,6 +11,7 @@ import { RowText } from '../components/RowText';
 import { Screen } from '../components/Screen';
 import { themedStyles, useTheme } from '../contexts/themeContext';
 import { useSessionState } from '../hooks/useAccount';
+import { usePhonePaymentOffered } from '../hooks/useGroupSettings';
 import { useBrowseAsGuest } from '../hooks/useSignIn';
 import type { ScreenProps } from '../navigation/routes';
 import { space } from '../utils/theme';
@@ -29,6 +30,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const { top } = useSafeAreaInsets();
   const lapsed = useSessionState(state => state.lapsed);
   const browseAsGuest = useBrowseAsGuest();
+  const phonePayment = usePhonePaymentOffered();
 
   const hero = (
     <View style={styles.hero}>
@@ -53,7 +55,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       <StatusBar style="light" />
       <Screen hero={hero} footer={footer} style={styles.content}>
         {lapsed && <Banner text={t('account.welcome.lapsed')} />}
-        {BENEFITS.map(({ key, icon, tone }) => (
+        {BENEFITS.filter(({ key }) => phonePayment || key !== 'pay').map(({ key, icon, tone }) => (
           <View key={key} style={styles.benefit}>
             <IconTile name={icon} tone={tone} />
             <RowText variant="strong" title={t(`account.welcome.${key}`)} subtitle={t(`account.welcome.${key}Hint`)} />

@@ -1,6 +1,7 @@
+import { expect } from '@playwright/test';
 import type { Visit } from './visit';
 
-/** A regular shopper opens every tab and every row of the menu, then loses signal. */
+/** A regular shopper opens every tab and every row of the menu, loses signal, leaves the code up, and finds phone payment off. */
 export const browsing = async ({ page, server, t, stop, press, tab, button, enterAsRegular }: Visit) => {
   const { store, products } = server.setup;
   const back = () => press(t('common.back'));
@@ -64,4 +65,24 @@ export const browsing = async ({ page, server, t, stop, press, tab, button, ente
   await stop('home-offline', t('home.offline'));
   await press(t('home.pay'));
   await stop('code-offline', t('pay.code.offline'));
+  await page.context().setOffline(false);
+
+  await page.clock.install();
+  await page.goto('/pay');
+  await expect(page.getByTestId('token-digits')).toBeVisible();
+  await page.clock.fastForward('05:00');
+  await stop('code-paused', t('pay.code.idle'));
+  await expect(button(t('pay.code.resume'))).toBeInViewport({ ratio: 1 });
+
+  // The demo always has a payment provider.
+  const settings = await server.guest('GET /settings');
+  await page.route('**/api/settings', route => route.fulfill({ json: { ...settings, phonePayment: false } }));
+  await page.goto('/');
+  await stop('home-payment-off', page.getByText(t('home.enlarge'), { exact: true }));
+  await press(t('home.enlarge'));
+  await stop('code-payment-off', t('pay.choice.useKitty'));
+  await back();
+  await tab(t('common.tabs.more'));
+  await button(t('pay.cards.title')).click();
+  await stop('bank-cards-payment-off', t('pay.refusals.payment_off'));
 };

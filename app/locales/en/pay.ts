@@ -17,6 +17,7 @@ export const payEn = {
     unlock: 'Unlock',
     idle: 'Your payment code is paused',
     resume: 'Show my code',
+    cannotPay: 'This loyalty barcode does not pay.',
     blocked: 'Your loyalty card is blocked',
     blockedHint: 'It gives no offers or kitty, and cannot pay. Please ask at the store’s desk.',
     unsent_one: '{{count}} offer has not reached us yet, so the till will not apply it.',
@@ -28,7 +29,7 @@ export const payEn = {
     voided: 'The till cancelled that sale. Anything taken is paid back.',
   },
   choice: {
-    when: 'When to pay',
+    how: 'How to pay',
     immediate: 'Immediate',
     immediateHint: 'Debited today',
     deferred: 'Deferred',

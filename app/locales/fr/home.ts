@@ -6,7 +6,7 @@ export const homeFr: typeof homeEn = {
   unknown: 'Pas encore chargé',
   offline: 'Vous êtes hors ligne. Votre carte fonctionne toujours en caisse.',
   barcode: 'Code-barres de fidélité {{number}}',
-  enlarge: 'Afficher le code en plein écran',
+  enlarge: 'Agrandir le code',
   pay: 'Payer avec mon téléphone',
   blocked: 'Cette carte est bloquée',
   blockedHint: 'Elle ne permet ni de cagnotter ni de payer. Adressez-vous à l’accueil de votre magasin.',

@@ -33,9 +33,10 @@ const MODES = [
   ['immediate', 'bolt'],
   ['deferred', 'event'],
   ['instalments4', 'date-range'],
+  ['at_till', 'point-of-sale'],
 ] as const;
 
-/** When to pay, with which savings and with which card. It goes with `usePayChoice`. */
+/** How to pay, with which savings and with which card. It goes with `usePayChoice`. */
 export function ChoicePicker({ choice, onChange, means, amountCents }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -49,8 +50,8 @@ export function ChoicePicker({ choice, onChange, means, amountCents }: Props): R
   return (
     <>
       {hasCard && (
-        <Section title={t('pay.choice.when')}>
-          <View role="radiogroup" aria-label={t('pay.choice.when')} style={styles.options}>
+        <Section title={t('pay.choice.how')}>
+          <View role="radiogroup" aria-label={t('pay.choice.how')} style={styles.options}>
             {MODES.map(([mode, icon]) => (
               <Fragment key={mode}>
                 <OptionRow
@@ -58,16 +59,18 @@ export function ChoicePicker({ choice, onChange, means, amountCents }: Props): R
                   title={t(`pay.choice.${mode}`)}
                   subtitle={t(`pay.choice.${mode}Hint`)}
                   selected={choice.mode === mode}
-                  disabled={means.creditBlocked && mode !== 'immediate'}
+                  disabled={means.creditBlocked && (mode === 'deferred' || mode === 'instalments4')}
                   onPress={() => change({ mode })}
                 />
                 {mode === 'deferred' && choice.deferDays && (
                   <DeferDays days={choice.deferDays} onChange={deferDays => change({ deferDays })} />
                 )}
+                {mode === 'instalments4' && choice.mode === mode && amountCents ? (
+                  <DebitDates debits={debitsOf(mode, amountCents, today)} />
+                ) : null}
               </Fragment>
             ))}
           </View>
-          {choice.mode === 'instalments4' && amountCents ? <DebitDates debits={debitsOf(choice.mode, amountCents, today)} /> : null}
           {means.creditBlocked && <CreditBlockedBanner onSettle={() => navigation.navigate('Plans')} />}
         </Section>
       )}
@@ -104,20 +107,13 @@ export function ChoicePicker({ choice, onChange, means, amountCents }: Props): R
         </Section>
       )}
 
-      {hasCard && (
+      {choice.mode !== 'at_till' && (
         <Section title={t('pay.choice.payWith')}>
           <View role="radiogroup" aria-label={t('pay.choice.payWith')} style={styles.options}>
             <CardOptions
               cards={means.cards}
               selectedId={choice.paymentMethodId}
-              onSelect={paymentMethodId => change({ paymentMethodId, mode: choice.mode === 'at_till' ? 'immediate' : choice.mode })}
-            />
-            <OptionRow
-              icon="point-of-sale"
-              title={t('pay.choice.at_till')}
-              subtitle={t('pay.choice.at_tillHint')}
-              selected={choice.mode === 'at_till'}
-              onPress={() => change({ mode: 'at_till' })}
+              onSelect={paymentMethodId => change({ paymentMethodId })}
             />
           </View>
           <Button variant="plain" icon="add" {...addCard} />

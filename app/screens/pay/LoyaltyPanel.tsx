@@ -28,9 +28,9 @@ export function LoyaltyPanel({ number, code, onShowAgain }: Props): ReactElement
       case 'offline':
         return { tone: 'saving', icon: 'cloud-off', title: t('pay.code.offline'), text: t('pay.code.offlineHint') };
       case 'locked':
-        return { icon: 'lock', title: t('pay.code.locked'), actions: action(t('pay.code.unlock')) };
+        return { icon: 'lock', title: t('pay.code.locked'), text: t('pay.code.cannotPay'), actions: action(t('pay.code.unlock')) };
       case 'idle':
-        return { icon: 'pause-circle', title: t('pay.code.idle'), actions: action(t('pay.code.resume')) };
+        return { icon: 'pause-circle', title: t('pay.code.idle'), text: t('pay.code.cannotPay'), actions: action(t('pay.code.resume')) };
       case 'blocked':
         return { tone: 'danger', title: t('pay.code.blocked'), text: t('pay.code.blockedHint') };
       case 'refused':
