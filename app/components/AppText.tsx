@@ -10,7 +10,10 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export function AppText({ variant = 'body', tone, centered, style, maxFontSizeMultiplier, ...text }: Props): ReactElement {
+/** A line never ends between a number and what it counts: "250 g", "7 items", "21 January". */
+const COUNT = /\b(\d{1,3}) (?=[a-z])/gi;
+
+export function AppText({ variant = 'body', tone, centered, style, maxFontSizeMultiplier, children, ...text }: Props): ReactElement {
   const styles = useStyles();
   const { textScale } = useTheme();
   const barLimit = useContext(TextLimitContext);
@@ -23,7 +26,9 @@ export function AppText({ variant = 'body', tone, centered, style, maxFontSizeMu
       {...text}
       maxFontSizeMultiplier={most}
       style={[styles[variant], styles[tone ?? 'plain'], centered && styles.centered, held, style]}
-    />
+    >
+      {typeof children === 'string' ? children.replace(COUNT, '$1\u00a0') : children}
+    </Text>
   );
 }
 

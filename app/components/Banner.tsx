@@ -22,11 +22,12 @@ const ICONS: Record<Tone, IconName> = { primary: 'info', success: 'check-circle'
 
 /** A message in the flow of the page. Screen readers read it out when it appears or changes. */
 export function Banner({ tone = 'primary', title, text, icon, busy, actions = [], style }: Props): ReactElement {
-  const shades = useTheme().tones[tone];
+  const { tones, largeText } = useTheme();
+  const shades = tones[tone];
   useAnnouncement([title, text].filter(Boolean).join('. '));
   return (
     <View role={tone === 'danger' ? 'alert' : 'status'} style={[styles.banner, { backgroundColor: shades.soft }, style]}>
-      {busy ? <Spinner color={shades.text} silent /> : <Icon name={icon ?? ICONS[tone]} size={20} color={shades.text} />}
+      {busy ? <Spinner color={shades.text} silent /> : !largeText && <Icon name={icon ?? ICONS[tone]} size={20} color={shades.text} />}
       <View style={styles.body}>
         {title ? (
           <AppText variant="label" tone={tone}>

@@ -49,7 +49,16 @@ export function Dialog({ visible, title, text, children, actions, onClose }: Pro
 
 const useStyles = themedStyles(({ colors, largeText }) => ({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.md, backgroundColor: colors.scrim },
-  sheet: { flexShrink: 1, width: '100%', maxWidth: 400, borderRadius: radius.lg, backgroundColor: colors.surface, overflow: 'hidden' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 400,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
   content: { padding: largeText ? space.md : space.lg, gap: space.md },
   actions: { gap: space.xs },
 }));

@@ -14,10 +14,10 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, hint, action }: EmptyStateProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, largeText } = useTheme();
   return (
-    <View style={styles.state}>
-      <Icon name={icon} size={64} color={colors.outline} />
+    <View style={[styles.state, largeText && styles.tight]}>
+      {!largeText && <Icon name={icon} size={64} color={colors.outline} />}
       <AppText role="heading" variant="subheading" centered style={styles.text}>
         {title}
       </AppText>
@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.xl,
   },
+  tight: { paddingVertical: space.md },
   text: { maxWidth: '100%' },
   action: { marginTop: space.sm, paddingHorizontal: space.lg },
 });

@@ -16,7 +16,7 @@ export function InputBox({ leading, trailing, invalid, style, onFocus, onBlur, .
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
+    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid, invalid && focused && styles.invalidRing]}>
       {leading && <View style={styles.leading}>{leading}</View>}
       <TextInput
         {...input}
@@ -48,6 +48,7 @@ const useStyles = themedStyles(({ colors, tones }) => ({
   },
   focused: { borderColor: tones.primary.text, boxShadow: `0 0 0 1px ${tones.primary.text}` },
   invalid: { borderColor: tones.danger.text },
+  invalidRing: { boxShadow: `0 0 0 1px ${tones.danger.text}` },
   leading: { paddingLeft: space.sm + space.xs },
   input: {
     flex: 1,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTheme } from '../contexts/themeContext';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
@@ -13,18 +14,19 @@ interface Props {
 
 export function SearchField({ label, value, onChangeText, maxLength = 80 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { largeText } = useTheme();
   return (
     <InputBox
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      placeholder={largeText ? t('common.search') : label}
       value={value}
       onChangeText={onChangeText}
       maxLength={maxLength}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
-      leading={<Icon name="search" />}
+      leading={!largeText && <Icon name="search" />}
       trailing={value ? <IconButton icon="close" tone="neutral" label={t('common.clearSearch')} onPress={() => onChangeText('')} /> : null}
     />
   );

@@ -43,7 +43,7 @@ const useStyles = themedStyles(({ dark, colors, tones, shadow }) => ({
     maxWidth: '100%',
     minHeight: size.target,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: radius.md,
   },
   // In the dark a card is darker than the track, and would look like the hole and not the choice.

@@ -41,7 +41,7 @@ test('a receipt explains its offers and refunds, offline after a restart', async
     `Receipt no. ${sale.receiptNumber}`,
     'You saved €0.50',
     '3 × €2.00 · 1 returned',
-    `Offer “${campaign.titles.milk}”: it applies to 1 item a visit.`,
+    `Offer “${campaign.titles.milk}”: limited to 1 item a visit.`,
     `Offer “${campaign.titles.bread}”: not activated. It would have given you €0.45.`,
     '5.5% on €7.00',
     '+€0.07',

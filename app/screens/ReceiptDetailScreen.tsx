@@ -17,7 +17,7 @@ import { themedStyles } from '../contexts/themeContext';
 import { useReceipt } from '../hooks/useReceipts';
 import { useShareReceipt } from '../hooks/useShareReceipt';
 import type { ScreenProps } from '../navigation/routes';
-import { lineDetail, receiptSections, refundedCentsOf, savedCentsOf } from '../utils/receiptWording';
+import { lineDetail, receiptSections, refundedCentsOf, savedCentsOf, standingTotalsOf } from '../utils/receiptWording';
 import { space } from '../utils/theme';
 
 function ReceiptBody({ receipt }: { receipt: Receipt }): ReactElement {
@@ -51,7 +51,7 @@ function ReceiptBody({ receipt }: { receipt: Receipt }): ReactElement {
             </View>
           );
         })}
-        <TotalsBlock totals={receipt} settled />
+        <TotalsBlock totals={standingTotalsOf(receipt)} settled />
       </Card>
 
       {receiptSections(receipt, wording).map(({ title, rows }, section) => (
@@ -70,7 +70,7 @@ function ReceiptBody({ receipt }: { receipt: Receipt }): ReactElement {
             <LinearBarcode format="code128" value={receipt.number} label={t('receipts.barcode')} height={56} />
           </View>
         )}
-        <AppText selectable variant="strong" centered>
+        <AppText selectable variant="strong" centered maxFontSizeMultiplier={1.4}>
           {t('receipts.number', { number: receipt.number })}
         </AppText>
         {!voided && (

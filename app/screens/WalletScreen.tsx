@@ -21,7 +21,7 @@ export function WalletScreen({ navigation, route }: ScreenProps<'Wallet'>): Reac
   return (
     <Screen scroll={false}>
       <View style={styles.segments}>
-        <BarText>
+        <BarText most={1.25}>
           <Segments
             label={t('wallet.segmentsLabel')}
             options={SEGMENTS.map(value => ({ value, label: t(`wallet.segments.${value}`) }))}

@@ -17,7 +17,7 @@ test('a new shopper goes from Welcome to a barcode, and a refused push registrat
   expect(screen.getByText('Enter an address such as name@example.com.')).toBeOnTheScreen();
   await type('E-mail', email);
   await press('Send me a code');
-  await screen.findByText('Check your e-mail');
+  await screen.findByText('Check your inbox');
   await type('6-digit code', await server.mailedCode(email));
   await press('Continue');
 
@@ -48,7 +48,7 @@ test("a guest is asked to sign in, and the app makes none of a shopper's request
   const phone = await openPhone({ shopper: 'guest' });
   await renderApp(phone, '/kitty');
   await press('Sign in');
-  expect(await screen.findByText('What is your e-mail?')).toBeOnTheScreen();
+  expect(await screen.findByText('What is your e\u2011mail?')).toBeOnTheScreen();
   expect(phone.requests.filter(request => request !== 'GET /api/settings')).toEqual([]);
 });
 

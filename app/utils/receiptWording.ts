@@ -14,6 +14,10 @@ export const savedCentsOf = ({ discountCents, voucherCents }: Receipt): number =
 
 export const refundedCentsOf = ({ refunds }: Receipt): number => sumOf(refunds, refund => refund.refundCents);
 
+/** A cancelled sale has added nothing to the kitty. */
+export const standingTotalsOf = (receipt: Receipt): Receipt =>
+  receipt.status === 'voided' ? { ...receipt, kittyEarnedCents: 0 } : receipt;
+
 /** The small print under a line's name: its quantity, and how much of it has come back. */
 export function lineDetail(line: TotalsLine, { refunds }: Receipt, wording: Wording): string {
   const count = sumOf(refunds, refund => sumOf(refund.lines, ({ id, qty }) => (id === line.id ? qty : 0)));

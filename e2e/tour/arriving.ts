@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import type { Visit } from './visit';
 
 /** A guest looks around, makes an account, and finds every list empty. */
@@ -35,6 +36,7 @@ export const arriving = async ({ page, server, t, stop, press, tab, button }: Vi
   await press(t('pay.cards.add'));
   await press(t('pay.form.save'));
   await stop('bank-card-form', t('pay.form.errors.number'));
+  await expect(page.getByLabel(t('pay.form.number'))).toBeFocused();
 
   await page.goto('/wallet');
   await stop('receipts-empty', t('receipts.empty.title'));
@@ -43,8 +45,9 @@ export const arriving = async ({ page, server, t, stop, press, tab, button }: Vi
   await page.getByLabel(t('wallet.form.retailer')).fill('Librairie du Canal');
   await page.getByLabel(t('wallet.form.number')).fill('4006381333931');
   await stop('other-card-form', t('wallet.form.format'));
+  await page.route('**/api/cards', route => (route.request().method() === 'POST' ? route.fulfill({ status: 503 }) : route.fallback()));
   await press(t('wallet.form.save'));
-  await stop('other-cards', t('wallet.note'));
+  await stop('other-cards', page.getByText(t('wallet.waiting'), { exact: true }));
   await button('Librairie du Canal').click();
   await stop('other-card', page.getByText(t('wallet.cardNote'), { exact: true }));
 

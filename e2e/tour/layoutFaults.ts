@@ -22,6 +22,14 @@ export const layoutFaults = ({ domains, wholeWords }: { domains: string[]; whole
     if (sticksOut(box) && !inCarousel(control)) faults.add(`off the side: ${nameOf(control)}`);
   }
 
+  const ruler = document.createElement('canvas').getContext('2d')!;
+  for (const input of [...document.querySelectorAll('input')].filter(isShown)) {
+    const { font, paddingLeft, paddingRight } = getComputedStyle(input);
+    ruler.font = font;
+    const room = input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
+    if (wholeWords && ruler.measureText(input.placeholder).width > room) faults.add(`cut placeholder: ${input.placeholder}`);
+  }
+
   for (const element of [...document.querySelectorAll('#root *, [role=dialog] *')].filter(isShown)) {
     const texts = [...element.childNodes].filter(node => node instanceof Text);
     const said = [...texts.map(text => text.data), element.getAttribute('aria-label'), element.getAttribute('placeholder')].join(' ');

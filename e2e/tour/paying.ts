@@ -69,6 +69,7 @@ export const paying = async ({ page, server, t, stop, press, tab, enterAsRegular
   await page.reload();
   await stop('receipt-voided', t('receipts.voidedText'));
   await expect(page.getByText(t('receipts.payment.debit', { day: '' }))).toHaveCount(0);
+  await expect(page.getByText(t('receipts.totals.kittyEarned'))).toHaveCount(0);
 
   await page.goto('/pay');
   const slow = await ringUp();

@@ -23,7 +23,7 @@ interface Props {
 /** Goes under a line: what each offer gave it, and why one gave less or nothing. */
 export function LineOffers({ line, outcomes, onActivate, settled = false }: Props): ReactElement | null {
   const wording = useWording();
-  const { colors, tones } = useTheme();
+  const { colors, tones, largeText } = useTheme();
   const rows = lineOfferRows(line, wording);
   const remarks = lineRemarks(line, outcomes, settled, wording);
   if (rows.length + remarks.length === 0) return null;
@@ -36,8 +36,10 @@ export function LineOffers({ line, outcomes, onActivate, settled = false }: Prop
       ))}
       {remarks.map(({ offerId, title, text, missed }) => (
         <View key={offerId} style={styles.remark}>
-          <View style={styles.words}>
-            <Icon name={missed ? 'local-offer' : 'info-outline'} size={16} color={missed ? tones.primary.text : colors.muted} />
+          <View style={[styles.words, largeText && styles.wholeLine]}>
+            {!largeText && (
+              <Icon name={missed ? 'local-offer' : 'info-outline'} size={16} color={missed ? tones.primary.text : colors.muted} />
+            )}
             <AppText variant="caption" tone={missed ? 'primary' : 'muted'} style={styles.text}>
               {text}
             </AppText>
@@ -61,5 +63,6 @@ const styles = StyleSheet.create({
   offers: { gap: space.xs },
   remark: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', flexDirection: 'row', gap: space.xs },
+  wholeLine: { flexBasis: '100%' },
   text: { flex: 1 },
 });

@@ -12,11 +12,11 @@ export const accountEn = {
     lapsed: 'Please sign in again. Your basket and unsent changes are kept on this phone.',
   },
   signIn: {
-    emailTitle: 'What is your e-mail?',
+    emailTitle: 'What is your e\u2011mail?',
     emailHint: 'We will send you a 6-digit code. If you are new, it creates your account.',
     passwordTitle: 'Welcome back',
-    passwordHint: 'Sign in with your e-mail and password.',
-    codeTitle: 'Check your e-mail',
+    passwordHint: 'Sign in with your e\u2011mail and password.',
+    codeTitle: 'Check your inbox',
     codeHint: 'We sent a 6-digit code to {{email}}. It lasts 10 minutes.',
     email: 'E-mail',
     password: 'Password',
@@ -39,7 +39,7 @@ export const accountEn = {
     shortPassword: 'Choose a password of at least {{min}} characters.',
   },
   onboarding: {
-    title: 'Set up your account',
+    title: 'Your account',
     step: 'Step {{step}} of {{count}}',
     storeTitle: 'Where do you usually shop?',
     storeChosen: 'Your store: {{name}}',

@@ -9,6 +9,7 @@ export const commonEn = {
   done: 'Done',
   loading: 'Loading',
   save: 'Save',
+  search: 'Search',
   signIn: 'Sign in',
   tryAgain: 'Try again',
   undo: 'Undo',

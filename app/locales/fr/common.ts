@@ -11,6 +11,7 @@ export const commonFr: typeof commonEn = {
   done: 'Terminé',
   loading: 'Chargement',
   save: 'Enregistrer',
+  search: 'Rechercher',
   signIn: 'Se connecter',
   tryAgain: 'Réessayer',
   undo: 'Annuler',

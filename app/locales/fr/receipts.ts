@@ -2,7 +2,7 @@ import type { receiptsEn } from '../en/receipts';
 
 export const receiptsFr: typeof receiptsEn = {
   title: 'Ticket de caisse',
-  number: 'Ticket n°\u00a0{{number}}',
+  number: 'Ticket\u00a0n° {{number}}',
   empty: { title: 'Aucun ticket pour le moment', hint: 'Présentez votre carte en caisse\u00a0: votre ticket apparaîtra ici.' },
   items_one: '{{count}} article',
   items_other: '{{count}} articles',

@@ -43,10 +43,11 @@ export function OtherCardList(): ReactElement {
             icon={card.format === 'qr' ? 'qr-code-2' : 'loyalty'}
             title={card.retailer}
             subtitle={card.number}
-            trailing={(card.waiting || card.unsentPhoto !== undefined) && <Badge label={t('wallet.waiting')} />}
             onPress={() => navigation.navigate('OtherCard', { cardId: card.id })}
             last
-          />
+          >
+            {(card.waiting || card.unsentPhoto !== undefined) && <Badge label={t('wallet.waiting')} />}
+          </ListRow>
         </Card>
       )}
       empty={{ icon: 'loyalty', title: t('wallet.emptyTitle'), hint: t('wallet.emptyHint'), action: add }}

@@ -8,7 +8,11 @@ export function benefitText({ discountType, value }: Pick<Offer, 'discountType' 
 }
 
 export function datesText({ validFrom, validTo }: Offer, state: OfferState, { t, format }: Wording): string {
-  const days = { from: format.day(validFrom, 'dayMonth'), to: format.day(validTo, 'dayMonth') };
+  const from = format.day(validFrom, 'dayMonth');
+  const oneMonth = format.day(validFrom, 'month') === format.day(validTo, 'month');
+  // "4 to 10 January". Both languages put the day first.
+  const days = { from: oneMonth ? from.replace(/\s.*/, '') : from, to: format.day(validTo, 'dayMonth') };
+  if (validFrom === validTo && state !== 'expired') return t('offers.dates.oneDay', days);
   return t(state === 'expired' ? 'offers.dates.ended' : 'offers.dates.span', days);
 }
 

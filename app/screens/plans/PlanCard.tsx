@@ -22,10 +22,12 @@ function InstalmentRow({ instalment: { dueDate, retryDate, status, amountCents }
     <View role="listitem" style={styles.instalment}>
       <View style={styles.row}>
         <AppText style={styles.day}>{format.day(dueDate, 'medium')}</AppText>
-        <Badge tone={TONES[status]} label={t(`pay.plans.instalment.${status}`)} />
-        <AppText variant="strong" style={styles.amount}>
-          {format.money(amountCents)}
-        </AppText>
+        <View style={styles.standing}>
+          <Badge tone={TONES[status]} label={t(`pay.plans.instalment.${status}`)} />
+          <AppText variant="strong" style={styles.amount}>
+            {format.money(amountCents)}
+          </AppText>
+        </View>
       </View>
       {status === 'failed' && retryDate && (
         <AppText variant="small" tone="danger">
@@ -68,5 +70,14 @@ const useStyles = themedStyles(({ colors }) => ({
   instalment: { paddingVertical: space.sm, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   day: { flexGrow: 1 },
+  standing: {
+    marginLeft: 'auto',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: space.sm,
+  },
   amount: { minWidth: 64, textAlign: 'right' },
 }));

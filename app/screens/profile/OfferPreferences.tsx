@@ -30,16 +30,16 @@ export function OfferPreferences({ user }: { user: Shopper }): ReactElement {
 
   return (
     <Section title={t('account.profile.offers')} hint={t('account.profile.offersHint')}>
+      <QueryState query={offered}>
+        {categories =>
+          categories.length + preferred.length > 0 ? (
+            <ChipRow wrap>{chips(categories)}</ChipRow>
+          ) : (
+            <AppText tone="muted">{t('account.profile.noCategories')}</AppText>
+          )
+        }
+      </QueryState>
       <Card>
-        <QueryState query={offered}>
-          {categories =>
-            categories.length + preferred.length > 0 ? (
-              <ChipRow wrap>{chips(categories)}</ChipRow>
-            ) : (
-              <AppText tone="muted">{t('account.profile.noCategories')}</AppText>
-            )
-          }
-        </QueryState>
         <SwitchRow
           title={t('account.profile.useReceipts')}
           subtitle={t('account.profile.useReceiptsHint')}

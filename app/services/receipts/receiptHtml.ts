@@ -1,6 +1,6 @@
 import type { Receipt } from '@loyalty/core/api/receipts';
 import type { TotalsLine } from '@loyalty/core/api/totals';
-import { lineDetail, receiptSections, savedCentsOf } from '../../utils/receiptWording';
+import { lineDetail, receiptSections, savedCentsOf, standingTotalsOf } from '../../utils/receiptWording';
 import { lineOfferRows, lineRemarks, totalsRows, type AmountRow, type Wording } from '../../utils/totalsWording';
 
 const STYLE = `
@@ -47,7 +47,7 @@ export function receiptHtml(receipt: Receipt, wording: Wording): string {
     notice ? `<p>${tag('strong', notice)}</p>` : '',
     '<table>',
     ...receipt.lines.map(line => rowGroup(lineRows(line, receipt, wording))),
-    rowGroup(totalsRows(receipt, true, wording)),
+    rowGroup(totalsRows(standingTotalsOf(receipt), true, wording)),
     '</table>',
     ...receiptSections(receipt, wording).map(({ title, rows }) => `${tag('h2', title)}<table>${rowGroup(rows)}</table>`),
     '</body></html>',
