@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState, type CSSProperties, type ReactElement } from 'react';
-import type { CameraFeedProps } from './cameraProps';
+import type { Box, CameraFeedProps } from './cameraProps';
 import type { DecodedCode, FrameRequest } from './decodePicture';
 
 const PAUSE_BETWEEN_FRAMES_MS = 80;
@@ -10,7 +10,7 @@ const FILL: CSSProperties = { position: 'absolute', width: '100%', height: '100%
 const stop = (stream: MediaStream): void => stream.getTracks().forEach(track => track.stop());
 
 /** Where `drawn` lies on the camera's picture, which is centred and scaled to cover the video. */
-function areaUnder(drawn: Pick<DOMRect, 'x' | 'y' | 'width' | 'height'>, video: HTMLVideoElement): DOMRect {
+function areaUnder(drawn: Box, video: HTMLVideoElement): DOMRect {
   const view = video.getBoundingClientRect();
   const scale = Math.min(video.videoWidth / view.width, video.videoHeight / view.height);
   const x = video.videoWidth / 2 + (drawn.x - view.x - view.width / 2) * scale;
