@@ -34,7 +34,7 @@ export default {
   projects: [
     {
       displayName: 'node',
-      roots: ['<rootDir>/core', '<rootDir>/server', '<rootDir>/till'],
+      roots: ['<rootDir>/core', '<rootDir>/server', '<rootDir>/till', '<rootDir>/scripts'],
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: process.env.TEST_DATABASE_URL ? [] : ['\\.pg\\.test\\.ts$'],
       transform: { '\\.[jt]sx?$': swc },
