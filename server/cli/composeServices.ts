@@ -46,7 +46,8 @@ const compose = async (platform: Platform, mailer: Mailer) => {
 
   const offerReports = new OfferReportService(platform, reference);
   jobs.push(offerReports.retireJob, newWeekJob(platform, reference));
-  hooks.push(offerReports.hooks);
+  // The sessions come last, since every other sign-out waits for the lock that they take.
+  hooks.push(offerReports.hooks, sessions.ownHooks);
 
   return {
     platform,

@@ -5,9 +5,21 @@ import { promisify } from 'node:util';
 import { makeLoyaltyNumber } from '@loyalty/core/barcodes/shopperCodes';
 import { postgresProgram } from '../../scripts/support/postgresCluster';
 import { SQL_PLACEMENTS } from '../database/shardingRules';
-import { ShopperTransaction } from '../database/transaction';
+import { ShopperTransaction } from '../database/shopperTransaction';
+import { lockBasket } from '../repositories/basketRepository';
 import { INVALID_CODES_PER_MINUTE } from '../services/tills/tillKeyService';
-import { addBankCard, BUTTER, buyButter, type CornerShop, newRegular, openCornerShop, TICKET, uploadPhoto } from '../testing/cornerShop';
+import {
+  addBankCard,
+  BUTTER,
+  buyButter,
+  type CornerShop,
+  newRegular,
+  openCornerShop,
+  type Regular,
+  TICKET,
+  uploadPhoto,
+} from '../testing/cornerShop';
+import type { TestClient } from '../testing/testClient';
 import { IS_CITUS, newServerDatabase, querying } from '../testing/testDatabase';
 import { TestServer, useTestServer } from '../testing/testServer';
 import { until } from '../testing/until';
@@ -52,6 +64,40 @@ describe('two servers on one database', () => {
     await shopper.call('POST /auth/logout');
     await first.admin.call('DELETE /admin/tills/:id', { params: { id: till.id } });
     expect(await statuses()).toEqual([401, 401]);
+  });
+
+  test.each([
+    ['signs the others out', (other: TestClient) => other.call('POST /auth/logout-others')],
+    ['deletes the account', (other: TestClient) => other.call('DELETE /account')],
+  ])('a phone that the other remembers is out at once when another %s', async (_, act) => {
+    const shopper = await first.newShopper();
+    const otherPhone = await first.newShopper({ email: shopper.email, password: undefined });
+    const status = async () => (await second.as(shopper.token).send('GET /receipts')).status;
+    expect([await status(), await status()]).toEqual([200, 200]);
+    await act(otherPhone);
+    expect(await status()).toBe(401);
+  });
+
+  test('a commit sees what the other changed after the quote', async () => {
+    const shopper = await first.newShopper();
+    const params = { ref: randomUUID() };
+    const { dueCents } = await shop.till.call('PUT /till/sales/:ref', { params, body: { code: shopper.cardNumber, lines: TICKET } });
+    const offer = (await shopper.call('GET /offers')).items.find(({ code }) => code === 'O1')!;
+    await second.as(shopper.token).call('POST /offers/:id/activate', { params: { id: offer.id } });
+    const { body } = await shop.till.send('POST /till/sales/:ref/commit', { params, body: { dueCents, tender: 'external' } });
+    expect(body).toMatchObject({ code: 'quote_changed', sale: { dueCents: dueCents - 100 } });
+  });
+
+  test('a scan of a locked basket holds up no other shopper', async () => {
+    const [held, free] = [await newRegular(first, shop), await newRegular(first, shop)];
+    const scan = ({ shopper, owned }: Regular) =>
+      shopper.call('POST /baskets/:id/lines', { params: { id: owned.baskets }, body: { opId: randomUUID(), code: BUTTER } });
+    let waiting: ReturnType<typeof scan> | undefined;
+    await second.db.forShopper(held.shopper.userId, [lockBasket(held.shopper.userId, held.owned.baskets)], async () => {
+      waiting = scan(held);
+      for (const qty of [2, 3, 4]) expect((await scan(free)).lines).toMatchObject([{ qty }]);
+    });
+    expect((await waiting)!.lines).toMatchObject([{ qty: 2 }]);
   });
 
   test('limits count across both', async () => {

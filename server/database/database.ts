@@ -1,11 +1,13 @@
 import type { Kysely } from 'kysely';
 import { shopperGone } from '../utils/refusal';
+import { CacheVersions } from './cacheVersions';
 import { type Engine, lenderOf } from './engine';
 import { kyselyOn, type Lender, LentQueries, type Queries } from './queries';
 import { SharedTrips } from './sharedTrips';
 import type { Call, RowsOf } from './statement';
 import type { Tables } from './tables';
-import { lockShopper, ShopperTransaction, transact, Transaction } from './transaction';
+import { isOutOfDate, type LockedShopper, lockShopper, ShopperTransaction } from './shopperTransaction';
+import { transact, Transaction } from './transaction';
 
 type ShopperWork<Reads, Result> = (tx: ShopperTransaction, reads: Reads) => Result | Promise<Result>;
 
@@ -14,7 +16,11 @@ export class Database extends LentQueries {
   /** Reads of cached tables, safe inside `forShopper`. */
   readonly aside: Queries;
   readonly embedded: boolean;
-  private readonly sharedReads = new SharedTrips(this);
+  readonly versions: CacheVersions;
+  /** Reads by key, which share a round trip with other requests' reads. */
+  readonly reads = new SharedTrips(this, 'reads');
+  /** Writes of one row that need no transaction, which share a round trip and a commit. */
+  readonly writes = new SharedTrips(this, 'writes');
   private readonly withClient: Lender;
   private readonly pooledKysely: Kysely<Tables>;
 
@@ -25,6 +31,7 @@ export class Database extends LentQueries {
     this.pooledKysely = kyselyOn(engine.pool);
     this.aside = new LentQueries(engine.aside);
     this.embedded = engine.embedded;
+    this.versions = new CacheVersions(this.aside, engine.embedded);
   }
 
   override get kysely(): Kysely<Tables> {
@@ -33,16 +40,11 @@ export class Database extends LentQueries {
 
   /** Queries that are waiting for a connection. */
   get queued(): number {
-    return this.engine.pool.waitingCount + this.sharedReads.backlog;
-  }
-
-  /** A read by key that shares its round trip with other requests' reads. Its values must be valid: they all fail together. */
-  read<Row>(call: Call<Row>): Promise<Row[]> {
-    return this.sharedReads.add(call);
+    return this.engine.pool.waitingCount + this.reads.backlog + this.writes.backlog;
   }
 
   transaction<Result>(work: (tx: Transaction) => Result | Promise<Result>): Promise<Result> {
-    return this.withClient(client => transact(new Transaction(client), work));
+    return transact(this.withClient, client => new Transaction(client), work);
   }
 
   /** Locks a shopper's row, then makes `reads`, all in the round trip of BEGIN. */
@@ -57,13 +59,33 @@ export class Database extends LentQueries {
     ...rest: [ShopperWork<never, Result>] | [readonly Call[], ShopperWork<never, Result>]
   ): Promise<Result> {
     const [reads, work] = rest.length === 1 ? [[], rest[0]] : rest;
-    return this.withClient(client =>
-      transact(new ShopperTransaction(client), async tx => {
+    return transact(
+      this.withClient,
+      client => new ShopperTransaction(client),
+      async tx => {
         const [[shopper], ...rows] = await tx.together(lockShopper(userId), ...reads);
         if (!shopper) throw shopperGone();
         tx.shopper = shopper;
         return work(tx, rows as never);
-      })
+      }
     );
+  }
+
+  /**
+   * `forShopper` without its first round trip, for a caller that has already read the shopper and then their rows. The lock is taken
+   * with the first statement. If the shopper has changed, or `work` refuses before that is known, nothing is written and `otherwise` runs.
+   */
+  async forSeenShopper<Result>(
+    seen: LockedShopper,
+    work: (tx: ShopperTransaction) => Result | Promise<Result>,
+    otherwise: () => Promise<Result>
+  ): Promise<Result> {
+    let tx: ShopperTransaction | undefined;
+    try {
+      return await transact(this.withClient, client => (tx = new ShopperTransaction(client, seen)), work);
+    } catch (error) {
+      if (isOutOfDate(error) || tx?.hasBegun === false) return otherwise();
+      throw error;
+    }
   }
 }

@@ -1,10 +1,11 @@
-import { sha256 } from '../utils/secrets';
+import { digestOf } from '../utils/secrets';
 
 /** A statement with its values, ready to send. */
 export interface Call<Row = unknown> {
   readonly name: string;
   readonly text: string;
   readonly values: readonly unknown[];
+  readonly mayWrite: boolean;
   /** Carries the row's type; never set. */
   readonly row?: Row;
 }
@@ -16,6 +17,7 @@ export type RowsOf<Calls extends readonly Call[]> = { -readonly [Index in keyof 
  * migration has added a column.
  */
 export const statement = <Values extends unknown[] = [], Row = never>(text: string): ((...values: Values) => Call<Row>) => {
-  const name = sha256(text).toString('base64url', 0, 9);
-  return (...values) => ({ name, text, values });
+  const name = digestOf(text, 12);
+  const mayWrite = !/^\s*(select|begin|commit)\b/.test(text);
+  return (...values) => ({ name, text, values, mayWrite });
 };

@@ -13,8 +13,6 @@ export const lockBasket = statement<[userId: string, id: string], StoredBasket>(
 
 export const lockLiveBasket = statement<[userId: string], StoredBasket>(`${SELECT} where user_id = $1 and ${LIVE} for update`);
 
-export const cardStatusOf = statement<[userId: string], { cardStatus: string | null }>('select card_status from users where user_id = $1');
-
 export const insertBasket = statement<[userId: string, id: string, storeId: string, now: Date, spotCheck: boolean], never>(
   `insert into baskets (user_id, id, store_id, status, version, created_at, edited_at, lines, edit_log, spot_check)
    values ($1, $2, $3, 'open', 1, $4, $4, '[]', '', $5)`
@@ -29,11 +27,13 @@ export const abandonOpenBasket = statement<[userId: string, id: string], never>(
   `update baskets set status = 'abandoned', version = version + 1 where user_id = $1 and id = $2 and status = 'open'`
 );
 
-/** Gives no row if the basket has changed since `version`. */
+/** Gives no row if the basket has changed since `version`, or its shopper since `revision`, or if another transaction has it locked. */
 export const saveEditedLines = statement<
-  [userId: string, id: string, version: number, lines: string, editLog: string, now: Date],
+  [userId: string, id: string, version: number, revision: number | null, lines: string, editLog: string, now: Date],
   { version: number }
 >(
-  `update baskets set lines = $4, edit_log = $5, edited_at = $6, version = version + 1
-   where user_id = $1 and id = $2 and version = $3 and status = 'open' returning version`
+  `update baskets set lines = $5, edit_log = $6, edited_at = $7, version = version + 1
+   where user_id = $1 and ($4::xid is null or exists (select from users where user_id = $1 and xmin = $4::xid)) and id = (
+     select id from baskets where user_id = $1 and id = $2 and version = $3 and status = 'open' for no key update skip locked)
+   returning version`
 );

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { KittyEntry } from '@loyalty/core/api/kitty';
 import { statement } from '../database/statement';
 import type { KittyEntriesTable } from '../database/tables/money';
-import type { ShopperTransaction } from '../database/transaction';
+import type { ShopperTransaction } from '../database/shopperTransaction';
 import { PAGE_LIMIT } from '../utils/paging';
 
 type KittyEntryRow = Omit<KittyEntriesTable, 'userId'>;

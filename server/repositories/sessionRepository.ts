@@ -6,7 +6,11 @@ export interface SessionHolder {
   accountId: string;
 }
 
-export const findSession = statement<[tokenHash: Buffer], SessionHolder & { lastUsedMs: number }>(
+export interface SessionRow extends SessionHolder {
+  lastUsedMs: number;
+}
+
+export const findSession = statement<[tokenHash: Buffer], SessionRow>(
   'select user_id, account_id, (extract(epoch from last_used_at) * 1000)::bigint as last_used_ms from sessions where token_hash = $1'
 );
 
@@ -18,10 +22,18 @@ export const touchSession = statement<[tokenHash: Buffer, now: Date]>('update se
 
 export const deleteSession = statement<[tokenHash: Buffer]>('delete from sessions where token_hash = $1');
 
-export const deleteSessionsOf = statement<[userId: string, exceptHash: Buffer | null]>(
-  'delete from sessions where user_id = $1 and token_hash is distinct from $2'
+export const deleteSessionsOf = statement<[userId: string, exceptHash: Buffer | null], { userId: string }>(
+  'delete from sessions where user_id = $1 and token_hash is distinct from $2 returning user_id'
 );
 
 export const moveSessions = statement<[fromUserId: string, toUserId: string]>('update sessions set user_id = $2 where user_id = $1');
 
 export const deleteSessionsIdleSince = statement<[instant: Date]>('delete from sessions where last_used_at < $1');
+
+export const noteSignOut = statement<[shopperGroup: string, version: number]>(
+  'insert into sign_outs (shopper_group, version) values ($1, $2) on conflict (shopper_group) do update set version = excluded.version'
+);
+
+export const signOutsAfter = statement<[version: number], { shopperGroup: string; version: number }>(
+  'select shopper_group, version from sign_outs where version > $1'
+);

@@ -52,7 +52,7 @@ export class Api {
     const answer = (request: FastifyRequest, reply: FastifyReply): Promise<unknown> =>
       attempt(request, reply).catch(async error => {
         if (!isShopperGone(error) || spec.consumes) throw error;
-        await this.gate.admit(request, spec.role);
+        await this.gate.admitAgain(request, spec.role);
         return attempt(request, reply);
       });
 

@@ -6,9 +6,7 @@ import { bearerOf } from './gate';
 
 export const mountEventRoutes = (api: Api, events: EventService, sessions: SessionService): void => {
   api.handle('GET /events', async ({ userId, query, request, reply }) => {
-    const gone = new AbortController();
-    reply.raw.once('close', () => reply.raw.writableEnded || gone.abort());
-    const page = await events.poll(userId, query.after, query.waitSeconds, gone.signal);
+    const page = await events.poll(userId, query.after, query.waitSeconds, giveUp => reply.raw.once('close', giveUp));
     // The phone may have been signed out while it waited.
     if (page.items.length > 0 && !(await sessions.holderOf(bearerOf(request)))) throw signedOut();
     return page;

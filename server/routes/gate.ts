@@ -56,6 +56,12 @@ export class Gate {
     throw unauthorised('unauthorised', `This route needs a valid ${role === 'till' ? 'till' : 'admin'} key`);
   }
 
+  /** For a request whose shopper has moved or gone since it was let in. */
+  admitAgain(request: FastifyRequest, role: Role): Promise<void> {
+    this.services.sessions.forget(bearerOf(request));
+    return this.admit(request, role);
+  }
+
   private async opens(request: FastifyRequest, role: Role, bearer: string): Promise<unknown> {
     if (role === 'shopper') {
       const holder = await this.services.sessions.holderOf(bearer);

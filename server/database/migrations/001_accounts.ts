@@ -10,6 +10,10 @@ create table cache_versions (
   version bigint not null
 );
 
+-- Tables that every sale writes have domains instead of checks, which PostgreSQL would parse and plan for each statement.
+create domain card_status as text check (value in ('active', 'blocked'));
+create domain not_negative as integer check (value >= 0);
+
 -- Every sale rewrites this row; the room left in each page keeps that from touching the index.
 create table users (
   user_id uuid primary key,
@@ -23,7 +27,7 @@ create table users (
   language text not null default 'en',
   use_receipts boolean not null default true,
   card_number text,
-  card_status text not null default 'active' check (card_status in ('active', 'blocked')),
+  card_status card_status not null default 'active',
   card_blocked_by_hand boolean not null default false,
   card_email text,
   kitty_balance_cents bigint not null default 0,
@@ -49,6 +53,11 @@ create table sessions (
   last_used_at timestamptz not null
 );
 create index sessions_by_user on sessions (user_id);
+
+create table sign_outs (
+  shopper_group text primary key,
+  version bigint not null
+);
 
 create table sign_in_guards (
   email_hash bytea primary key,

@@ -4,7 +4,7 @@ export const offersMigration = `
     offer_id uuid not null,
     activated_at timestamptz not null,
     ticket_times timestamptz[] not null default '{}',
-    uses integer not null default 0 check (uses >= 0),
+    uses not_negative not null default 0,
     discount_cents bigint not null default 0,
     kitty_cents bigint not null default 0,
     primary key (user_id, offer_id)

@@ -1,11 +1,15 @@
 export const moneyMigration = `
+create domain kitty_entry_type as text check (value in ('till_credit', 'cashback', 'spend', 'reversal'));
+create domain kitty_entry_status as text check (value in ('pending', 'confirmed', 'cancelled'));
+create domain sale_status as text check (value in ('open', 'pending', 'paid', 'voided', 'superseded'));
+
 create table kitty_entries (
   user_id uuid not null,
   created_at timestamptz not null,
   id uuid not null,
-  type text not null check (type in ('till_credit', 'cashback', 'spend', 'reversal')),
+  type kitty_entry_type not null,
   amount_cents integer not null,
-  status text not null check (status in ('pending', 'confirmed', 'cancelled')),
+  status kitty_entry_status not null,
   source_id text not null,
   label text not null,
   primary key (user_id, created_at, id)
@@ -65,19 +69,20 @@ create table refund_lookup (
   sale_id uuid not null
 );
 
+-- The low target keeps a long quote outside the row, which each change of state copies.
 create table sales (
   user_id uuid not null,
   id uuid not null,
   store_id uuid not null,
-  status text not null check (status in ('open', 'pending', 'paid', 'voided', 'superseded')),
+  status sale_status not null,
   paid_at timestamptz,
   ask_at timestamptz,
   debit_at timestamptz,
-  outstanding_cents integer not null check (outstanding_cents >= 0),
+  outstanding_cents not_negative not null,
   state json not null,
   quote text not null,
   primary key (user_id, id)
-);
+) with (toast_tuple_target = 1024);
 create index sales_receipts on sales (user_id, paid_at, id) where paid_at is not null;
 create index sales_to_recover on sales (ask_at) where ask_at is not null;
 create index sales_to_debit on sales (debit_at) where debit_at is not null;

@@ -45,6 +45,7 @@ export interface AccountTables {
   emailLookup: { email: string; userId: string };
   cardLookup: { cardNumber: string; userId: string };
   sessions: { tokenHash: Buffer; userId: string; accountId: string; lastUsedAt: Date };
+  signOuts: { shopperGroup: string; version: number };
   signInGuards: SignInGuardsTable;
   events: { userId: string; seq: number; createdAt: Date; happening: JSONColumnType<Happening> };
   tills: { id: string; storeId: string; name: string; keyHash: Buffer; createdAt: Date; revokedAt: Date | null; pausedUntil: Date | null };

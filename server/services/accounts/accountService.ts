@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { AccountChanges, LoyaltyCard, ShopperAccount } from '@loyalty/core/api/accounts';
 import { makeLoyaltyNumber } from '@loyalty/core/barcodes/shopperCodes';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import {
   claimCardNumber,
   deleteLookups,

@@ -1,4 +1,4 @@
-import { lockShopper, type ShopperTransaction } from '../../database/transaction';
+import { lockShopper, type ShopperTransaction } from '../../database/shopperTransaction';
 import {
   claimCardNumber,
   findUser,

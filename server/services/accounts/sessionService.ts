@@ -1,4 +1,5 @@
-import type { ShopperTransaction } from '../../database/transaction';
+import { LRUCache } from 'lru-cache';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import { deleteGuardsIdleSince, deleteWindowsEndedBy } from '../../repositories/guardRepository';
 import {
   deleteSession,
@@ -7,6 +8,7 @@ import {
   findSession,
   insertSession,
   type SessionHolder,
+  type SessionRow,
   touchSession,
 } from '../../repositories/sessionRepository';
 import { DAY_MS, HOUR_MS, shifted } from '../../utils/clock';
@@ -14,30 +16,47 @@ import type { Job } from '../../utils/job';
 import { randomSecret, sha256 } from '../../utils/secrets';
 import type { Platform } from '../platform';
 import type { ShopperHooks } from './shopperHooks';
+import { SignOuts } from './signOuts';
 
 const IDLE_LIMIT_MS = 90 * DAY_MS;
 /** Noting every use would make each request a write. */
 const TOUCH_AFTER_MS = HOUR_MS;
+const REMEMBERED_SESSIONS = 20_000;
 
 export class SessionService {
   readonly tidyJob: Job = { name: 'forget lapsed sign-ins', everySeconds: 3600, runDue: () => this.tidy() };
+  readonly ownHooks: ShopperHooks = { erase: tx => this.signOuts.announce(tx), moving: tx => this.signOuts.announce(tx) };
+  private readonly signOuts: SignOuts;
+  /** By token, each with the version of the sign-outs that was current before it was read. */
+  private readonly remembered = new LRUCache<string, { session: SessionRow; version: number }>({ max: REMEMBERED_SESSIONS });
 
   constructor(
     private readonly platform: Platform,
     private readonly hooks: readonly ShopperHooks[]
-  ) {}
+  ) {
+    this.signOuts = new SignOuts(platform.db);
+  }
 
-  /** Asks the database every time, so a sign-out holds at once on every process. */
   async holderOf(token: string): Promise<SessionHolder | undefined> {
     const { db, clock } = this.platform;
-    const tokenHash = sha256(token);
-    const [session] = await db.read(findSession(tokenHash));
-    if (!session) return undefined;
+    const { version, isAnySince } = await this.signOuts.soFar();
     const now = clock.now();
-    const idleMs = now.getTime() - session.lastUsedMs;
+    const known = this.remembered.get(token);
+    if (known && +now - known.session.lastUsedMs < TOUCH_AFTER_MS && !isAnySince(known.session.userId, known.version)) return known.session;
+
+    const tokenHash = sha256(token);
+    const [session] = await db.reads.run(findSession(tokenHash));
+    if (!session) return undefined;
+    const idleMs = +now - session.lastUsedMs;
     if (idleMs >= IDLE_LIMIT_MS) return undefined;
     if (idleMs >= TOUCH_AFTER_MS) await db.run(touchSession(tokenHash, now));
+    else this.remembered.set(token, { session, version });
     return session;
+  }
+
+  /** For a session found to be out of date before its change was announced. */
+  forget(token: string): void {
+    this.remembered.delete(token);
   }
 
   open(tx: ShopperTransaction, accountId: string): string {
@@ -47,16 +66,20 @@ export class SessionService {
   }
 
   signOut(userId: string, token: string): Promise<void> {
-    return this.platform.db.forShopper(userId, [deleteSession(sha256(token))], tx => this.tellDomains(tx));
+    return this.platform.db.forShopper(userId, [deleteSession(sha256(token))], async tx => {
+      await this.tellDomains(tx);
+      await this.signOuts.announce(tx);
+    });
   }
 
   signOutOthers(userId: string, token: string): Promise<void> {
     return this.platform.db.forShopper(userId, tx => this.endAll(tx, token));
   }
 
-  endAll(tx: ShopperTransaction, exceptToken?: string): Promise<void> {
-    tx.write(deleteSessionsOf(tx.shopper.userId, exceptToken === undefined ? null : sha256(exceptToken)));
-    return this.tellDomains(tx);
+  async endAll(tx: ShopperTransaction, exceptToken?: string): Promise<void> {
+    const ended = await tx.run(deleteSessionsOf(tx.shopper.userId, exceptToken === undefined ? null : sha256(exceptToken)));
+    await this.tellDomains(tx);
+    if (ended.length > 0) await this.signOuts.announce(tx);
   }
 
   private async tellDomains(tx: ShopperTransaction): Promise<void> {

@@ -1,4 +1,4 @@
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 
 type Hook = (tx: ShopperTransaction) => void | Promise<void>;
 

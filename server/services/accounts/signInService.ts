@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Language, ShopperAccount } from '@loyalty/core/api/accounts';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import { claimEmail, findUser, insertUser, updateUser, userIdOfEmail, type UserRow } from '../../repositories/accountRepository';
 import { badRequest, type Refusal, unavailable } from '../../utils/refusal';
 import type { Mail, Mailer } from '../mail/mailer';

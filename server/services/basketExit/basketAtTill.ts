@@ -1,7 +1,7 @@
 import type { CommitRequest, TillLine } from '@loyalty/core/api/till';
 import { linesAtFinish, type ScannedLine } from '@loyalty/core/basket/lines';
 import type { BasketExit, StoredBasket } from '../../database/tables/baskets';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import { lockLiveBasket } from '../../repositories/basketRepository';
 import { notFound } from '../../utils/refusal';
 import type { Shelf } from '../reference/shelf';

@@ -3,14 +3,14 @@ import type { SelfScanBasket } from '@loyalty/core/api/baskets';
 import type { Choice } from '@loyalty/core/api/payments';
 import { makeExitCode } from '@loyalty/core/barcodes/shopperCodes';
 import type { StoredBasket } from '../../database/tables/baskets';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import { bankCardsOf } from '../../repositories/bankCardRepository';
 import { basketById, lockBasket } from '../../repositories/basketRepository';
 import { insertTillCode } from '../../repositories/tillCodeRepository';
 import { DAY_MS, shifted } from '../../utils/clock';
-import { conflict, notFound, type Refusal } from '../../utils/refusal';
+import { conflict, type Refusal } from '../../utils/refusal';
 import { sha256 } from '../../utils/secrets';
-import { basketAnswer } from '../baskets/basketAnswer';
+import { basketAnswer, foundBasket } from '../baskets/basketAnswer';
 import { offerUsesOf } from '../offers/offersAtCheckout';
 import { checkChoice } from '../payments/choice';
 import { type Money, nowMs } from '../sales/money';
@@ -48,17 +48,11 @@ async function answerFor(money: Money, tx: ShopperTransaction, basket: StoredBas
   };
 }
 
-async function findBasket({ db }: Money, userId: string, id: string): Promise<StoredBasket> {
-  const basket = await db.one(basketById(userId, id));
-  if (!basket) throw notFound('basket_not_found', 'There is no such basket');
-  return basket;
-}
-
 /** Does one step on a basket under the lock, and answers with the basket. An exit that has run out is undone first. */
-async function onBasket(money: Money, { userId, id, storeId }: StoredBasket, step?: Step): Promise<SelfScanBasket> {
-  const books = await priceBooksOf(money, storeId);
+function onBasket(money: Money, userId: string, id: string, step?: Step): Promise<SelfScanBasket> {
   return money.db.forShopper(userId, [lockBasket(userId, id), offerUsesOf(userId)], async (tx, [[row], uses]) => {
-    const basket = row!;
+    const basket = foundBasket(row);
+    const books = await priceBooksOf(money, basket.storeId);
     const pricer = { ...books, queries: tx, shopper: tx.shopper, uses };
     if (hasLapsed(money, basket)) await openAgain(money, tx, basket);
     await step?.(tx, basket, pricer);
@@ -67,15 +61,15 @@ async function onBasket(money: Money, { userId, id, storeId }: StoredBasket, ste
 }
 
 /** A basket that is no longer open, as the phone shows it. */
-export const readExitBasket = (money: Money, basket: StoredBasket): Promise<SelfScanBasket> => onBasket(money, basket);
+export const readExitBasket = (money: Money, { userId, id }: StoredBasket): Promise<SelfScanBasket> => onBasket(money, userId, id);
 
 /** Freezes the prices and gives the exit code. Finishing again answers with the same code. */
 export async function finishBasket(money: Money, userId: string, id: string): Promise<SelfScanBasket> {
-  const found = await findBasket(money, userId, id);
+  foundBasket((await money.db.reads.run(basketById(userId, id)))[0]);
   const code = makeExitCode(randomBytes);
-  await money.db.run(insertTillCode(sha256(code), userId, shifted(money.clock.now(), EXIT_LOOKUP_MS), null, null));
+  await money.db.writes.run(insertTillCode(sha256(code), userId, shifted(money.clock.now(), EXIT_LOOKUP_MS), null, null));
 
-  return onBasket(money, found, (tx, basket, { shelf }) => {
+  return onBasket(money, userId, id, (tx, basket, { shelf }) => {
     if (basket.status === 'awaiting_payment') return;
     if (basket.status !== 'open') throw basketClosed();
     if (basket.lines.length === 0) throw conflict('basket_empty', 'Scan something first');
@@ -86,20 +80,20 @@ export async function finishBasket(money: Money, userId: string, id: string): Pr
   });
 }
 
-export const reopenBasket = async (money: Money, userId: string, id: string): Promise<SelfScanBasket> =>
-  onBasket(money, await findBasket(money, userId, id), async (tx, basket) => {
+export const reopenBasket = (money: Money, userId: string, id: string): Promise<SelfScanBasket> =>
+  onBasket(money, userId, id, async (tx, basket) => {
     if (basket.status === 'awaiting_payment') await openAgain(money, tx, basket, money.clock.now());
     else if (basket.status !== 'open') throw basketClosed();
   });
 
 /** Records what the shopper agrees to pay, and how. After a decline this is what lets the till try again. */
-export const confirmBasket = async (
+export const confirmBasket = (
   money: Money,
   userId: string,
   id: string,
   request: Choice & { totalCents: number; dueCents?: number }
 ): Promise<SelfScanBasket> =>
-  onBasket(money, await findBasket(money, userId, id), async (tx, basket, pricer) => {
+  onBasket(money, userId, id, async (tx, basket, pricer) => {
     if (basket.status === 'open') throw conflict('basket_not_finished', 'Finish the basket first');
     if (basket.status !== 'awaiting_payment') throw basketClosed();
     if (basket.exit!.till === 'pending') throw salePending();

@@ -1,6 +1,6 @@
 import type { Totals } from '@loyalty/core/api/totals';
 import type { BasketExit, StoredBasket } from '../../database/tables/baskets';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import { updateExitBasket } from '../../repositories/basketExitRepository';
 import { lockBasket } from '../../repositories/basketRepository';
 import { saleOf } from '../../repositories/saleRepository';
@@ -29,8 +29,9 @@ export const basketOfSale = async (tx: ShopperTransaction, { userId, state }: Sa
   state.basketId ? tx.one(lockBasket(userId, state.basketId)) : undefined;
 
 export function saveBasket({ events }: Platform, tx: ShopperTransaction, basket: StoredBasket, changes: Partial<StoredBasket>): void {
-  const { userId, id, status, editedAt, lines, spotCheck, exit } = Object.assign(basket, changes, { version: basket.version + 1 });
-  tx.write(updateExitBasket(userId, id, status, editedAt, JSON.stringify(lines), spotCheck, exit && JSON.stringify(exit)));
+  const lines = changes.lines ? JSON.stringify(changes.lines) : null;
+  const { userId, id, status, editedAt, spotCheck, exit } = Object.assign(basket, changes, { version: basket.version + 1 });
+  tx.write(updateExitBasket(userId, id, status, editedAt, lines, spotCheck, exit && JSON.stringify(exit)));
   events.record(tx, { kind: 'basket', basketId: id });
 }
 

@@ -1,6 +1,12 @@
 import type { BasketLine, SelfScanBasket } from '@loyalty/core/api/baskets';
 import type { Totals } from '@loyalty/core/api/totals';
 import type { StoredBasket } from '../../database/tables/baskets';
+import { notFound } from '../../utils/refusal';
+
+export const foundBasket = (row: StoredBasket | undefined): StoredBasket => {
+  if (!row) throw notFound('basket_not_found', 'There is no such basket');
+  return row;
+};
 
 /** A basket as its routes answer, but for what belongs to its exit. `totals` are those of the row's lines. */
 export const basketAnswer = (row: StoredBasket, totals: Totals): SelfScanBasket => {

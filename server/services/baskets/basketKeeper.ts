@@ -4,12 +4,11 @@ import { ticketItemsOf, type ShelfPrices } from '@loyalty/core/basket/lines';
 import { dayOf } from '@loyalty/core/calendar';
 import { priceTicket } from '@loyalty/core/pricing/priceTicket';
 import { LRUCache } from 'lru-cache';
-import { SharedTrips } from '../../database/sharedTrips';
+import { type LockedShopper, readShopper } from '../../database/shopperTransaction';
 import type { StoredBasket } from '../../database/tables/baskets';
 import {
   abandonOpenBasket,
   basketById,
-  cardStatusOf,
   insertBasket,
   liveBasket,
   lockBasket,
@@ -17,15 +16,15 @@ import {
   saveEditedLines,
   takeUnclearedSpotCheck,
 } from '../../repositories/basketRepository';
-import { conflict, notFound } from '../../utils/refusal';
+import { conflict, notFound, shopperGone } from '../../utils/refusal';
 import { readExitBasket } from '../basketExit/basketOnPhone';
 import { offersForTicket, offerUsesOf } from '../offers/offersAtCheckout';
 import type { Money } from '../sales/money';
-import { basketAnswer } from './basketAnswer';
+import { basketAnswer, foundBasket } from './basketAnswer';
 import { editBasket, notOpenRefusal, type EditRefusal } from './editBasket';
 
 /** How many lines, over all baskets, a process keeps in memory. */
-const REMEMBERED_LINES = 200_000;
+const REMEMBERED_LINES = 100_000;
 const REMEMBERED_MS = 10 * 60_000;
 
 export interface BasketKeeper {
@@ -37,78 +36,71 @@ export interface BasketKeeper {
   editMany(userId: string, id: string, edits: BasketEdit[]): Promise<SelfScanBasket & { results: EditResult[] }>;
 }
 
-/** A basket, and what its prices depend on. */
+/** A basket, and what its prices depend on as of the shopper's revision. */
 interface Reading {
   row: StoredBasket;
   uses: Parameters<typeof offersForTicket>[2];
-  cardStatus?: string | null;
+  shopper: Pick<LockedShopper, 'cardStatus' | 'revision'>;
 }
 
 type Edited = Reading & { refusals: (EditRefusal | undefined)[] };
-
-const found = (row: StoredBasket | undefined): StoredBasket => {
-  if (!row) throw notFound('basket_not_found', 'There is no such basket');
-  return row;
-};
 
 const toError = ({ code, message, ...details }: EditRefusal): Error =>
   (/not_found|invalid/.test(code) ? notFound : conflict)(code, message, details);
 
 export const createBasketKeeper = (money: Money): BasketKeeper => {
   const { db, clock, settings, events, reference } = money;
-  // Each shopper's open basket as this process last saw it. It is only ever a guess: the write checks its version.
-  const lastSeen = new LRUCache<string, StoredBasket>({
+  // Each shopper's open basket as this process last saw it. It is only ever a guess: the write checks it.
+  const lastSeen = new LRUCache<string, Reading>({
     maxSize: REMEMBERED_LINES,
-    sizeCalculation: row => row.lines.length + 10,
+    sizeCalculation: ({ row }) => row.lines.length + 20,
     ttl: REMEMBERED_MS,
   });
 
-  const scans = new SharedTrips(db, 'writes');
-
-  const answer = async ({ row, uses, cardStatus }: Reading): Promise<SelfScanBasket> => {
-    if (row.status === 'open') lastSeen.set(row.userId, row);
+  const answer = async ({ row, uses, shopper }: Reading): Promise<SelfScanBasket> => {
+    if (row.status === 'open') lastSeen.set(row.userId, { row, uses, shopper });
     else lastSeen.delete(row.userId);
     if (row.exit) return readExitBasket(money, row);
-    const blocked = cardStatus === 'blocked';
+    const blocked = shopper.cardStatus === 'blocked';
     const offers = blocked ? [] : offersForTicket(await reference.offers(), row.lines, uses, dayOf(clock.now(), settings.timeZone));
     return basketAnswer(row, priceTicket({ items: ticketItemsOf(row.lines), offers, earnPct: blocked ? 0 : settings.earnPct }).totals);
   };
 
-  const applyTo = async (row: StoredBasket, edits: BasketEdit[], logRefusals: boolean) => {
+  const applyTo = async (row: StoredBasket, edits: BasketEdit[], logRefusals: boolean, revision: number | null) => {
     const shelf = await reference.shelf(row.storeId);
     const prices: ShelfPrices = { find: ean => shelf?.product(ean), templates: settings.scaleTemplates };
     const { lines, editLog, refusals } = editBasket(row, edits, prices, logRefusals);
     if (editLog === row.editLog) return { row, refusals };
     const editedAt = clock.now();
-    const save = saveEditedLines(row.userId, row.id, row.version, JSON.stringify(lines), editLog, editedAt);
+    const save = saveEditedLines(row.userId, row.id, row.version, revision, JSON.stringify(lines), editLog, editedAt);
     return { row: { ...row, lines, editLog, editedAt, version: row.version + 1 }, refusals, save };
   };
 
-  /** No lock, and one round trip and commit shared with other scans, when the basket is as this process left it. */
+  /** No lock, and one round trip and commit shared with other scans, when the basket and its shopper are as this process left them. */
   const editLastSeen = async (userId: string, id: string, edits: BasketEdit[], logRefusals: boolean): Promise<Edited | undefined> => {
     const guess = lastSeen.get(userId);
-    if (guess?.id !== id) return undefined;
-    const { save, ...edited } = await applyTo(guess, edits, logRefusals);
-    if (!save) return undefined;
-    const [saved, uses, [card]] = await Promise.all([scans.add(save), scans.add(offerUsesOf(userId)), scans.add(cardStatusOf(userId))]);
-    return saved.length > 0 ? { ...edited, uses, ...card } : undefined;
+    if (guess?.row.id !== id) return undefined;
+    const { uses, shopper } = guess;
+    const { save, row, refusals } = await applyTo(guess.row, edits, logRefusals, shopper.revision);
+    return save && (await db.writes.run(save)).length > 0 ? { row, refusals, uses, shopper } : undefined;
   };
 
   const edit = async (userId: string, id: string, edits: BasketEdit[], logRefusals: boolean): Promise<Edited> =>
     (await editLastSeen(userId, id, edits, logRefusals)) ??
     db.forShopper(userId, [lockBasket(userId, id), offerUsesOf(userId)], async (tx, [[row], uses]) => {
-      const { save, ...edited } = await applyTo(found(row), edits, logRefusals);
+      const { save, ...edited } = await applyTo(foundBasket(row), edits, logRefusals, null);
       if (save) tx.write(save);
-      return { ...edited, uses, cardStatus: tx.shopper.cardStatus };
+      return { ...edited, uses, shopper: tx.shopper };
     });
 
   const get: BasketKeeper['get'] = async (userId, id) => {
-    const [[row], uses, [card]] = await db.together(
+    const [[shopper], [row], uses] = await db.reads.together(
+      readShopper(userId),
       id ? basketById(userId, id) : liveBasket(userId),
-      offerUsesOf(userId),
-      cardStatusOf(userId)
+      offerUsesOf(userId)
     );
-    return answer({ row: found(row), uses, ...card });
+    if (!shopper) throw shopperGone();
+    return answer({ row: foundBasket(row), uses, shopper });
   };
 
   return {
@@ -136,7 +128,7 @@ export const createBasketKeeper = (money: Money): BasketKeeper => {
 
     discard: async (userId, id) => {
       await db.forShopper(userId, [lockBasket(userId, id)], async (tx, [[stored]]) => {
-        const row = found(stored);
+        const row = foundBasket(stored);
         if (row.status === 'abandoned') return;
         if (row.status !== 'open') throw toError(notOpenRefusal(row));
         tx.write(abandonOpenBasket(userId, id));

@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import type { EditRefusalCode } from '@loyalty/core/basket/edits';
+import { digestOf } from '../../utils/secrets';
 
 /**
  * A basket remembers its latest edits, so that one sent again gets the same result and changes nothing. An entry is 48 bits
@@ -22,7 +22,7 @@ const RESULTS: readonly LoggedResult[] = [
   'too_many_lines',
 ];
 
-export const logKeyOf = (opId: string): string => createHash('sha256').update(opId).digest('base64url').slice(0, ID_LENGTH);
+export const logKeyOf = (opId: string): string => digestOf(opId, ID_LENGTH);
 
 export const loggedResult = (log: string, key: string): LoggedResult | undefined => {
   const at = log.indexOf(key);

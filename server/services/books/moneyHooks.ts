@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sumOf } from '@loyalty/core/money';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import { bankCardsOf, moveProviderToken, releaseProviderToken } from '../../repositories/bankCardRepository';
 import { moveSaleLookup } from '../../repositories/saleLookupRepository';
 import { insertNobody, saleIdsOf, salesOnTheBooksOf, unsettledSalesOf } from '../../repositories/saleRepository';

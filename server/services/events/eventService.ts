@@ -1,7 +1,7 @@
 import type { Happening, ShopperEvent } from '@loyalty/core/api/events';
 import type { Database } from '../../database/database';
 import { SharedTrips } from '../../database/sharedTrips';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import { deleteEventsUpTo, type EventRow, eventsFrom, insertEvent, latestEvents } from '../../repositories/eventRepository';
 import { type Clock, SECOND_MS } from '../../utils/clock';
 import type { Log } from '../../utils/log';
@@ -10,6 +10,8 @@ import { Wakeups } from './wakeups';
 
 /** A shopper keeps between one and two times this many events, so no job has to scan the table. */
 const EVENTS_KEPT = 100;
+/** No phone shows a delay this short. */
+const GATHER_MS = 20;
 
 interface EventPage {
   items: ShopperEvent[];
@@ -32,7 +34,7 @@ export class EventService {
     private readonly clock: Clock,
     log: Log
   ) {
-    this.reads = new SharedTrips(db);
+    this.reads = new SharedTrips(db, 'reads', GATHER_MS);
     this.wakeups = new Wakeups(db, log);
   }
 
@@ -49,8 +51,8 @@ export class EventService {
     this.record(tx, { kind: 'notice', topic: notice.topic, text: noticeText(notice, tx.shopper.language) });
   }
 
-  /** Waits until the shopper has events after `after`, the time is up, or `signal` says that the phone has gone. */
-  async poll(userId: string, after: number | undefined, waitSeconds: number, signal: AbortSignal): Promise<EventPage> {
+  /** Waits until the shopper has events after `after`, the time is up, or the phone has gone. */
+  async poll(userId: string, after: number | undefined, waitSeconds: number, whenGone: (giveUp: () => void) => void): Promise<EventPage> {
     if (after === undefined) return this.latest(userId);
 
     let timeIsUp = waitSeconds === 0;
@@ -61,12 +63,12 @@ export class EventService {
     };
     const unsubscribe = this.wakeups.subscribe(userId, () => wake());
     const timer = setTimeout(giveUp, waitSeconds * SECOND_MS);
-    signal.addEventListener('abort', giveUp);
+    whenGone(giveUp);
     try {
       for (;;) {
         // Armed before the read, so that an event committed during it is not slept through.
         const woken = new Promise<void>(resolve => (wake = resolve));
-        const found = await this.reads.add(eventsFrom(userId, after));
+        const found = await this.reads.run(eventsFrom(userId, after));
         // A phone that is ahead of a restored database would otherwise miss events until their numbers caught up.
         if (after > 0 && found.length === 0) return { items: [], next: (await this.latest(userId)).next };
         const rows = found.filter(row => row.seq > after);

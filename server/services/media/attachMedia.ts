@@ -1,7 +1,7 @@
 import { idSchema } from '@loyalty/core/api/common';
 import { routeTarget } from '@loyalty/core/api/routeTarget';
 import type { MediaKind } from '../../database/tables/wallet';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import { countMediaUse, deleteIfUnused } from '../../repositories/mediaRepository';
 import { notFound, type Refusal } from '../../utils/refusal';
 

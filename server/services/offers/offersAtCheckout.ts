@@ -1,10 +1,10 @@
 import type { Offer } from '@loyalty/core/api/offers';
 import type { OfferOutcome } from '@loyalty/core/api/totals';
-import { addDays, weekNumberOf, type Day } from '@loyalty/core/calendar';
+import { daysBetween, weekNumberOf, type Day } from '@loyalty/core/calendar';
 import { ENDED_OFFER_DAYS, ticketOffersOf, wasApplied } from '@loyalty/core/pricing/offerState';
 import type { TicketOffer } from '@loyalty/core/pricing/ticket';
 import { foldVisit } from '@loyalty/core/ranking/habits';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import { addTicket, removeTicket, type OfferUsesRow, type TicketColumns } from '../../repositories/activationRepository';
 import { saveHabits, type HabitsRow } from '../../repositories/habitsRepository';
 import type { OfferBook } from '../reference/offerBook';
@@ -20,10 +20,9 @@ export function offersForTicket(
   day: Day
 ): TicketOffer[] {
   const onTicket = new Set<Offer>();
-  const oldest = addDays(day, -ENDED_OFFER_DAYS);
   for (const { ean } of items) {
     for (const offer of book.onProduct(ean)) {
-      if (offer.validTo < oldest) break;
+      if (offer.validTo < day && daysBetween(offer.validTo, day) > ENDED_OFFER_DAYS) break;
       onTicket.add(offer);
     }
   }

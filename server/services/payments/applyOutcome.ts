@@ -1,6 +1,6 @@
 import { afterFailure, afterPayment } from '@loyalty/core/instalments';
 import type { ProviderCall } from '../../database/tables/money';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import { DAY_MS } from '../../utils/clock';
 import { basketOfSale } from '../basketExit/exitBasket';
 import type { HabitsRow } from '../offers/offersAtCheckout';

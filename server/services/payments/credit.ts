@@ -1,6 +1,6 @@
 import type { CreditStanding } from '@loyalty/core/api/payments';
 import { type DebtPart, isCreditBlocked, outstandingOf, overdueOf } from '@loyalty/core/instalments';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import { type SaleHead, unsettledSalesOf } from '../../repositories/saleRepository';
 import { standingOf } from '../../repositories/tillCodeRepository';
 import type { Platform } from '../platform';

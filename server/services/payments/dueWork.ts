@@ -34,7 +34,7 @@ async function workOn(money: Money, userId: string, id: string): Promise<void> {
     saveSale(money, tx, sale);
     return { sale, stale, debits };
   });
-  await runCalls(money, await runCalls(money, sale, stale, recoverCall), debits);
+  await runCalls(money, await runCalls(money, sale, stale, { ask: recoverCall }), debits);
 }
 
 function dueSalesJob(money: Money, name: string, dueSales: DueSales): Job {

@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import type { Choice, LatestSale } from '@loyalty/core/api/payments';
 import { makePaymentToken } from '@loyalty/core/barcodes/shopperCodes';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import { bankCardsOf } from '../../repositories/bankCardRepository';
 import { deleteExpiredTillCodes, insertTillCode, latestSaleEventOf, standingOf } from '../../repositories/tillCodeRepository';
 import { HOUR_MS, SECOND_MS, shifted } from '../../utils/clock';
 import type { Job } from '../../utils/job';
 import { shopperGone } from '../../utils/refusal';
-import { sha256 } from '../../utils/secrets';
+import { digestOf, sha256 } from '../../utils/secrets';
 import type { Platform } from '../platform';
 import type { Money } from '../sales/money';
 import { checkChoice } from './choice';
@@ -26,7 +26,7 @@ export function killTokens(tx: ShopperTransaction, tokenChoice?: string): number
 
 export async function issueToken(money: Money, userId: string, asked: Choice): Promise<{ token: string; expiresInMs: number }> {
   const { db, clock } = money;
-  const [[shopper], cards] = await Promise.all([db.read(standingOf(userId)), db.read(bankCardsOf(userId))]);
+  const [[shopper], cards] = await db.reads.together(standingOf(userId), bankCardsOf(userId));
   if (!shopper) throw shopperGone();
   const choice = await checkChoice(money, db, shopper, cards, asked);
   const choiceText = JSON.stringify(choice);
@@ -34,7 +34,7 @@ export async function issueToken(money: Money, userId: string, asked: Choice): P
   // The choice that a shopper starts from, and returns to after each payment, has no digest: such a token needs no lock.
   const onDefaultCard = cards.some(card => card.isDefault && card.id === choice.paymentMethodId);
   const isPlain = choice.mode === 'immediate' && onDefaultCard && !choice.useKitty && !choice.voucherIds;
-  const digest = isPlain ? undefined : sha256(choiceText).toString('base64url', 0, 9);
+  const digest = isPlain ? undefined : digestOf(choiceText, 12);
   const epoch =
     digest === shopper.checkout.tokenChoice
       ? (shopper.checkout.tokenEpoch ?? 0)
@@ -45,7 +45,7 @@ export async function issueToken(money: Money, userId: string, asked: Choice): P
 
   for (;;) {
     const token = makePaymentToken(randomBytes);
-    const [isNew] = await money.lookups.add(insertTillCode(sha256(token), userId, shifted(clock.now(), TOKEN_MS), epoch, choiceText));
+    const [isNew] = await db.writes.run(insertTillCode(sha256(token), userId, shifted(clock.now(), TOKEN_MS), epoch, choiceText));
     if (isNew) return { token, expiresInMs: TOKEN_MS };
   }
 }

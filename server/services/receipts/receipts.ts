@@ -3,7 +3,7 @@ import type { Receipt } from '@loyalty/core/api/receipts';
 import type { RouteAnswer } from '@loyalty/core/api/routeTable';
 import type { TillReceipt } from '@loyalty/core/api/till';
 import { monthOf } from '@loyalty/core/calendar';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import { saleLookupsNumbered } from '../../repositories/saleLookupRepository';
 import { receiptPage, saleOf, type SaleRow } from '../../repositories/saleRepository';
 import { standingOf } from '../../repositories/tillCodeRepository';

@@ -3,24 +3,24 @@ import type { CommitRequest, TillSale } from '@loyalty/core/api/till';
 import { debitsOf, openParts, outstandingOf } from '@loyalty/core/instalments';
 import { sumOf } from '@loyalty/core/money';
 import type { ProviderCall, SalePayment } from '../../database/tables/money';
-import type { ShopperTransaction } from '../../database/transaction';
-import { type BankCardRow, bankCardsOf } from '../../repositories/bankCardRepository';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
+import type { BankCardRow } from '../../repositories/bankCardRepository';
 import type { StoredBasket } from '../../database/tables/baskets';
-import { saleOf, unsettledSalesOf } from '../../repositories/saleRepository';
+import { unsettledSalesOf } from '../../repositories/saleRepository';
 import { conflict, declined, Refusal } from '../../utils/refusal';
 import { clearChecks } from '../basketExit/basketAtTill';
 import { basketOfSale, isConfirmedFor, salePending, saveBasket } from '../basketExit/exitBasket';
-import { offerUsesOf } from '../offers/offersAtCheckout';
 import { isExpired } from '../payments/choice';
 import { runCalls } from '../payments/runCalls';
 import { startCall } from '../payments/startCalls';
 import { type Money, nowMs, providerOf, todayOf } from './money';
 import { codeExpired } from './presentedCode';
 import { choiceOf, priceBooksOf, repriceSale } from './priceSale';
-import { owedOn, type Sale, saleFrom, saveSale } from './sale';
+import { owedOn, type Sale, saveSale } from './sale';
 import { checkRecalls } from './saleItems';
 import { refUsed, saleNotFound, type Till, tillTransactionId, withShopperOfSale } from './saleLookup';
 import { openChecksOf, tillSaleOf } from './saleView';
+import { onSale, type SeenSale } from './seenSale';
 import { declineSale, reserve, settleSale } from './settlement';
 
 const DECLINES: Readonly<Record<DeclineReason, string>> = {
@@ -91,13 +91,13 @@ async function takePayment(
   sale: Sale,
   basket: StoredBasket | undefined,
   tender: CommitRequest['tender'],
-  cards: readonly BankCardRow[]
+  { cards, habits }: SeenSale
 ): Promise<ProviderCall[]> {
   const { dueCents } = sale.quote.totals;
   const commit = { at: nowMs(money), day: todayOf(money), tender };
   if (tender === 'external' || dueCents === 0) {
     reserve(money, tx, sale, { ...commit, mode: tender === 'external' ? 'at_till' : 'immediate' });
-    await settleSale(money, tx, sale, basket);
+    await settleSale(money, tx, sale, basket, habits);
     return [];
   }
 
@@ -134,27 +134,29 @@ export async function commitSale(money: Money, till: Till, ref: string, request:
 
   const begun = await withShopperOfSale(money, id, async userId => {
     if (!userId) throw userId === null ? refUsed() : saleNotFound();
-    const reads = [saleOf(userId, id), offerUsesOf(userId), bankCardsOf(userId)] as const;
 
     // A refusal is returned, not thrown, where the transaction has something to keep: a cleared check or a new quote.
-    return money.db.forShopper(userId, reads, async (tx, [[row], uses, cards]) => {
-      if (!row) throw saleNotFound();
-      const sale = saleFrom(row);
-      if (sale.status !== 'open') return { sale, calls: repeatCommit(sale, request) };
+    return onSale(money, userId, id, async (tx, seen) => {
+      const { sale, uses, pricedWith } = seen;
+      if (!sale) throw saleNotFound();
+      if (sale.status !== 'open') return { sale, seen, calls: repeatCommit(sale, request) };
 
       const basket = await basketOfSale(tx, sale);
       if (basket) checkRecalls(basket.lines, shelf);
       if (basket && request.staff) clearChecks(money, tx, sale, basket, request.staff);
-      sale.quote = await repriceSale(money, { shelf, offers, queries: tx, shopper: tx.shopper, uses }, sale, basket);
-      const obstacle = obstacleTo(money, sale, basket, choiceOf(tx.shopper, sale, basket), request);
-      const calls = obstacle ? [] : await takePayment(money, tx, sale, basket, request.tender, cards);
+      const choice = choiceOf(tx.shopper, sale, basket);
+      // Baskets and vouchers can change without their shopper's revision.
+      const quoteStands = !basket && !choice?.voucherIds && pricedWith?.offers === offers && pricedWith.day === todayOf(money);
+      if (!quoteStands) sale.quote = await repriceSale(money, { shelf, offers, queries: tx, shopper: tx.shopper, uses }, sale, basket);
+      const obstacle = obstacleTo(money, sale, basket, choice, request);
+      const calls = obstacle ? [] : await takePayment(money, tx, sale, basket, request.tender, seen);
       saveSale(money, tx, sale);
-      return obstacle ?? { sale, calls };
+      return obstacle ?? { sale, seen, calls };
     });
   });
   if (begun instanceof Refusal) throw begun;
 
-  const sale = await runCalls(money, begun.sale, begun.calls);
+  const sale = await runCalls(money, begun.sale, begun.calls, { seen: begun.seen });
   if (sale.status === 'open') throw declinedFor(sale.state.declined ?? 'card_declined');
   // Another request may have moved the sale on while the provider was thinking.
   repeatCommit(sale, request);

@@ -1,24 +1,23 @@
 import { type Day, dayOf } from '@loyalty/core/calendar';
 import { LRUCache } from 'lru-cache';
-import { SharedTrips } from '../../database/sharedTrips';
 import { conflict } from '../../utils/refusal';
 import type { Platform } from '../platform';
 import { loadProvider } from '../provider/loadProvider';
 import { LocalProvider } from '../provider/localProvider';
 import type { PaymentProvider } from '../provider/paymentProvider';
 import type { ReferenceData } from '../reference/referenceData';
+import type { SeenSale } from './seenSale';
 
-const REMEMBERED_SALES = 20_000;
+/** How many lines, over all open sales, a process keeps in memory. */
+const REMEMBERED_LINES = 50_000;
 
 /** What sales, payments, receipts and the basket's exit are all handed. */
 export interface Money extends Platform {
   readonly reference: ReferenceData;
   /** Absent while phone payment is off. */
   readonly provider: PaymentProvider | undefined;
-  /** Writes look-up rows, which come before a shopper's transaction and are harmless if nothing follows. */
-  readonly lookups: SharedTrips;
-  /** The shopper of each sale that this process has just quoted, which saves its commit a look-up. */
-  readonly recentSales: LRUCache<string, string>;
+  /** Each open sale as this process last quoted it, which saves its commit every read. */
+  readonly recentSales: LRUCache<string, SeenSale>;
 }
 
 export async function openMoney(platform: Platform, reference: ReferenceData): Promise<Money> {
@@ -28,8 +27,7 @@ export async function openMoney(platform: Platform, reference: ReferenceData): P
     ...platform,
     reference,
     provider,
-    lookups: new SharedTrips(platform.db, 'writes'),
-    recentSales: new LRUCache({ max: REMEMBERED_SALES }),
+    recentSales: new LRUCache({ maxSize: REMEMBERED_LINES, sizeCalculation: ({ sale }) => sale!.quote.facts.length + 20 }),
   };
 }
 

@@ -1,5 +1,5 @@
 import { recogniseShopperCode, type ShopperCode } from '@loyalty/core/barcodes/shopperCodes';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import { holderOfCard, tillCodeOf, type TillCodeRow } from '../../repositories/tillCodeRepository';
 import { MINUTE_MS } from '../../utils/clock';
 import { conflict, type Refusal, UnknownCode } from '../../utils/refusal';
@@ -32,12 +32,12 @@ export async function identifyCode({ db }: Money, scanned: string): Promise<Pres
   const code = recogniseShopperCode(scanned);
   if (!code) throw unknownCode();
   if (code.kind === 'loyalty') {
-    const [holder] = await db.read(holderOfCard(code.code));
+    const [holder] = await db.reads.run(holderOfCard(code.code));
     if (!holder) throw unknownCode();
     return { kind: code.kind, code: code.code, userId: holder.userId };
   }
   const hash = sha256(code.code);
-  const [row] = await db.read(tillCodeOf(hash));
+  const [row] = await db.reads.run(tillCodeOf(hash));
   return { kind: code.kind, code: code.code, userId: row?.userId, digest: hash.toString('base64url', 0, 12), row };
 }
 

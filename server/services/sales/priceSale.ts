@@ -13,7 +13,7 @@ import { type Money, todayOf } from './money';
 import type { Sale } from './sale';
 import { quotedItems, type SaleItem, saleItemsOf } from './saleItems';
 
-/** The cached tables that pricing reads. Fetch them before the transaction. */
+/** The cached tables that pricing reads. */
 interface PriceBooks {
   shelf: Shelf;
   offers: OfferBook;

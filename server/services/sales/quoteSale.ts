@@ -1,20 +1,21 @@
 import type { QuoteRequest, TillSale } from '@loyalty/core/api/till';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import type { StoredBasket } from '../../database/tables/baskets';
 import { saleOf } from '../../repositories/saleRepository';
 import { badRequest, conflict, isShopperGone } from '../../utils/refusal';
-import { sha256 } from '../../utils/secrets';
+import { digestOf } from '../../utils/secrets';
 import { basketOfSale, salePending } from '../basketExit/exitBasket';
 import { claimExitCode, correctBasket, takeLiveBasket } from '../basketExit/basketAtTill';
 import { offerUsesOf } from '../offers/offersAtCheckout';
 import type { Shelf } from '../reference/shelf';
-import type { Money } from './money';
+import { type Money, todayOf } from './money';
 import { claimToken, identifyCode, type PresentedCode, unknownCode } from './presentedCode';
 import { choiceOf, priceBooksOf, priceItems, repriceSale } from './priceSale';
 import { newSale, type Sale, saleFrom, saveSale } from './sale';
 import { resolveTillLines, saleItemsOf } from './saleItems';
 import { bindSale, refUsed, saleNotFound, type Till, tillTransactionId, withShopperOfSale } from './saleLookup';
 import { tillSaleOf } from './saleView';
+import { onSale, type SeenSale, seeSale } from './seenSale';
 
 const codeNeeded = (): Error => badRequest('code_needed', "A new sale needs the shopper's code");
 
@@ -41,23 +42,24 @@ async function present(
 /** Opens a sale, or replaces its code or its lines, and prices it. */
 export async function quoteSale(money: Money, till: Till, ref: string, request: QuoteRequest): Promise<TillSale> {
   const id = tillTransactionId(till, 'sale', ref);
-  const digest = sha256(JSON.stringify(request)).toString('base64url', 0, 12);
+  const digest = digestOf(JSON.stringify(request), 16);
   const books = await priceBooksOf(money, till.storeId);
   const presented = request.code === undefined ? undefined : await identifyCode(money, request.code);
 
-  const quoteFor = async (userId: string | null | undefined): Promise<TillSale> => {
+  const quoteFor = async (userId: string | null | undefined, known?: SeenSale): Promise<TillSale> => {
     if (userId === null) throw refUsed();
     if (userId === undefined) throw presented ? unknownCode(presented.kind) : codeNeeded();
 
-    return money.db.forShopper(userId, [saleOf(userId, id), offerUsesOf(userId)], async (tx, [[row], uses]) => {
-      if (row && row.status !== 'open') {
-        if (row.state.request === digest) return tillSaleOf(saleFrom(row));
-        throw row.status === 'pending' ? salePending() : refUsed();
+    const quote = async (tx: ShopperTransaction, seen: SeenSale): Promise<TillSale> => {
+      const { sale = newSale(userId, id, till), uses } = seen;
+      if (sale.status !== 'open') {
+        if (sale.state.request === digest) return tillSaleOf(sale);
+        throw sale.status === 'pending' ? salePending() : refUsed();
       }
       if (presented?.userId && presented.userId !== userId) throw conflict('other_shopper', 'This sale is open for another shopper');
-      if (!row && !presented) throw codeNeeded();
+      if (!seen.sale && !presented) throw codeNeeded();
 
-      const sale = row ? saleFrom(row) : newSale(userId, id, till);
+      const pricedWith = { offers: books.offers, day: todayOf(money) };
       const basket = await present(money, tx, sale, presented, request, books.shelf);
       const pricer = { shelf: books.shelf, offers: books.offers, queries: tx, shopper: tx.shopper, uses };
       // A correction can give lines new ids, so one that names the old ones cannot be applied twice.
@@ -70,15 +72,15 @@ export async function quoteSale(money: Money, till: Till, ref: string, request: 
       }
       sale.state.request = digest;
       saveSale(money, tx, sale);
-      tx.afterCommit(() => money.recentSales.set(id, userId));
+      tx.afterCommit(() => money.recentSales.set(id, { ...seen, sale, pricedWith }));
       return tillSaleOf(sale, basket);
-    });
+    };
+    return onSale(money, userId, id, quote, known);
   };
 
   if (!presented?.userId) return withShopperOfSale(money, id, quoteFor);
-  return quoteFor(await bindSale(money, till, id, presented.userId)).catch(error =>
-    Promise.reject(isShopperGone(error) ? unknownCode(presented.kind) : error)
-  );
+  const [userId, known] = await Promise.all([bindSale(money, till, id, presented.userId), seeSale(money, presented.userId, id)]);
+  return quoteFor(userId, known).catch(error => Promise.reject(isShopperGone(error) ? unknownCode(presented.kind) : error));
 }
 
 /** A sale's current state. An open one is priced afresh, since the shopper may have confirmed a choice since its quote. */

@@ -2,7 +2,7 @@ import type { TillRefund, TillRefundRequest } from '@loyalty/core/api/till';
 import { shrinkParts } from '@loyalty/core/instalments';
 import { type ReturnedLine, returnedShare, workOutRefund } from '@loyalty/core/refunds';
 import type { ProviderCall, SaleRefund } from '../../database/tables/money';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import { bindRefund, refundLookupOf } from '../../repositories/saleLookupRepository';
 import { saleOf } from '../../repositories/saleRepository';
 import { conflict, notFound } from '../../utils/refusal';
@@ -89,7 +89,7 @@ export async function refundSale(money: Money, till: Till, ref: string, request:
   const refundIn = ({ state }: Sale): SaleRefund | undefined => state.refunds?.find(refund => refund.id === id);
   const callsIn = ({ state }: Sale): ProviderCall[] => state.calls?.filter(call => call.requestId === id) ?? [];
 
-  const [userId, [bound]] = await Promise.all([lookUpShopper(money, saleId), money.db.read(refundLookupOf(id))]);
+  const [userId, [bound]] = await Promise.all([lookUpShopper(money, saleId), money.db.reads.run(refundLookupOf(id))]);
   if (bound && bound.saleId !== saleId) throw refUsed();
   const row = userId && (await money.db.forShopper(userId, [saleOf(userId, saleId)], (_tx, [[found]]) => found));
   if (!row || !hasReceipt(row)) throw receiptNotFound();

@@ -1,7 +1,7 @@
+import { hash } from 'node:crypto';
 import { insertSaleLookup, moveSaleLookup, saleLookupOf } from '../../repositories/saleLookupRepository';
 import { saleHeadOf } from '../../repositories/saleRepository';
 import { conflict, isShopperGone, notFound, type Refusal } from '../../utils/refusal';
-import { sha256 } from '../../utils/secrets';
 import type { Money } from './money';
 import { newSale, saveSale } from './sale';
 
@@ -15,7 +15,7 @@ const RECEIPT_NUMBERS = 10n ** BigInt(RECEIPT_NUMBER_DIGITS);
 
 /** A version 8 UUID made from a till's reference, so that a repeated request names the same row on any process. */
 export function tillTransactionId(till: Till, kind: 'sale' | 'refund', ref: string): string {
-  const hex = sha256(`${till.id} ${kind} ${ref}`).toString('hex');
+  const hex = hash('sha256', `${till.id} ${kind} ${ref}`);
   return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(13, 16)}-a${hex.slice(17, 20)}-${hex.slice(20, 32)}`;
 }
 
@@ -29,7 +29,7 @@ export const saleNotFound = (): Refusal => notFound('sale_not_found', 'This till
 
 /** Undefined for a reference that was never seen, null for one that is closed without a sale. */
 export const lookUpShopper = async (money: Money, saleId: string): Promise<string | null | undefined> =>
-  (await money.db.read(saleLookupOf(receiptNumberOf(saleId), saleId)))[0]?.userId;
+  (await money.db.reads.run(saleLookupOf(receiptNumberOf(saleId), saleId)))[0]?.userId;
 
 /** Runs `work` for the sale's shopper. Deleting an account moves its sales, so a remembered shopper may be gone. */
 export async function withShopperOfSale<Result>(
@@ -38,7 +38,7 @@ export async function withShopperOfSale<Result>(
   work: (userId: string | null | undefined) => Promise<Result>
 ): Promise<Result> {
   try {
-    return await work(money.recentSales.get(saleId) ?? (await lookUpShopper(money, saleId)));
+    return await work(money.recentSales.get(saleId)?.shopper.userId ?? (await lookUpShopper(money, saleId)));
   } catch (error) {
     if (!isShopperGone(error)) throw error;
     money.recentSales.delete(saleId);
@@ -60,9 +60,9 @@ const supersede = (money: Money, till: Till, saleId: string, userId: string): Pr
  * points. A reference whose first code was refused has no sale, and can serve the next shopper.
  */
 export async function bindSale(money: Money, till: Till, saleId: string, userId: string | null): Promise<string | null> {
-  if (userId && money.recentSales.get(saleId) === userId) return userId;
+  if (userId && money.recentSales.get(saleId)?.shopper.userId === userId) return userId;
   const number = receiptNumberOf(saleId);
-  const [isNew] = await money.lookups.add(insertSaleLookup(number, saleId, userId));
+  const [isNew] = await money.db.writes.run(insertSaleLookup(number, saleId, userId));
   if (isNew) return userId;
   for (;;) {
     const bound = (await lookUpShopper(money, saleId)) ?? null;

@@ -2,7 +2,7 @@ import type { StaffCheck } from '@loyalty/core/api/baskets';
 import type { Happening } from '@loyalty/core/api/events';
 import type { PayMode } from '@loyalty/core/api/payments';
 import type { TillSale } from '@loyalty/core/api/till';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import type { StoredBasket } from '../../database/tables/baskets';
 import type { Platform } from '../platform';
 import { hasReceipt, type Sale } from './sale';

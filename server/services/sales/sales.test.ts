@@ -100,6 +100,25 @@ describe('a sale', () => {
     expect(body).toMatchObject({ dueCents: 3000, kittyEarnedCents: 0 });
   });
 
+  it('is priced again at its commit if an offer was changed, or the day ended, since the quote', async () => {
+    const product = await shop.newProduct(1000);
+    const offerId = await shop.newOffer(product, 'amount', 1, { days: 0 });
+    const buyer = await shop.newBuyer({ offerIds: [offerId] });
+    const sale = shop.newSale();
+    const quote = async () => (await sale.quote({ code: buyer.cardNumber, lines: [line(product)] })).body;
+    const changedTo = (was: number, dueCents: number) =>
+      expectRefusal(sale.commit(was, 'external'), 409, 'quote_changed', { sale: { dueCents } });
+
+    const { dueCents, offers } = await quote();
+    const row = [offers[0].code, 'Better', product, 'amount', 2, 'Grocery', server.today(), server.today()];
+    await server.importCsv('offers', `code,title,eans,discountType,value,category,validFrom,validTo\n${row}`);
+    await changedTo(dueCents, 800);
+
+    await quote();
+    await shop.advanceDays(1);
+    await changedTo(800, 1000);
+  });
+
   it('is hidden from other tills and other shoppers', async () => {
     const [buyer, other] = [await shop.newBuyer(), await shop.newBuyer()];
     const { id, sale } = await buyer.buy(worth(100), { mode: 'deferred', deferDays: 1 });

@@ -2,13 +2,13 @@ import type { DeclineReason } from '@loyalty/core/api/payments';
 import type { KittyEntry } from '@loyalty/core/api/kitty';
 import { type Day, monthOf } from '@loyalty/core/calendar';
 import type { SaleState } from '../../database/tables/money';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import type { StoredBasket } from '../../database/tables/baskets';
 import { addKittyEntry } from '../../repositories/kittyRepository';
 import { assignVouchers } from '../../repositories/voucherRepository';
 import { shifted } from '../../utils/clock';
 import { saveBasket } from '../basketExit/exitBasket';
-import { giveBackOffers, habitsOf, type HabitsRow, noteVisit, takeOffers } from '../offers/offersAtCheckout';
+import { giveBackOffers, type HabitsRow, noteVisit, takeOffers } from '../offers/offersAtCheckout';
 import { killTokens } from '../payments/tokens';
 import type { Money } from './money';
 import type { Sale } from './sale';
@@ -89,7 +89,7 @@ export async function settleSale(
   tx: ShopperTransaction,
   sale: Sale,
   basket: StoredBasket | undefined,
-  habits?: readonly HabitsRow[]
+  habits: readonly HabitsRow[]
 ): Promise<void> {
   const { totals, facts } = sale.quote;
   const { day } = sale.state.commit!;
@@ -103,7 +103,7 @@ export async function settleSale(
   killTokens(tx);
 
   const categories = facts.map(([category]) => category);
-  noteVisit(tx, habits ?? (await tx.run(habitsOf(sale.userId))), categories, day, money.settings.rankingHalfLifeWeeks);
+  noteVisit(tx, habits, categories, day, money.settings.rankingHalfLifeWeeks);
   if (basket?.exit) saveBasket(money, tx, basket, { status: 'paid', exit: { ...basket.exit, code: undefined, till: undefined } });
 
   tellPhone(money, tx, sale, 'paid');

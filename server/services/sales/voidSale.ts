@@ -2,7 +2,7 @@ import type { TillSale } from '@loyalty/core/api/till';
 import { shrinkParts } from '@loyalty/core/instalments';
 import { sumOf } from '@loyalty/core/money';
 import type { ProviderCall } from '../../database/tables/money';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import { saleOf } from '../../repositories/saleRepository';
 import { conflict, type Refusal } from '../../utils/refusal';
 import { basketOfSale, saveBasket } from '../basketExit/exitBasket';

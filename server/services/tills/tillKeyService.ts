@@ -26,7 +26,7 @@ export class TillKeyService {
 
   async tillOf(key: string): Promise<Till | undefined> {
     const known = await this.knownKeys();
-    const till = known.get(key) ?? (await this.platform.db.read(tillOfKey(sha256(key))))[0];
+    const till = known.get(key) ?? (await this.platform.db.reads.run(tillOfKey(sha256(key))))[0];
     if (till) known.set(key, till);
     return till;
   }

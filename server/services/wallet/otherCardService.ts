@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { OtherCard, OtherCardFields } from '@loyalty/core/api/wallet';
 import { LIMITS } from '@loyalty/core/limits';
 import { cardNumberProblem, likelyCardFormat } from '@loyalty/core/otherCards';
-import type { ShopperTransaction } from '../../database/transaction';
+import type { ShopperTransaction } from '../../database/shopperTransaction';
 import { deleteOtherCard, otherCardById, type OtherCardRow, otherCardsOf, saveOtherCard } from '../../repositories/otherCardRepository';
 import { badRequest, conflict, notFound } from '../../utils/refusal';
 import { attachMedia } from '../media/attachMedia';
