@@ -11,7 +11,7 @@ interface Props extends TextProps {
 }
 
 /** A line never ends between a number and what it counts: "250 g", "7 items", "21 January". */
-const COUNT = /\b(\d{1,3}) (?=[a-z])/gi;
+const COUNT = /((?:^|\s)\d{1,3}) (?=[a-z])/gi;
 
 export function AppText({ variant = 'body', tone, centered, style, maxFontSizeMultiplier, children, ...text }: Props): ReactElement {
   const styles = useStyles();

@@ -19,7 +19,7 @@ export const payFr: typeof payEn = {
     unlock: 'Déverrouiller',
     idle: 'Votre code de paiement est en pause',
     resume: 'Afficher mon code',
-    cannotPay: 'Ce code de fidélité ne paie pas.',
+    cannotPay: 'Ce code de fidélité ne permet pas de payer.',
     blocked: 'Votre carte de fidélité est bloquée',
     blockedHint: 'Elle ne donne ni offres ni cagnotte et ne permet pas de payer. Adressez-vous à l’accueil du magasin.',
     unsent_one: '{{count}} offre ne nous est pas encore parvenue\u00a0: la caisse ne l’appliquera pas.',

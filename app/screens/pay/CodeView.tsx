@@ -36,13 +36,13 @@ export function CodeView({ payment }: { payment: TillPayment }): ReactElement {
         <View>
           <View style={styles.code}>
             <View testID="till-code" onLayout={event => setCodeHeight(event.nativeEvent.layout.height)}>
-              {code.kind === 'token' || code.kind === 'preparing' ? (
-                <BarText>
+              <BarText>
+                {code.kind === 'token' || code.kind === 'preparing' ? (
                   <TokenPanel {...code} choice={choice} means={means} onRenew={payment.showAgain} />
-                </BarText>
-              ) : (
-                number && <LoyaltyPanel number={number} code={code} onShowAgain={payment.showAgain} />
-              )}
+                ) : (
+                  number && <LoyaltyPanel number={number} code={code} onShowAgain={payment.showAgain} />
+                )}
+              </BarText>
             </View>
             {till && <Banner style={styles.till} tone={TILL_TONES[till]} icon="point-of-sale" title={t(`pay.till.${till}`)} />}
           </View>

@@ -25,7 +25,7 @@ const ReceiptCard = memo(function ReceiptCard({ receipt }: { receipt: Receipt })
       <View>
         <AmountLine label={receipt.storeName} amount={format.money(receipt.totalCents)} emphasis="strong" />
         <AppText variant="small" tone="muted">
-          {format.instant(receipt.datetime)} · {t('receipts.items', { count: sumOf(receipt.lines, line => line.qty) })}
+          {`${format.instant(receipt.datetime)} · ${t('receipts.items', { count: sumOf(receipt.lines, line => line.qty) })}`}
         </AppText>
       </View>
       {(voided || savedCents + refundedCents > 0) && (
