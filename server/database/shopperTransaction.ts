@@ -25,7 +25,7 @@ export interface LockedShopper {
 
 type Changes = [userId: string, balanceCents: number, events: number, checkout: string | null];
 
-export const REVISION = 'xmin::text::bigint as revision';
+const REVISION = 'xmin::text::bigint as revision';
 const OUT_OF_DATE = 'the shopper has changed since they were read';
 
 const SELECT = `
@@ -36,6 +36,8 @@ const UPDATE = `
   where user_id = $1`;
 
 export const readShopper = statement<[userId: string], LockedShopper>(SELECT);
+
+export const revisionOf = statement<[userId: string], { revision: number }>(`select ${REVISION} from users where user_id = $1`);
 
 export const lockShopper = statement<[userId: string], LockedShopper>(`${SELECT} for no key update`);
 

@@ -27,13 +27,12 @@ export const abandonOpenBasket = statement<[userId: string, id: string], never>(
   `update baskets set status = 'abandoned', version = version + 1 where user_id = $1 and id = $2 and status = 'open'`
 );
 
-/** Gives no row if the basket has changed since `version`, or its shopper since `revision`, or if another transaction has it locked. */
+/** Gives no row if the basket has changed since `version`, or another transaction has it locked. */
 export const saveEditedLines = statement<
-  [userId: string, id: string, version: number, revision: number | null, lines: string, editLog: string, now: Date],
+  [userId: string, id: string, version: number, lines: string, editLog: string, now: Date],
   { version: number }
 >(
-  `update baskets set lines = $5, edit_log = $6, edited_at = $7, version = version + 1
-   where user_id = $1 and ($4::xid is null or exists (select from users where user_id = $1 and xmin = $4::xid)) and id = (
+  `update baskets set lines = $4, edit_log = $5, edited_at = $6, version = version + 1 where user_id = $1 and id = (
      select id from baskets where user_id = $1 and id = $2 and version = $3 and status = 'open' for no key update skip locked)
    returning version`
 );

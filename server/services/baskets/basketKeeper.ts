@@ -4,7 +4,7 @@ import { ticketItemsOf, type ShelfPrices } from '@loyalty/core/basket/lines';
 import { dayOf } from '@loyalty/core/calendar';
 import { priceTicket } from '@loyalty/core/pricing/priceTicket';
 import { LRUCache } from 'lru-cache';
-import { type LockedShopper, readShopper } from '../../database/shopperTransaction';
+import { type LockedShopper, readShopper, revisionOf } from '../../database/shopperTransaction';
 import type { StoredBasket } from '../../database/tables/baskets';
 import {
   abandonOpenBasket,
@@ -66,42 +66,44 @@ export const createBasketKeeper = (money: Money): BasketKeeper => {
     return basketAnswer(row, priceTicket({ items: ticketItemsOf(row.lines), offers, earnPct: blocked ? 0 : settings.earnPct }).totals);
   };
 
-  const applyTo = async (row: StoredBasket, edits: BasketEdit[], logRefusals: boolean, revision: number | null) => {
+  const read = async (userId: string, id?: string): Promise<Reading> => {
+    const basket = id ? basketById(userId, id) : liveBasket(userId);
+    const [[shopper], [row], uses] = await db.reads.together(readShopper(userId), basket, offerUsesOf(userId));
+    if (!shopper) throw shopperGone();
+    return { row: foundBasket(row), uses, shopper };
+  };
+
+  const applyTo = async (row: StoredBasket, edits: BasketEdit[], logRefusals: boolean) => {
     const shelf = await reference.shelf(row.storeId);
     const prices: ShelfPrices = { find: ean => shelf?.product(ean), templates: settings.scaleTemplates };
     const { lines, editLog, refusals } = editBasket(row, edits, prices, logRefusals);
     if (editLog === row.editLog) return { row, refusals };
     const editedAt = clock.now();
-    const save = saveEditedLines(row.userId, row.id, row.version, revision, JSON.stringify(lines), editLog, editedAt);
+    const save = saveEditedLines(row.userId, row.id, row.version, JSON.stringify(lines), editLog, editedAt);
     return { row: { ...row, lines, editLog, editedAt, version: row.version + 1 }, refusals, save };
   };
 
-  /** No lock, and one round trip and commit shared with other scans, when the basket and its shopper are as this process left them. */
+  /** No lock, and one round trip and commit shared with other scans, when the basket is as this process left it. */
   const editLastSeen = async (userId: string, id: string, edits: BasketEdit[], logRefusals: boolean): Promise<Edited | undefined> => {
     const guess = lastSeen.get(userId);
     if (guess?.row.id !== id) return undefined;
-    const { uses, shopper } = guess;
-    const { save, row, refusals } = await applyTo(guess.row, edits, logRefusals, shopper.revision);
-    return save && (await db.writes.run(save)).length > 0 ? { row, refusals, uses, shopper } : undefined;
+    const { save, row, refusals } = await applyTo(guess.row, edits, logRefusals);
+    if (!save) return undefined;
+    const [saved, [now]] = await db.writes.together(save, revisionOf(userId));
+    if (saved.length === 0) return undefined;
+    const { uses, shopper } = now?.revision === guess.shopper.revision ? guess : await read(userId, id);
+    return { row, refusals, uses, shopper };
   };
 
   const edit = async (userId: string, id: string, edits: BasketEdit[], logRefusals: boolean): Promise<Edited> =>
     (await editLastSeen(userId, id, edits, logRefusals)) ??
     db.forShopper(userId, [lockBasket(userId, id), offerUsesOf(userId)], async (tx, [[row], uses]) => {
-      const { save, ...edited } = await applyTo(foundBasket(row), edits, logRefusals, null);
+      const { save, ...edited } = await applyTo(foundBasket(row), edits, logRefusals);
       if (save) tx.write(save);
       return { ...edited, uses, shopper: tx.shopper };
     });
 
-  const get: BasketKeeper['get'] = async (userId, id) => {
-    const [[shopper], [row], uses] = await db.reads.together(
-      readShopper(userId),
-      id ? basketById(userId, id) : liveBasket(userId),
-      offerUsesOf(userId)
-    );
-    if (!shopper) throw shopperGone();
-    return answer({ row: foundBasket(row), uses, shopper });
-  };
+  const get: BasketKeeper['get'] = async (userId, id) => answer(await read(userId, id));
 
   return {
     get,
