@@ -60,9 +60,12 @@ export class Api {
       ...options,
       method,
       url: `/api${path}`,
-      config: { ...options.config, key, spec },
+      config: { ...options.config, spec },
       schema: { ...(params && { params }), ...(querystring && { querystring }), ...(body && !spec.consumes && { body }) },
-      onRequest: request => this.gate.admit(request, spec.role),
+      onRequest: request => {
+        request.routeKey = key;
+        return this.gate.admit(request, spec.role);
+      },
       handler: spec.role === 'till' ? (request, reply) => this.watchingCodes(request, () => answer(request, reply)) : answer,
     });
   }

@@ -24,8 +24,7 @@ const refusalOf = (error: FastifyError): Refusal => {
 export const answerError = (error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply => {
   const refusal = refusalOf(error);
   const { status, code, message, details } = refusal;
-  if (status >= 500 && refusal !== (error as Error))
-    request.log.error({ err: error, route: request.routeOptions.config?.key }, 'a request failed');
+  if (status >= 500 && refusal !== (error as Error)) request.log.error({ err: error, route: request.routeKey }, 'a request failed');
   if (details.retryAfterSeconds !== undefined) reply.header('retry-after', details.retryAfterSeconds);
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   return reply

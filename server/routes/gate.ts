@@ -11,12 +11,13 @@ import { sha256 } from '../utils/secrets';
 
 declare module 'fastify' {
   interface FastifyRequest {
+    /** Not in `routeOptions`, which Fastify builds anew each time it is read. */
+    routeKey: RouteKey | undefined;
     userId: string | undefined;
     accountId: string | undefined;
     till: Till | undefined;
   }
   interface FastifyContextConfig {
-    key?: RouteKey;
     spec?: RouteSpec;
   }
 }

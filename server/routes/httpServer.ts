@@ -42,6 +42,7 @@ export const createHttpServer = (settings: Settings, logSink?: LogSink): Fastify
     return503OnClosing: false,
     frameworkErrors: answerError,
   });
+  app.decorateRequest('routeKey', undefined);
   app.decorateRequest('userId', undefined);
   app.decorateRequest('accountId', undefined);
   app.decorateRequest('till', undefined);

@@ -26,7 +26,7 @@ export const collectMetrics = (app: FastifyInstance, levels: Levels): Registry =
     registers,
   });
   app.addHook('onResponse', (request, reply, done) => {
-    durations.observe({ route: request.routeOptions.config.key ?? 'other', status: reply.statusCode }, reply.elapsedTime / SECOND_MS);
+    durations.observe({ route: request.routeKey ?? 'other', status: reply.statusCode }, reply.elapsedTime / SECOND_MS);
     done();
   });
   return register;

@@ -1,4 +1,4 @@
-import type { BasketLine, SelfScanBasket } from '@loyalty/core/api/baskets';
+import type { BasketLine, SelfScanBasket, StaffCheck } from '@loyalty/core/api/baskets';
 import type { Totals } from '@loyalty/core/api/totals';
 import type { StoredBasket } from '../../database/tables/baskets';
 import { notFound } from '../../utils/refusal';
@@ -10,22 +10,14 @@ export const foundBasket = (row: StoredBasket | undefined): StoredBasket => {
 
 /** A basket as its routes answer, but for what belongs to its exit. `totals` are those of the row's lines. */
 export const basketAnswer = (row: StoredBasket, totals: Totals): SelfScanBasket => {
-  const special = new Map(
-    row.lines.filter(line => line.maxBenefitPct !== 100 || line.minAge || line.labelCode).map(line => [line.id, line])
-  );
+  const special = row.lines.filter(line => line.maxBenefitPct !== 100 || line.minAge || line.labelCode);
+  const specialById = new Map(special.map(line => [line.id, line]));
   const lines = totals.lines.map((line): BasketLine => {
-    const stored = special.get(line.id);
+    const stored = specialById.get(line.id);
     return stored ? { ...line, maxBenefitPct: stored.maxBenefitPct, minAge: stored.minAge, labelCode: stored.labelCode } : line;
   });
-  return {
-    ...totals,
-    lines,
-    id: row.id,
-    storeId: row.storeId,
-    status: row.status,
-    createdAt: row.createdAt.toISOString(),
-    version: row.version,
-    confirmed: false,
-    checks: row.lines.some(line => line.minAge) ? ['age'] : [],
-  };
+  const { id, storeId, status, createdAt, version } = row;
+  const checks: StaffCheck[] = special.some(line => line.minAge) ? ['age'] : [];
+  // V8 is many times slower at adding new fields after a spread that comes first.
+  return { id, storeId, status, createdAt: createdAt.toISOString(), version, confirmed: false, checks, ...totals, lines };
 };
