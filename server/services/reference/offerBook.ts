@@ -4,6 +4,8 @@ import type { Day } from '@loyalty/core/calendar';
 
 /** Lists are in national order unless they say otherwise, and the same question gets the same array. */
 export interface OfferBook {
+  /** Tells this book from any other, without keeping it in memory. */
+  edition: symbol;
   all: readonly Offer[];
   byId(id: string): Offer | undefined;
   /** Of any date, the latest `validTo` first. */
@@ -33,5 +35,12 @@ export const offerBook = (all: Offer[]): OfferBook => {
     return offers;
   };
 
-  return { all, byId: id => byId.get(id), onProduct: ean => byEan.get(ean) ?? NONE, between, currentOn: day => between(day, day) };
+  return {
+    edition: Symbol(),
+    all,
+    byId: id => byId.get(id),
+    onProduct: ean => byEan.get(ean) ?? NONE,
+    between,
+    currentOn: day => between(day, day),
+  };
 };

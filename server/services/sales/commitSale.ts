@@ -146,7 +146,7 @@ export async function commitSale(money: Money, till: Till, ref: string, request:
       if (basket && request.staff) clearChecks(money, tx, sale, basket, request.staff);
       const choice = choiceOf(tx.shopper, sale, basket);
       // Baskets and vouchers can change without their shopper's revision.
-      const quoteStands = !basket && !choice?.voucherIds && pricedWith?.offers === offers && pricedWith.day === todayOf(money);
+      const quoteStands = !basket && !choice?.voucherIds && pricedWith?.edition === offers.edition && pricedWith.day === todayOf(money);
       if (!quoteStands) sale.quote = await repriceSale(money, { shelf, offers, queries: tx, shopper: tx.shopper, uses }, sale, basket);
       const obstacle = obstacleTo(money, sale, basket, choice, request);
       const calls = obstacle ? [] : await takePayment(money, tx, sale, basket, request.tender, seen);

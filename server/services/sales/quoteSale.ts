@@ -59,7 +59,7 @@ export async function quoteSale(money: Money, till: Till, ref: string, request: 
       if (presented?.userId && presented.userId !== userId) throw conflict('other_shopper', 'This sale is open for another shopper');
       if (!seen.sale && !presented) throw codeNeeded();
 
-      const pricedWith = { offers: books.offers, day: todayOf(money) };
+      const pricedWith = { edition: books.offers.edition, day: todayOf(money) };
       const basket = await present(money, tx, sale, presented, request, books.shelf);
       const pricer = { shelf: books.shelf, offers: books.offers, queries: tx, shopper: tx.shopper, uses };
       // A correction can give lines new ids, so one that names the old ones cannot be applied twice.

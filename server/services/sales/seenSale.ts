@@ -17,7 +17,7 @@ export interface SeenSale {
   cards: readonly BankCardRow[];
   habits: readonly HabitsRow[];
   /** What else the sale's quote depended on, if this process priced it at this revision. */
-  pricedWith?: { offers: OfferBook; day: Day };
+  pricedWith?: { edition: OfferBook['edition']; day: Day };
 }
 
 const readsOf = (userId: string, id: string) => [saleOf(userId, id), offerUsesOf(userId), bankCardsOf(userId), habitsOf(userId)] as const;
