@@ -41,6 +41,11 @@ export const revisionOf = statement<[userId: string], { revision: number }>(`sel
 
 export const lockShopper = statement<[userId: string], LockedShopper>(`${SELECT} for no key update`);
 
+/** Takes a shopper's lock and moves their revision, for work on many shoppers at once. It never waits: a busy shopper gives no row. */
+export const reviseShopperIfFree = statement<[userId: string], { userId: string }>(`
+  update users set event_seq = event_seq
+  where user_id = $1 and user_id = (select user_id from users where user_id = $1 for no key update skip locked) returning user_id`);
+
 const changeShopper = statement<Changes, { revision: number }>(`${UPDATE} returning ${REVISION}`);
 
 /** With no row to change it fails, on purpose: only an error stops the statements that travel behind it. */

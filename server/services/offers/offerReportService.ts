@@ -1,6 +1,7 @@
 import type { OfferResult } from '@loyalty/core/api/offers';
 import { addDays, dayOf, type Day } from '@loyalty/core/calendar';
 import { ENDED_OFFER_DAYS } from '@loyalty/core/pricing/offerState';
+import { reviseShopperIfFree } from '../../database/shopperTransaction';
 import type { Call } from '../../database/statement';
 import type { OfferResultsTable } from '../../database/tables/offers';
 import type { Transaction } from '../../database/transaction';
@@ -23,6 +24,13 @@ const SHOPPERS_A_BATCH = 500;
 async function moveToResults(tx: Transaction, removal: Call<OfferResultsTable>): Promise<void> {
   const removed = await tx.run(removal);
   if (removed.length > 0) tx.write(addResults(JSON.stringify(removed)));
+}
+
+/** A shopper who is busy is left for the next day's sweep. */
+async function retire(tx: Transaction, userIds: readonly string[], endedBefore: Day): Promise<void> {
+  const locked = await tx.together(...userIds.map(userId => reviseShopperIfFree(userId)));
+  const lockedIds = locked.flat().map(row => row.userId);
+  await moveToResults(tx, removeEndedActivations(lockedIds, endedBefore));
 }
 
 /** What offers were worth. The figures outlive the activations that they come from. */
@@ -63,7 +71,7 @@ export class OfferReportService {
 
     const endedBefore = addDays(day, -ENDED_OFFER_DAYS);
     const userIds = (await db.run(holdersOfEndedOffers(this.sweep.after, endedBefore, SHOPPERS_A_BATCH))).map(row => row.userId);
-    if (userIds.length > 0) await db.transaction(tx => moveToResults(tx, removeEndedActivations(userIds, endedBefore)));
+    if (userIds.length > 0) await db.transaction(tx => retire(tx, userIds, endedBefore));
     this.sweep.after = userIds.at(-1);
     return userIds.length;
   }
