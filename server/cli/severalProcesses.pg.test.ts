@@ -6,6 +6,7 @@ import { makeLoyaltyNumber } from '@loyalty/core/barcodes/shopperCodes';
 import { postgresProgram } from '../../scripts/support/postgresCluster';
 import { SQL_PLACEMENTS } from '../database/shardingRules';
 import { ShopperTransaction } from '../database/shopperTransaction';
+import { statement } from '../database/statement';
 import { lockBasket } from '../repositories/basketRepository';
 import { INVALID_CODES_PER_MINUTE } from '../services/tills/tillKeyService';
 import {
@@ -87,6 +88,22 @@ describe('two servers on one database', () => {
     const { body } = await shop.till.send('POST /till/sales/:ref/commit', { params, body: { dueCents, tender: 'external' } });
     expect(body).toMatchObject({ code: 'quote_changed', sale: { dueCents: dueCents - 100 } });
   });
+
+  // On Citus, a wait for a lock may be seen only on a worker.
+  if (!IS_CITUS) {
+    test('a quote sees an offer that the other activated between two of its reads', async () => {
+      const shopper = await first.newShopper();
+      const offer = (await shopper.call('GET /offers')).items.find(({ code }) => code === 'O1')!;
+      const [quoting] = await second.db.transaction(async tx => {
+        await tx.run(statement('lock table shopping_habits')());
+        const quoting = quoteOn(first, shop.till.key, shopper.cardNumber);
+        await until(() => second.db.one(statement("select from pg_locks where relation = 'shopping_habits'::regclass and not granted")()));
+        await second.as(shopper.token).call('POST /offers/:id/activate', { params: { id: offer.id } });
+        return [quoting];
+      });
+      expect((await quoting).body.discountCents).toBe(100);
+    });
+  }
 
   test('a scan of a locked basket holds up no other shopper', async () => {
     const [held, free] = [await newRegular(first, shop), await newRegular(first, shop)];

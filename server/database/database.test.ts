@@ -1,5 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { useTestServer } from '../testing/testServer';
+import { CacheVersions, LEASE_MS } from './cacheVersions';
 import { readShopper } from './shopperTransaction';
 import { statement } from './statement';
 import { VersionLease } from './versionLease';
@@ -116,6 +118,34 @@ describe('a transaction on a shopper seen earlier', () => {
     expect(await credit(await see(), 'early', refuse)).toBe('out of date');
     await expect(credit(await see(), 'late', tx => tx.run(divide(1)).then(refuse))).rejects.toThrow('refused');
   });
+});
+
+describe('shared trips', () => {
+  test('give each caller their own rows, and go on after one that fails', async () => {
+    const { reads } = server.db;
+    await expect(reads.run(divide(0))).rejects.toThrow('division by zero');
+    const answers = await Promise.all(Array.from({ length: 250 }, (_, index) => reads.together(divide(index + 1), divide(1))));
+    expect(answers.flat(2).map(row => row.wholePart)).toEqual(answers.flatMap((_, index) => [Math.floor(10 / (index + 1)), 10]));
+    expect(reads.backlog).toBe(0);
+  });
+
+  test('write in the order of the keys, so that two processes cannot deadlock', async () => {
+    const sent = jest.spyOn(server.db, 'together');
+    await Promise.all(['trip b', 'trip c', 'trip a'].map(key => server.db.writes.run(addWindow(key))));
+    expect(sent.mock.calls.flat().map(call => call.values[0])).toEqual(['trip a', 'trip b', 'trip c']);
+    sent.mockRestore();
+  });
+});
+
+test('a lease runs from when its version was asked for, however late the answer', async () => {
+  const run = jest.fn(call => server.db.run(call));
+  run.mockImplementationOnce(async call => {
+    const rows = await server.db.run(call);
+    await new VersionLease(server.db, 'late').change(() => sleep(LEASE_MS + 5));
+    return rows;
+  });
+  const versions = new CacheVersions({ run } as never, false);
+  expect([await versions.current('late'), await versions.current('late')]).toEqual([0, 1]);
 });
 
 test('a cache can load while every connection is held by a shopper, and follows a change', async () => {
