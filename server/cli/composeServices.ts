@@ -46,7 +46,6 @@ const compose = async (platform: Platform, mailer: Mailer) => {
 
   const offerReports = new OfferReportService(platform, reference);
   jobs.push(offerReports.retireJob, newWeekJob(platform, reference));
-  // The sessions come last, since every other sign-out waits for the lock that they take.
   hooks.push(offerReports.hooks, sessions.ownHooks);
 
   return {

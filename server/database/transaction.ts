@@ -14,6 +14,7 @@ export class Transaction extends LentQueries {
   /** Whether its connection went to Kysely, whose statements do not pass through `send`. */
   protected wasLent = false;
   private waiting: Call[] = [BEGIN];
+  private readonly lastSteps: (() => Promise<void>)[] = [];
   private readonly whenCommitted: (() => void)[] = [];
 
   constructor(readonly client: pg.ClientBase) {
@@ -40,11 +41,17 @@ export class Transaction extends LentQueries {
     this.waiting.push(call);
   }
 
+  /** For a step that takes a lock which others share, so that it is held while nothing else can be waited for. */
+  beforeCommit(step: () => Promise<void>): void {
+    this.lastSteps.push(step);
+  }
+
   afterCommit(action: () => void): void {
     this.whenCommitted.push(action);
   }
 
   async commit(): Promise<void> {
+    for (const step of this.lastSteps) await step();
     await this.together(COMMIT);
     for (const action of this.whenCommitted) action();
   }

@@ -22,8 +22,8 @@ export const touchSession = statement<[tokenHash: Buffer, now: Date]>('update se
 
 export const deleteSession = statement<[tokenHash: Buffer]>('delete from sessions where token_hash = $1');
 
-export const deleteSessionsOf = statement<[userId: string, exceptHash: Buffer | null], { userId: string }>(
-  'delete from sessions where user_id = $1 and token_hash is distinct from $2 returning user_id'
+export const deleteSessionsOf = statement<[userId: string, exceptHash: Buffer | null]>(
+  'delete from sessions where user_id = $1 and token_hash is distinct from $2'
 );
 
 export const moveSessions = statement<[fromUserId: string, toUserId: string]>('update sessions set user_id = $2 where user_id = $1');

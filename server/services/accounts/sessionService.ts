@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { ShopperTransaction } from '../../database/shopperTransaction';
+import type { Call } from '../../database/statement';
 import { deleteGuardsIdleSince, deleteWindowsEndedBy } from '../../repositories/guardRepository';
 import {
   deleteSession,
@@ -13,6 +14,7 @@ import {
 } from '../../repositories/sessionRepository';
 import { DAY_MS, HOUR_MS, shifted } from '../../utils/clock';
 import type { Job } from '../../utils/job';
+import { isShopperGone } from '../../utils/refusal';
 import { randomSecret, sha256 } from '../../utils/secrets';
 import type { Platform } from '../platform';
 import type { ShopperHooks } from './shopperHooks';
@@ -66,20 +68,28 @@ export class SessionService {
   }
 
   signOut(userId: string, token: string): Promise<void> {
-    return this.platform.db.forShopper(userId, [deleteSession(sha256(token))], async tx => {
-      await this.tellDomains(tx);
-      await this.signOuts.announce(tx);
-    });
+    return this.end(userId, deleteSession(sha256(token)), () => {});
   }
 
   signOutOthers(userId: string, token: string): Promise<void> {
-    return this.platform.db.forShopper(userId, tx => this.endAll(tx, token));
+    return this.end(userId, deleteSessionsOf(userId, sha256(token)), () => {});
   }
 
-  async endAll(tx: ShopperTransaction, exceptToken?: string): Promise<void> {
-    const ended = await tx.run(deleteSessionsOf(tx.shopper.userId, exceptToken === undefined ? null : sha256(exceptToken)));
-    await this.tellDomains(tx);
-    if (ended.length > 0) await this.signOuts.announce(tx);
+  /** Ends every session of the shopper's, and runs `work` in the same transaction. */
+  endAll<Result>(userId: string, work: (tx: ShopperTransaction) => Promise<Result>): Promise<Result> {
+    return this.end(userId, deleteSessionsOf(userId, null), work);
+  }
+
+  private async end<Result>(userId: string, deletion: Call, work: (tx: ShopperTransaction) => Result | Promise<Result>): Promise<Result> {
+    const { db } = this.platform;
+    const result = await db.forShopper(userId, [deletion], async tx => {
+      this.signOuts.announce(tx);
+      await this.tellDomains(tx);
+      return work(tx);
+    });
+    // Until its lease ran out, another process could still give an ended session a payment token.
+    await db.forShopper(userId, tx => this.tellDomains(tx)).catch(error => isShopperGone(error) || Promise.reject(error));
+    return result;
   }
 
   private async tellDomains(tx: ShopperTransaction): Promise<void> {

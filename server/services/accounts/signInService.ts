@@ -55,11 +55,11 @@ export class SignInService {
       await insertUser(tx, { userId: newId, email, language, createdAt: clock.now() });
       return newId;
     });
-    const signedIn = await db.forShopper(userId, async tx => {
-      if (passwordHash) await this.sessions.endAll(tx);
+    const signIn = async (tx: ShopperTransaction): Promise<SignedIn> => {
       const user = await (passwordHash ? updateUser(tx, userId, { passwordHash }) : findUser(tx, userId));
       return this.signIn(tx, user as UserRow);
-    });
+    };
+    const signedIn = await (passwordHash && userId !== newId ? this.sessions.endAll(userId, signIn) : db.forShopper(userId, signIn));
     if (userId !== newId) await this.send({ to: email, ...(password ? NEW_PASSWORD_MAIL : NEW_PHONE_MAIL)[signedIn.user.language] });
     return signedIn;
   }

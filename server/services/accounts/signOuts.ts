@@ -32,7 +32,7 @@ export class SignOuts {
   }
 
   /** For every transaction that ends or moves a session. It then answers only once no process would take that session. */
-  async announce(tx: ShopperTransaction): Promise<void> {
-    tx.write(noteSignOut(groupOf(tx.shopper.userId), await this.lease.raise(tx)));
+  announce(tx: ShopperTransaction): void {
+    tx.beforeCommit(async () => tx.write(noteSignOut(groupOf(tx.shopper.userId), await this.lease.raise(tx))));
   }
 }

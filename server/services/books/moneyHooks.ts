@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sumOf } from '@loyalty/core/money';
 import type { ShopperTransaction } from '../../database/shopperTransaction';
 import { bankCardsOf, moveProviderToken, releaseProviderToken } from '../../repositories/bankCardRepository';
+import { lockLiveBasket } from '../../repositories/basketRepository';
 import { moveSaleLookup } from '../../repositories/saleLookupRepository';
 import { insertNobody, saleIdsOf, salesOnTheBooksOf, unsettledSalesOf } from '../../repositories/saleRepository';
 import { deleteTillCodesOf } from '../../repositories/tillCodeRepository';
@@ -27,8 +28,10 @@ function anonymised({ id, storeId, status, state, quote }: Sale): Sale {
   };
 }
 
+/** It also locks the live basket, which a scan could otherwise change after it has been copied. */
 async function checkSettled(tx: ShopperTransaction): Promise<void> {
-  const unsettled = await tx.run(unsettledSalesOf(tx.shopper.userId));
+  const { userId } = tx.shopper;
+  const [unsettled] = await tx.together(unsettledSalesOf(userId), lockLiveBasket(userId));
   if (unsettled.some(({ state }) => state.calls)) throw conflict('sale_pending', 'A payment is still under way; try again in a minute');
   const outstandingCents = sumOf(unsettled, ({ state }) => owedOn(state));
   if (outstandingCents > 0) throw conflict('debts_unpaid', 'Pay what you still owe first', { outstandingCents });
