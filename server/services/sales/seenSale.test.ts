@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 import { addDays } from '@loyalty/core/calendar';
 import { sql } from 'kysely';
+import { Transaction } from '../../database/transaction';
 import { until } from '../../testing/until';
+import { commitSale } from './commitSale';
 import { expectRefusal, KETTLE, line, useShop } from './testing/shop';
 
 const shop = useShop();
@@ -15,6 +18,31 @@ describe('a commit on what its quote read', () => {
     const { sale } = await buyer.ringUp([line(KETTLE)], { mode: 'immediate', voucherIds: [id] });
     await sql`delete from vouchers where user_id = ${buyer.userId}`.execute(server.db.kysely);
     await expectRefusal(sale.commit(2700), 409, 'quote_changed', { sale: { dueCents: 3000 } });
+  });
+
+  it('sees a basket that was corrected by hand', async () => {
+    const buyer = await shop.newBuyer();
+    const params = { id: (await buyer.call('POST /baskets', { body: { storeId: shop.storeIds.A } })).id };
+    await buyer.call('POST /baskets/:id/lines', { params, body: { opId: randomUUID(), code: KETTLE } });
+    const sale = shop.newSale();
+    await sale.quote({ code: (await buyer.call('POST /baskets/:id/finish', { params })).exitCode });
+    await sql`update baskets set lines = jsonb_set(lines::jsonb, '{0,qty}', '2')::json where user_id = ${buyer.userId}`.execute(
+      server.db.kysely
+    );
+    await expectRefusal(sale.commit(3000, 'external'), 409, 'quote_changed', { sale: { dueCents: 6000 } });
+  });
+
+  it('keeps nothing of a try that the database never got', async () => {
+    const product = await shop.newProduct(1000);
+    const offerId = await shop.newOffer(product, 'amount', 1);
+    const buyer = await shop.newBuyer({ offerIds: [offerId] });
+    const { sale } = await buyer.ringUp([line(product)]);
+    const till = { id: shop.till.id, storeId: shop.storeIds.A };
+    const failing = jest.spyOn(Transaction.prototype, 'commit').mockRejectedValue(new Error('connection lost'));
+    await expect(commitSale(server.services.money, till, sale.params.ref, { dueCents: 900, tender: 'phone' })).rejects.toThrow('lost');
+    failing.mockRestore();
+    expect((await sale.commit(900)).body.status).toBe('paid');
+    expect([await buyer.card.book(), await buyer.offerState(offerId)]).toEqual([[900], 'used']);
   });
 
   it('charges no bank card that was removed', async () => {
