@@ -100,6 +100,8 @@ test('an account whose deletion was never answered is wiped from the phone all t
   await shopperStorage.files.write('receipts.v1', []);
   phone.intercept = (request, send) => send().then(answer => (request.method === 'delete' ? Promise.reject(noAnswer(request)) : answer));
   await expect(session.end(() => api.call('DELETE /account'))).rejects.toMatchObject({ code: 'unreachable' });
+  // The screen reads the amounts again after a failure.
+  await expect(api.call('GET /kitty')).rejects.toMatchObject({ status: 401 });
   await waitFor(() => expect(everythingOn(phone)).not.toContain(phone.shopper.id));
   expect(sessionOf(phone)).toEqual({ status: 'signedOut', account: null, lapsed: false });
 });

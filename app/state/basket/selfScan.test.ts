@@ -161,8 +161,10 @@ test('a basket that was closed meanwhile can be carried on, with the scans that 
   const phone = await shopping();
   await phone.services.selfScan.scan(makeScaleLabel(shop.apples.ean, 2750));
   await synced(phone);
-  await phone.shopper.call('DELETE /baskets/:id', { params: { id: (await onServer(phone)).id } });
+  phone.setOnline(false);
   await phone.services.selfScan.scan(shop.rice.ean);
+  await phone.shopper.call('DELETE /baskets/:id', { params: { id: (await onServer(phone)).id } });
+  phone.setOnline(true);
   await waitFor(() => expect(stateOf(phone).trip?.basket?.status).toBe('abandoned'));
 
   phone.services.selfScan.carryOn();
