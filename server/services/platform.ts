@@ -1,3 +1,4 @@
+import { type Day, dayOf } from '@loyalty/core/calendar';
 import type { Database } from '../database/database';
 import type { Clock } from '../utils/clock';
 import type { Log } from '../utils/log';
@@ -12,3 +13,7 @@ export interface Platform {
   readonly log: Log;
   readonly events: EventService;
 }
+
+export const todayOf = ({ clock, settings }: Platform): Day => dayOf(clock.now(), settings.timeZone);
+
+export const nowMs = ({ clock }: Platform): number => clock.now().getTime();

@@ -7,6 +7,9 @@ export interface Page<Item> {
   next?: string;
 }
 
+/** Where a walk through rows, in the order of their ids, begins. */
+export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
+
 /** Ask for this many rows: the extra one tells `toPage` that there is a next page. */
 export const PAGE_ROWS = LIMITS.pageSize + 1;
 

@@ -16,10 +16,11 @@ import { deleteSessionsOf } from '../../repositories/sessionRepository';
 import { deleteShopperRows } from '../../repositories/shopperRows';
 import { findStoreId } from '../../repositories/tillRepository';
 import { HOUR_MS } from '../../utils/clock';
-import { conflict, notFound, shopperGone } from '../../utils/refusal';
+import { conflict, shopperGone } from '../../utils/refusal';
 import { sha256 } from '../../utils/secrets';
 import type { Platform } from '../platform';
 import { type RateWindows, tryLater } from '../rateWindows';
+import { storeNotFound } from '../reference/storeBook';
 import { accountView } from './accountView';
 import { linkCard, unknownCard } from './cardLinking';
 import type { ShopperHooks } from './shopperHooks';
@@ -97,6 +98,6 @@ export class AccountService {
   }
 
   private async checkStore(storeId: string | null | undefined): Promise<void> {
-    if (storeId && (await findStoreId(this.platform.db, storeId)) !== storeId) throw notFound('store_not_found', 'No store has this id');
+    if (storeId && (await findStoreId(this.platform.db, storeId)) !== storeId) throw storeNotFound();
   }
 }

@@ -6,8 +6,7 @@ import { lockBasket } from '../../repositories/basketRepository';
 import { saleOf } from '../../repositories/saleRepository';
 import { MINUTE_MS } from '../../utils/clock';
 import { conflict, type Refusal } from '../../utils/refusal';
-import type { Platform } from '../platform';
-import { nowMs } from '../sales/money';
+import { nowMs, type Platform } from '../platform';
 import { type Sale, saleFrom, saveSale } from '../sales/sale';
 
 export const EXIT_MS = 30 * MINUTE_MS;

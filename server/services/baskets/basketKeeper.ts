@@ -1,7 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import type { BasketEdit, EditResult, SelfScanBasket } from '@loyalty/core/api/baskets';
 import { ticketItemsOf, type ShelfPrices } from '@loyalty/core/basket/lines';
-import { dayOf } from '@loyalty/core/calendar';
 import { priceTicket } from '@loyalty/core/pricing/priceTicket';
 import { LRUCache } from 'lru-cache';
 import { type LockedShopper, readShopper, revisionOf } from '../../database/shopperTransaction';
@@ -19,6 +18,8 @@ import {
 import { conflict, notFound, shopperGone } from '../../utils/refusal';
 import { readExitBasket } from '../basketExit/basketOnPhone';
 import { offersForTicket, offerUsesOf } from '../offers/offersAtCheckout';
+import { todayOf } from '../platform';
+import { storeNotFound } from '../reference/storeBook';
 import type { Money } from '../sales/money';
 import { basketAnswer, foundBasket } from './basketAnswer';
 import { editBasket, notOpenRefusal, type EditRefusal } from './editBasket';
@@ -62,7 +63,7 @@ export const createBasketKeeper = (money: Money): BasketKeeper => {
     else lastSeen.delete(row.userId);
     if (row.exit) return readExitBasket(money, row);
     const blocked = shopper.cardStatus === 'blocked';
-    const offers = blocked ? [] : offersForTicket(await reference.offers(), row.lines, uses, dayOf(clock.now(), settings.timeZone));
+    const offers = blocked ? [] : offersForTicket(await reference.offers(), row.lines, uses, todayOf(money));
     return basketAnswer(row, priceTicket({ items: ticketItemsOf(row.lines), offers, earnPct: blocked ? 0 : settings.earnPct }).totals);
   };
 
@@ -111,7 +112,7 @@ export const createBasketKeeper = (money: Money): BasketKeeper => {
     open: async (userId, storeId) => {
       const stores = await reference.stores();
       const store = stores.byId(storeId);
-      if (!store) throw notFound('store_not_found', 'There is no such store');
+      if (!store) throw storeNotFound();
       const id = await db.forShopper(userId, [lockLiveBasket(userId)], async (tx, [[live]]) => {
         if (live?.storeId === storeId) return live.id;
         if (!store.selfScan) throw conflict('no_self_scan', 'This store does not offer self-scan');

@@ -5,9 +5,9 @@ import { createGzip } from 'node:zlib';
 import type { ScaleTemplates } from '@loyalty/core/barcodes/scaleLabel';
 import { priceListHeader, priceListRow } from '@loyalty/core/basket/priceList';
 import { LRUCache } from 'lru-cache';
-import { notFound } from '../../utils/refusal';
 import type { ReferenceData } from '../reference/referenceData';
 import type { Shelf } from '../reference/shelf';
+import { storeNotFound } from '../reference/storeBook';
 
 const CACHE_BYTES = 128 * 1024 * 1024;
 const CHUNK_LENGTH = 64 * 1024;
@@ -49,7 +49,7 @@ export const createPriceLists = (reference: ReferenceData, templates: ScaleTempl
   return {
     of: async storeId => {
       const shelf = await reference.shelf(storeId);
-      if (!shelf) throw notFound('store_not_found', 'There is no such store');
+      if (!shelf) throw storeNotFound();
       return packed.forceFetch(shelf.version, { context: shelf });
     },
   };

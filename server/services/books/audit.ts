@@ -14,9 +14,9 @@ import {
   type SourceTotal,
   vouchersBySale,
 } from '../../repositories/auditRepository';
+import { LOWEST_ID } from '../../utils/paging';
 import { orUnknown } from '../provider/askProvider';
 import type { BookEntry, PaymentProvider } from '../provider/paymentProvider';
-import { LOWEST_ID } from '../receipts/newestFirst';
 import type { Money } from '../sales/money';
 import { receiptNumberOf } from '../sales/saleLookup';
 import { saleProblems } from './saleProblems';

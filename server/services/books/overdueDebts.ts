@@ -4,10 +4,8 @@ import { isOverdue, nextTryOf, outstandingOf } from '@loyalty/core/instalments';
 import { sumOf } from '@loyalty/core/money';
 import { z } from 'zod';
 import { overdueSalePage } from '../../repositories/saleRepository';
-import { type Page, readCursor, toPage } from '../../utils/paging';
-import type { Platform } from '../platform';
-import { LOWEST_ID } from '../receipts/newestFirst';
-import { todayOf } from '../sales/money';
+import { LOWEST_ID, type Page, readCursor, toPage } from '../../utils/paging';
+import { type Platform, todayOf } from '../platform';
 import { receiptNumberOf } from '../sales/saleLookup';
 
 export async function listOverdueDebts(platform: Platform, cursor?: string): Promise<Page<OverdueDebt>> {

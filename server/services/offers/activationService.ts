@@ -1,8 +1,8 @@
 import type { Offer, ShopperOffer } from '@loyalty/core/api/offers';
-import { dayOf, type Day } from '@loyalty/core/calendar';
+import type { Day } from '@loyalty/core/calendar';
 import { activationsAmong, deleteActivation, insertActivations } from '../../repositories/activationRepository';
 import { conflict } from '../../utils/refusal';
-import type { Platform } from '../platform';
+import { type Platform, todayOf } from '../platform';
 import type { ReferenceData } from '../reference/referenceData';
 import { byOfferId, knownOffer, shopperOffer } from './shopperOffer';
 
@@ -14,7 +14,7 @@ export class ActivationService {
 
   async activate(userId: string, offerId: string): Promise<ShopperOffer> {
     const offer = knownOffer(await this.reference.offers(), offerId);
-    const today = this.today();
+    const today = todayOf(this.platform);
     if (today > offer.validTo) throw conflict('offer_expired', `This offer ended on ${offer.validTo}`);
     if (today < offer.validFrom) throw conflict('offer_not_started', `This offer starts on ${offer.validFrom}`);
     return (await this.hold(userId, [offer], today))[0]!;
@@ -22,7 +22,7 @@ export class ActivationService {
 
   async activateMany(userId: string, offerIds: readonly string[]): Promise<{ items: ShopperOffer[]; refusedIds: string[] }> {
     const book = await this.reference.offers();
-    const today = this.today();
+    const today = todayOf(this.platform);
     const running: Offer[] = [];
     const refusedIds: string[] = [];
     for (const id of new Set(offerIds)) {
@@ -39,7 +39,7 @@ export class ActivationService {
       if (activation?.uses) throw conflict('offer_used', 'An offer that has been used cannot be deactivated');
       if (activation) tx.write(deleteActivation(userId, offerId));
     });
-    return shopperOffer(offer, undefined, this.today());
+    return shopperOffer(offer, undefined, todayOf(this.platform));
   }
 
   private hold(userId: string, offers: readonly Offer[], today: Day): Promise<ShopperOffer[]> {
@@ -49,9 +49,5 @@ export class ActivationService {
       const activations = byOfferId(rows);
       return offers.map(offer => shopperOffer(offer, activations.get(offer.id), today));
     });
-  }
-
-  private today(): Day {
-    return dayOf(this.platform.clock.now(), this.platform.settings.timeZone);
   }
 }

@@ -2,10 +2,10 @@ import type { Offer } from '@loyalty/core/api/offers';
 import { dayOf, daysBetween, timeOf, type Day } from '@loyalty/core/calendar';
 import { advanceOfferWeek, markAnnounced, offerWeek, optedInAfter } from '../../repositories/offerWeekRepository';
 import type { Job } from '../../utils/job';
+import { LOWEST_ID } from '../../utils/paging';
 import { isShopperGone } from '../../utils/refusal';
 import type { Platform } from '../platform';
 import type { ReferenceData } from '../reference/referenceData';
-import { BEFORE_EVERY_SHOPPER } from './shopperOffer';
 
 const SHOPPERS_A_BATCH = 200;
 /** Offers start at midnight; nobody should be woken for them. */
@@ -41,7 +41,7 @@ export function newWeekJob({ db, clock, settings, events }: Platform, reference:
     const week = newestWeek((await reference.offers()).currentOn(today), today);
     if (!week) return 0;
 
-    const { toldUpTo, done } = (await db.one(offerWeek(week.weekId))) ?? { toldUpTo: BEFORE_EVERY_SHOPPER, done: false };
+    const { toldUpTo, done } = (await db.one(offerWeek(week.weekId))) ?? { toldUpTo: LOWEST_ID, done: false };
     if (done) return 0;
     const shoppers = await db.run(optedInAfter(toldUpTo, SHOPPERS_A_BATCH));
     for (const { userId } of shoppers) await announce(userId, week.weekId, week.count);

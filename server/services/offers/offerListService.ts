@@ -1,5 +1,5 @@
 import type { OfferProducts, RankedOffer } from '@loyalty/core/api/offers';
-import { addDays, dayOf, weekNumberOf, type Day } from '@loyalty/core/calendar';
+import { addDays, weekNumberOf, type Day } from '@loyalty/core/calendar';
 import { percentFloorOf } from '@loyalty/core/money';
 import { faceCentsOf } from '@loyalty/core/pricing/applyOffers';
 import { ENDED_OFFER_DAYS } from '@loyalty/core/pricing/offerState';
@@ -8,7 +8,7 @@ import { rankOffers } from '@loyalty/core/ranking/rankOffers';
 import { LRUCache } from 'lru-cache';
 import { activationsOf } from '../../repositories/activationRepository';
 import { favouriteStoreOf, habitsSample, tasteOf } from '../../repositories/habitsRepository';
-import type { Platform } from '../platform';
+import { type Platform, todayOf } from '../platform';
 import type { ReferenceData } from '../reference/referenceData';
 import { byOfferId, knownOffer, shopperOffer } from './shopperOffer';
 
@@ -36,8 +36,8 @@ export class OfferListService {
 
   /** Current offers, then upcoming ones, then those that have just ended; each part is ranked. */
   async list(userId: string): Promise<RankedOffer[]> {
-    const { db, clock, settings } = this.platform;
-    const today = dayOf(clock.now(), settings.timeZone);
+    const { db, settings } = this.platform;
+    const today = todayOf(this.platform);
     const [book, groupShares, [[taste], rows]] = await Promise.all([
       this.reference.offers(),
       this.groupShares.forceFetch(today),

@@ -1,5 +1,5 @@
 import type { OfferResult } from '@loyalty/core/api/offers';
-import { addDays, dayOf, type Day } from '@loyalty/core/calendar';
+import { addDays, type Day } from '@loyalty/core/calendar';
 import { ENDED_OFFER_DAYS } from '@loyalty/core/pricing/offerState';
 import { reviseShopperIfFree } from '../../database/shopperTransaction';
 import type { Call } from '../../database/statement';
@@ -13,11 +13,11 @@ import {
   resultsOf,
 } from '../../repositories/offerResultRepository';
 import type { Job } from '../../utils/job';
+import { LOWEST_ID } from '../../utils/paging';
 import { badRequest } from '../../utils/refusal';
 import type { ShopperHooks } from '../accounts/shopperHooks';
-import type { Platform } from '../platform';
+import { type Platform, todayOf } from '../platform';
 import type { ReferenceData } from '../reference/referenceData';
-import { BEFORE_EVERY_SHOPPER } from './shopperOffer';
 
 const SHOPPERS_A_BATCH = 500;
 
@@ -64,9 +64,9 @@ export class OfferReportService {
 
   /** Keeps the rows that a checkout reads from growing with the years. */
   private async retireEnded(): Promise<number> {
-    const { db, clock, settings } = this.platform;
-    const day = dayOf(clock.now(), settings.timeZone);
-    if (this.sweep.day !== day) this.sweep = { day, after: BEFORE_EVERY_SHOPPER };
+    const { db } = this.platform;
+    const day = todayOf(this.platform);
+    if (this.sweep.day !== day) this.sweep = { day, after: LOWEST_ID };
     if (!this.sweep.after) return 0;
 
     const endedBefore = addDays(day, -ENDED_OFFER_DAYS);

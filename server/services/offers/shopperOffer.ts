@@ -22,6 +22,3 @@ export const shopperOffer = (offer: Offer, activation: ActivationRow | undefined
   // Last, because V8 is far slower at adding fields after a spread, and the list does this for every offer.
   ...offer,
 });
-
-/** Where a walk through the shoppers, in the order of their ids, begins. */
-export const BEFORE_EVERY_SHOPPER = '00000000-0000-0000-0000-000000000000';

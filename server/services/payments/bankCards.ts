@@ -13,7 +13,8 @@ import {
 import { saleOf, unsettledSalesOf } from '../../repositories/saleRepository';
 import { badRequest, conflict } from '../../utils/refusal';
 import { sha256 } from '../../utils/secrets';
-import { type Money, providerOf, todayOf } from '../sales/money';
+import { todayOf } from '../platform';
+import { type Money, providerOf } from '../sales/money';
 import { isCharging, owedOn, saleFrom, saveSale } from '../sales/sale';
 import { cardNotFound, isExpired } from './choice';
 import { runCalls } from './runCalls';

@@ -5,7 +5,8 @@ import type { BankCardRow } from '../../repositories/bankCardRepository';
 import type { ShopperStanding } from '../../repositories/tillCodeRepository';
 import { vouchersById } from '../../repositories/voucherRepository';
 import { conflict, notFound, type Refusal } from '../../utils/refusal';
-import { type Money, providerOf, todayOf } from '../sales/money';
+import { todayOf } from '../platform';
+import { type Money, providerOf } from '../sales/money';
 
 export const cardNotFound = (): Refusal => notFound('card_not_found', 'There is no such bank card');
 

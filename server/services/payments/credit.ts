@@ -3,8 +3,7 @@ import { type DebtPart, isCreditBlocked, outstandingOf, overdueOf } from '@loyal
 import type { ShopperTransaction } from '../../database/shopperTransaction';
 import { type SaleHead, unsettledSalesOf } from '../../repositories/saleRepository';
 import { standingOf } from '../../repositories/tillCodeRepository';
-import type { Platform } from '../platform';
-import { todayOf } from '../sales/money';
+import { type Platform, todayOf } from '../platform';
 
 const partsOf = (sales: readonly SaleHead[]): DebtPart[] => sales.flatMap(({ state }) => state.payment?.parts ?? []);
 

@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { sumOf } from '@loyalty/core/money';
 import type { CallTarget, ProviderCall, SaleState } from '../../database/tables/money';
 import { conflict, type Refusal } from '../../utils/refusal';
-import type { Platform } from '../platform';
+import { nowMs, type Platform } from '../platform';
 import { PROVIDER_TIMEOUT_MS } from '../provider/askProvider';
-import { nowMs } from '../sales/money';
 import type { Sale } from '../sales/sale';
 
 /** Recovery leaves a call alone this long after it was last sent, by when whoever sent it has given up waiting. */

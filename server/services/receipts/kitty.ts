@@ -4,8 +4,7 @@ import { kittyPage } from '../../repositories/kittyRepository';
 import { standingOf } from '../../repositories/tillCodeRepository';
 import { voucherPage } from '../../repositories/voucherRepository';
 import type { Page } from '../../utils/paging';
-import type { Platform } from '../platform';
-import { todayOf } from '../sales/money';
+import { type Platform, todayOf } from '../platform';
 import { newestFirst, readNewestCursor } from './newestFirst';
 
 export async function readKitty({ db }: Platform, userId: string, cursor?: string): Promise<RouteAnswer<'GET /kitty'>> {

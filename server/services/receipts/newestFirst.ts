@@ -1,12 +1,11 @@
 import { idSchema, instantSchema } from '@loyalty/core/api/common';
 import { z } from 'zod';
 import type { SaleHead } from '../../repositories/saleRepository';
-import { type Page, readCursor, toPage } from '../../utils/paging';
+import { LOWEST_ID, type Page, readCursor, toPage } from '../../utils/paging';
 
 type Key = [at: string, id: string];
 
 const keySchema = z.tuple([instantSchema.refine(instant => instant >= '1970'), idSchema]);
-export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 const START: Key = ['infinity', LOWEST_ID];
 
 /** Receipts, payments, the ledger and vouchers are all paged by instant and id. */

@@ -9,7 +9,8 @@ import { receiptPage, saleOf, type SaleRow } from '../../repositories/saleReposi
 import { standingOf } from '../../repositories/tillCodeRepository';
 import type { Page } from '../../utils/paging';
 import { attachMedia } from '../media/attachMedia';
-import { type Money, todayOf } from '../sales/money';
+import { todayOf } from '../platform';
+import type { Money } from '../sales/money';
 import { hasReceipt, type Sale, saleFrom, saveSale } from '../sales/sale';
 import { receiptNumberOf } from '../sales/saleLookup';
 import { newestFirst, readNewestCursor, saleKeyOf } from './newestFirst';

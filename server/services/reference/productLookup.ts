@@ -2,6 +2,7 @@ import type { StoreProduct } from '@loyalty/core/api/products';
 import { parseProductCode } from '@loyalty/core/barcodes/productCode';
 import { notFound } from '../../utils/refusal';
 import type { ReferenceData } from './referenceData';
+import { storeNotFound } from './storeBook';
 
 export const findStoreProduct = async (
   reference: ReferenceData,
@@ -9,7 +10,7 @@ export const findStoreProduct = async (
   code: string
 ): Promise<StoreProduct & { storeId: string }> => {
   const shelf = await reference.shelf(storeId);
-  if (!shelf) throw notFound('store_not_found', 'There is no such store');
+  if (!shelf) throw storeNotFound();
   const parsed = parseProductCode(code);
   const product = parsed && (shelf.product(parsed.ean) ?? shelf.product(parsed.otherEan ?? ''));
   if (!product) throw notFound('item_not_found', 'This store sells no product with that code');

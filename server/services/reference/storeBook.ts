@@ -1,4 +1,5 @@
 import type { StoreRecord } from '../../database/tables/reference';
+import { notFound, type Refusal } from '../../utils/refusal';
 
 export interface StoreBook {
   /** By code. */
@@ -12,3 +13,5 @@ export const storeBook = (all: StoreRecord[]): StoreBook => {
   const byCode = new Map(all.map(store => [store.code, store]));
   return { all, byId: id => byId.get(id), byCode: code => byCode.get(code) };
 };
+
+export const storeNotFound = (): Refusal => notFound('store_not_found', 'There is no such store');

@@ -13,12 +13,14 @@ import { basketOfSale, isConfirmedFor, salePending, saveBasket } from '../basket
 import { isExpired } from '../payments/choice';
 import { runCalls } from '../payments/runCalls';
 import { startCall } from '../payments/startCalls';
-import { type Money, nowMs, providerOf, todayOf } from './money';
+import { nowMs, todayOf } from '../platform';
+import type { Till } from '../tills/tillKeyService';
+import { type Money, providerOf } from './money';
 import { codeExpired } from './presentedCode';
 import { choiceOf, priceBooksOf, repriceSale } from './priceSale';
 import { owedOn, type Sale, saveSale } from './sale';
 import { checkRecalls } from './saleItems';
-import { refUsed, saleNotFound, type Till, tillTransactionId, withShopperOfSale } from './saleLookup';
+import { refUsed, saleNotFound, tillTransactionId, withShopperOfSale } from './saleLookup';
 import { openChecksOf, tillSaleOf } from './saleView';
 import { onSale, type SeenSale } from './seenSale';
 import { declineSale, reserve, settleSale } from './settlement';

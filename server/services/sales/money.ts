@@ -1,4 +1,3 @@
-import { type Day, dayOf } from '@loyalty/core/calendar';
 import { LRUCache } from 'lru-cache';
 import { conflict } from '../../utils/refusal';
 import type { Platform } from '../platform';
@@ -30,10 +29,6 @@ export async function openMoney(platform: Platform, reference: ReferenceData): P
     recentSales: new LRUCache({ maxSize: REMEMBERED_LINES, sizeCalculation: ({ sale }) => sale!.quote.facts.length + 20 }),
   };
 }
-
-export const todayOf = ({ clock, settings }: Platform): Day => dayOf(clock.now(), settings.timeZone);
-
-export const nowMs = ({ clock }: Platform): number => clock.now().getTime();
 
 export function providerOf({ provider }: Money): PaymentProvider {
   if (!provider) throw conflict('payment_off', 'Payment by phone is not available');

@@ -4,7 +4,8 @@ import { holderOfCard, tillCodeOf, type TillCodeRow } from '../../repositories/t
 import { MINUTE_MS } from '../../utils/clock';
 import { conflict, type Refusal, UnknownCode } from '../../utils/refusal';
 import { sha256 } from '../../utils/secrets';
-import { type Money, nowMs } from './money';
+import { nowMs } from '../platform';
+import type { Money } from './money';
 import type { Sale } from './sale';
 import { tellPhone } from './saleView';
 

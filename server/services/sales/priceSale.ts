@@ -7,9 +7,10 @@ import type { StoredBasket } from '../../database/tables/baskets';
 import type { ShopperStanding } from '../../repositories/tillCodeRepository';
 import { vouchersById } from '../../repositories/voucherRepository';
 import { offersForTicket, type OfferUsesRow } from '../offers/offersAtCheckout';
+import { todayOf } from '../platform';
 import type { OfferBook } from '../reference/offerBook';
 import type { Shelf } from '../reference/shelf';
-import { type Money, todayOf } from './money';
+import type { Money } from './money';
 import type { Sale } from './sale';
 import { quotedItems, type SaleItem, saleItemsOf } from './saleItems';
 

@@ -7,13 +7,15 @@ import { digestOf } from '../../utils/secrets';
 import { basketOfSale, salePending } from '../basketExit/exitBasket';
 import { claimExitCode, correctBasket, takeLiveBasket } from '../basketExit/basketAtTill';
 import { offerUsesOf } from '../offers/offersAtCheckout';
+import { todayOf } from '../platform';
 import type { Shelf } from '../reference/shelf';
-import { type Money, todayOf } from './money';
+import type { Till } from '../tills/tillKeyService';
+import type { Money } from './money';
 import { claimToken, identifyCode, type PresentedCode, unknownCode } from './presentedCode';
 import { choiceOf, priceBooksOf, priceItems, repriceSale } from './priceSale';
 import { newSale, type Sale, saleFrom, saveSale } from './sale';
 import { resolveTillLines, saleItemsOf } from './saleItems';
-import { bindSale, refUsed, saleNotFound, type Till, tillTransactionId, withShopperOfSale } from './saleLookup';
+import { bindSale, refUsed, saleNotFound, tillTransactionId, withShopperOfSale } from './saleLookup';
 import { tillSaleOf } from './saleView';
 import { onSale, type SeenSale, seeSale } from './seenSale';
 

@@ -9,12 +9,14 @@ import { conflict, notFound } from '../../utils/refusal';
 import { reviewCredit } from '../payments/credit';
 import { runCalls } from '../payments/runCalls';
 import { attemptInFlight, startHoldRelease, startRefunds } from '../payments/startCalls';
+import { nowMs } from '../platform';
 import { replacePdf } from '../receipts/receipts';
 import { receiptNotFound, refundAmountsOf, returnedUnitsOf } from '../receipts/receiptView';
-import { type Money, nowMs } from './money';
+import type { Till } from '../tills/tillKeyService';
+import type { Money } from './money';
 import { spendableCentsOf } from './priceSale';
 import { hasReceipt, isCharging, owedOn, type Sale, saleFrom, saveSale } from './sale';
-import { lookUpShopper, refUsed, type Till, tillTransactionId } from './saleLookup';
+import { lookUpShopper, refUsed, tillTransactionId } from './saleLookup';
 import { addSavings, postToKitty } from './settlement';
 
 type Returned = SaleRefund['lines'];

@@ -2,13 +2,9 @@ import { hash } from 'node:crypto';
 import { insertSaleLookup, moveSaleLookup, saleLookupOf } from '../../repositories/saleLookupRepository';
 import { saleHeadOf } from '../../repositories/saleRepository';
 import { conflict, isShopperGone, notFound, type Refusal } from '../../utils/refusal';
+import type { Till } from '../tills/tillKeyService';
 import type { Money } from './money';
 import { newSale, saveSale } from './sale';
-
-export interface Till {
-  id: string;
-  storeId: string;
-}
 
 const RECEIPT_NUMBER_DIGITS = 18;
 const RECEIPT_NUMBERS = 10n ** BigInt(RECEIPT_NUMBER_DIGITS);

@@ -8,11 +8,13 @@ import { conflict, type Refusal } from '../../utils/refusal';
 import { basketOfSale, saveBasket } from '../basketExit/exitBasket';
 import { runCalls } from '../payments/runCalls';
 import { attemptInFlight, refundableOf, startHoldRelease, startRefunds } from '../payments/startCalls';
+import { todayOf } from '../platform';
 import { replacePdf } from '../receipts/receipts';
-import { type Money, todayOf } from './money';
+import type { Till } from '../tills/tillKeyService';
+import type { Money } from './money';
 import { spendableCentsOf } from './priceSale';
 import { isCharging, newSale, owedOn, type Sale, saleFrom, saveSale } from './sale';
-import { bindSale, type Till, tillTransactionId } from './saleLookup';
+import { bindSale, tillTransactionId } from './saleLookup';
 import { tellPhone, tillSaleOf } from './saleView';
 import { addSavings, giveBackOffersAndVouchers, postToKitty, release } from './settlement';
 

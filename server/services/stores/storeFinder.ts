@@ -1,8 +1,9 @@
 import type { RouteAnswer, RouteRequest } from '@loyalty/core/api/routeTable';
 import type { Store } from '@loyalty/core/api/stores';
 import { pageByOffset } from '../../utils/offsetPaging';
-import { badRequest, notFound } from '../../utils/refusal';
+import { badRequest } from '../../utils/refusal';
 import type { ReferenceData } from '../reference/referenceData';
+import { storeNotFound } from '../reference/storeBook';
 import { StoreIndex } from './storeIndex';
 
 /** Named field by field: the back office's record also says how often baskets are checked. */
@@ -34,7 +35,7 @@ export class StoreFinder {
 
   async read(id: string): Promise<Store> {
     const store = (await this.reference.stores()).byId(id);
-    if (!store) throw notFound('store_not_found', 'No store has this id');
+    if (!store) throw storeNotFound();
     return publicStore(store);
   }
 

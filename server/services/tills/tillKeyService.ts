@@ -7,6 +7,7 @@ import { notFound } from '../../utils/refusal';
 import { randomSecret, sha256 } from '../../utils/secrets';
 import type { Platform } from '../platform';
 import { type RateWindows, tryLater } from '../rateWindows';
+import { storeNotFound } from '../reference/storeBook';
 
 export const INVALID_CODES_PER_MINUTE = 30;
 
@@ -35,7 +36,7 @@ export class TillKeyService {
   async add(storeIdOrCode: string, name: string): Promise<{ id: string; key: string }> {
     const { db, clock } = this.platform;
     const storeId = await findStoreId(db, storeIdOrCode);
-    if (!storeId) throw notFound('store_not_found', 'No store has this id or code');
+    if (!storeId) throw storeNotFound();
     const till = { id: randomUUID(), key: `till_${randomSecret()}` };
     await db.run(insertTill(till.id, storeId, name, sha256(till.key), clock.now()));
     return till;

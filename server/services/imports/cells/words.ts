@@ -1,4 +1,5 @@
 import { EMAIL_PATTERN } from '@loyalty/core/limits';
+import { SELF_SCAN_SERVICE } from '@loyalty/core/storeServices';
 import { CellFault, quoted } from '../faults';
 import { foldName } from '../file/header';
 import { remembered, type Cell } from './cell';
@@ -48,7 +49,10 @@ export const listOf = (item: Cell<string>, max: number): Cell<string[]> => ({
   },
 });
 
-export const service: Cell<string> = { type: 'text', read: text => (foldName(text) === 'selfscan' ? 'self-scan' : words(40).read(text)) };
+export const service: Cell<string> = {
+  type: 'text',
+  read: text => (foldName(text) === 'selfscan' ? SELF_SCAN_SERVICE : words(40).read(text)),
+};
 
 export const emailAddress: Cell<string> = {
   type: 'text',

@@ -2,6 +2,7 @@ import { offerSchema } from '@loyalty/core/api/offers';
 import { storeProductSchema } from '@loyalty/core/api/products';
 import { bannerSchema } from '@loyalty/core/api/stores';
 import { LIMITS } from '@loyalty/core/limits';
+import { SELF_SCAN_SERVICE } from '@loyalty/core/storeServices';
 import { mergeInto, type Changes, type Stage, type StagedField } from '../../../repositories/imports/stage';
 import { EVERY_STORE, keepSelfScan, pricesPart, renewStamps, stagedStoreCodes } from '../../../repositories/reference';
 import { isoWeekOf } from '../../../utils/isoWeek';
@@ -52,8 +53,8 @@ export const storesPlan: PlanMaker = async ({ settings }) =>
     codesIn: 'stores',
     finish: row => ({
       ...row,
-      selfScan: row.selfScan ?? row.services.includes('self-scan'),
-      services: row.services.filter(name => name !== 'self-scan'),
+      selfScan: row.selfScan ?? row.services.includes(SELF_SCAN_SERVICE),
+      services: row.services.filter(name => name !== SELF_SCAN_SERVICE),
     }),
     apply: mergeStores,
   });
