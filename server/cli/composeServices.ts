@@ -18,13 +18,19 @@ import { OfferReportService } from '../services/offers/offerReportService';
 import { paymentJobs } from '../services/payments/dueWork';
 import { tillCodeCleanUp } from '../services/payments/tokens';
 import type { Platform } from '../services/platform';
+import { loadProvider } from '../services/provider/loadProvider';
+import { LocalProvider } from '../services/provider/localProvider';
+import type { PaymentProvider } from '../services/provider/paymentProvider';
 import { RateWindows } from '../services/rateWindows';
 import { ReferenceData } from '../services/reference/referenceData';
 import { StoreFinder } from '../services/stores/storeFinder';
-import { openMoney } from '../services/sales/money';
+import { createMoney } from '../services/sales/money';
 import { TillKeyService } from '../services/tills/tillKeyService';
 import { OtherCardService } from '../services/wallet/otherCardService';
 import type { Job } from '../utils/job';
+
+const chooseProvider = async ({ settings: { paymentProvider: name }, db, clock }: Platform): Promise<PaymentProvider | undefined> =>
+  name === 'local' ? new LocalProvider(db, clock) : name ? loadProvider(name) : undefined;
 
 const compose = async (platform: Platform, mailer: Mailer) => {
   const hooks: ShopperHooks[] = [];
@@ -33,7 +39,7 @@ const compose = async (platform: Platform, mailer: Mailer) => {
   const reference = new ReferenceData(platform.db);
   const imports = new ImportService({ ...platform, reference });
 
-  const money = await openMoney(platform, reference);
+  const money = createMoney(platform, reference, await chooseProvider(platform));
   hooks.push(moneyHooks(platform));
   jobs.push(...paymentJobs(money), tillCodeCleanUp(platform), staleBasketJob(platform));
 

@@ -24,7 +24,7 @@ export const mountRoutes = (api: Api, services: Services): void => {
   mountReceiptRoutes(api, services.money);
   mountBookRoutes(api, services.money);
   mountWalletRoutes(api, services);
-  mountBasketRoutes(api, services.baskets, services.priceLists);
+  mountBasketRoutes(api, services);
   mountEventRoutes(api, services.platform.events, services.sessions);
   mountImportRoutes(api, services.imports);
   mountOfferRoutes(api, services);

@@ -1,10 +1,18 @@
 import { Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
+import { confirmBasket, finishBasket, reopenBasket } from '../services/basketExit/basketOnPhone';
 import type { BasketKeeper } from '../services/baskets/basketKeeper';
 import type { PriceLists } from '../services/baskets/priceLists';
+import type { Money } from '../services/sales/money';
 import type { Api } from './api';
 
-export const mountBasketRoutes = (api: Api, baskets: BasketKeeper, priceLists: PriceLists): void => {
+interface BasketServices {
+  baskets: BasketKeeper;
+  priceLists: PriceLists;
+  money: Money;
+}
+
+export const mountBasketRoutes = (api: Api, { baskets, priceLists, money }: BasketServices): void => {
   api.handle('GET /stores/:id/price-list', async ({ params, request, reply }) => {
     const { gzipped, etag } = await priceLists.of(params.id);
     reply.headers({ etag, 'cache-control': 'private, no-cache', vary: 'accept-encoding' });
@@ -30,4 +38,8 @@ export const mountBasketRoutes = (api: Api, baskets: BasketKeeper, priceLists: P
   api.handle('DELETE /baskets/:id/lines/:lineId', ({ userId, params: { id, lineId }, body }) =>
     baskets.editOne(userId, id, { op: 'remove', lineId, ...body })
   );
+
+  api.handle('POST /baskets/:id/finish', ({ userId, params }) => finishBasket(money, userId, params.id));
+  api.handle('POST /baskets/:id/reopen', ({ userId, params }) => reopenBasket(money, userId, params.id));
+  api.handle('POST /baskets/:id/confirm', ({ userId, params, body }) => confirmBasket(money, userId, params.id, body));
 };

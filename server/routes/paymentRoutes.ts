@@ -1,4 +1,3 @@
-import { confirmBasket, finishBasket, reopenBasket } from '../services/basketExit/basketOnPhone';
 import { addBankCard, listBankCards, makeDefault, removeBankCard } from '../services/payments/bankCards';
 import { listPayments, payNow } from '../services/payments/cardPayments';
 import { readCreditStanding } from '../services/payments/credit';
@@ -17,8 +16,4 @@ export const mountPaymentRoutes = (api: Api, money: Money): void => {
   api.handle('GET /payments/credit', ({ userId }) => readCreditStanding(money, userId));
   api.handle('GET /payments/latest-sale', ({ userId }) => readLatestSale(money, userId));
   api.handle('POST /payments/:id/pay-now', ({ userId, params, body }) => payNow(money, userId, params.id, body));
-
-  api.handle('POST /baskets/:id/finish', ({ userId, params }) => finishBasket(money, userId, params.id));
-  api.handle('POST /baskets/:id/reopen', ({ userId, params }) => reopenBasket(money, userId, params.id));
-  api.handle('POST /baskets/:id/confirm', ({ userId, params, body }) => confirmBasket(money, userId, params.id, body));
 };

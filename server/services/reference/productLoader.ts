@@ -1,6 +1,6 @@
 import type { Queries } from '../../database/queries';
 import type { ProductFacts } from '../../database/tables/reference';
-import { type ProductMark, readProductsAfter } from '../../repositories/reference';
+import { type ProductMark, readProductsAfter } from '../../repositories/referenceRepository';
 import type { ProductBook } from './shelf';
 
 const PRODUCTS_PER_READ = 2000;

@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import type { Database } from '../../database/database';
 import type { StoreRecord } from '../../database/tables/reference';
 import { VersionLease } from '../../database/versionLease';
-import { EVERY_STORE, pricesPart, readOffers, readPackedPrices, readStamps, readStores } from '../../repositories/reference';
+import { EVERY_STORE, pricesPart, readOffers, readPackedPrices, readStamps, readStores } from '../../repositories/referenceRepository';
 import { offerBook, type OfferBook } from './offerBook';
 import { productLoader } from './productLoader';
 import { shelfOf, type ProductBook, type Shelf } from './shelf';

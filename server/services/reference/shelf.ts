@@ -1,6 +1,6 @@
 import type { StoreProduct } from '@loyalty/core/api/products';
 import type { ProductFacts, StoreRecord } from '../../database/tables/reference';
-import { PACKED_PRICE_BYTES } from '../../repositories/reference';
+import { PACKED_PRICE_BYTES } from '../../repositories/referenceRepository';
 
 /** By code, in code order. */
 export type ProductBook = ReadonlyMap<string, ProductFacts>;

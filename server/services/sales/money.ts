@@ -1,7 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { conflict } from '../../utils/refusal';
 import type { Platform } from '../platform';
-import { loadProvider } from '../provider/loadProvider';
 import { LocalProvider } from '../provider/localProvider';
 import type { PaymentProvider } from '../provider/paymentProvider';
 import type { ReferenceData } from '../reference/referenceData';
@@ -19,9 +18,7 @@ export interface Money extends Platform {
   readonly recentSales: LRUCache<string, SeenSale>;
 }
 
-export async function openMoney(platform: Platform, reference: ReferenceData): Promise<Money> {
-  const name = platform.settings.paymentProvider;
-  const provider = name === 'local' ? new LocalProvider(platform.db, platform.clock) : name ? await loadProvider(name) : undefined;
+export function createMoney(platform: Platform, reference: ReferenceData, provider: PaymentProvider | undefined): Money {
   return {
     ...platform,
     reference,

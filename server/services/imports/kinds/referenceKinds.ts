@@ -4,7 +4,7 @@ import { bannerSchema } from '@loyalty/core/api/stores';
 import { LIMITS } from '@loyalty/core/limits';
 import { SELF_SCAN_SERVICE } from '@loyalty/core/storeServices';
 import { mergeInto, type Changes, type Stage, type StagedField } from '../../../repositories/imports/stage';
-import { EVERY_STORE, keepSelfScan, pricesPart, renewStamps, stagedStoreCodes } from '../../../repositories/reference';
+import { EVERY_STORE, keepSelfScan, pricesPart, renewStamps, stagedStoreCodes } from '../../../repositories/referenceRepository';
 import { isoWeekOf } from '../../../utils/isoWeek';
 import { optional, type Cell } from '../cells/cell';
 import { ownCode, productCode } from '../cells/codes';
