@@ -44,20 +44,16 @@ export interface Devices {
   toasts: Toasts;
   phoneLanguage: string | null;
   createPush: typeof createLocalPush;
-  // Offers and receipts
   pdfSharer: PdfSharer;
 
-  // Payment
   lock: PaymentDevices['lock'];
   display: PaymentDevices['display'];
   createPaymentProvider: PaymentDevices['createPaymentProvider'];
 
-  // Self-scan
   camera: CameraAccess;
   haptics: Haptics;
   priceListKeeper: PriceListKeeper;
 
-  // Wallet, deals and stores
   photoPicker: PhotoPicker;
   links: OutsideLinks;
   hasMap: boolean;
@@ -79,20 +75,16 @@ export function composeDevices(disk: KeyValueDisk, firstPaint?: Promise<void>): 
     toasts: createToasts(),
     phoneLanguage: phoneLanguage(),
     createPush: createLocalPush,
-    // Offers and receipts
     pdfSharer: createPdfSharer(),
 
-    // Payment
     lock: lockDevice,
     display: displayDevice,
     createPaymentProvider: createLocalCardProvider,
 
-    // Self-scan
     camera: createCameraAccess(),
     haptics: createHaptics(),
     priceListKeeper: createPriceListFile(),
 
-    // Wallet, deals and stores
     photoPicker: createPhotoPicker(),
     links: createOutsideLinks(),
     hasMap: canShowMap(),

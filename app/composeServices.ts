@@ -14,18 +14,14 @@ export function composeServices(devices: Devices): AppServices {
 
   return {
     ...foundation,
-    // Offers and receipts
     offers: createOfferActivations(foundation),
     pdfSharer: devices.pdfSharer,
 
-    // Payment
     payments: createPaymentServices(foundation, devices),
 
-    // Self-scan
     camera: devices.camera,
     selfScan,
 
-    // Wallet, deals and stores
     otherCards: createOtherCards(foundation, devices.photoPicker),
     links: devices.links,
     hasMap: devices.hasMap,

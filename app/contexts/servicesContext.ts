@@ -47,18 +47,14 @@ export interface FoundationServices {
 }
 
 export interface AppServices extends FoundationServices {
-  // Offers and receipts
   offers: OfferActivations;
   pdfSharer: PdfSharer;
 
-  // Payment
   payments: PaymentServices;
 
-  // Self-scan
   camera: CameraAccess;
   selfScan: SelfScan;
 
-  // Wallet, deals and stores
   otherCards: OtherCards;
   links: OutsideLinks;
   hasMap: boolean;

@@ -1,5 +1,4 @@
 import type { Store, StoreBanner } from '@loyalty/core/api/stores';
-import { SELF_SCAN_SERVICE } from '@loyalty/core/storeServices';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useServices } from '../contexts/servicesContext';
@@ -24,13 +23,12 @@ export function useStoreSearch({ text = '', banner, service }: StoreFilters, nea
   return useApiPages('GET /stores', { query: { q, banner, service, ...near } }, { keepPrevious: true });
 }
 
-/** Never prompts for the location: `position.request()` does. */
-export function useNearestStore({ selfScanOnly = false } = {}): { store: Store | undefined; position: Position } {
+/** Never prompts for the location. */
+export function useNearestStore(): Store | undefined {
   // A tab stays mounted all the way from home to the store.
-  const position = usePosition({ ask: false, enabled: useInView() });
-  const query = { service: selfScanOnly ? SELF_SCAN_SERVICE : undefined, ...position.coords };
-  const { items } = useApiPages('GET /stores', { query }, { enabled: Boolean(position.coords) });
-  return { store: position.coords && items[0], position };
+  const { coords } = usePosition({ ask: false, enabled: useInView() });
+  const { items } = useApiPages('GET /stores', { query: { ...coords } }, { enabled: Boolean(coords) });
+  return coords && items[0];
 }
 
 /** Gives `useStore` a store from a list, so that its details and Home's hours need no further request. */

@@ -15,7 +15,7 @@ interface Suggestion {
 export function useSuggestedStore(chosenId?: string): Suggestion {
   const favouriteId = useAccount()?.user.favouriteStoreId;
   const named = useStore(chosenId ?? favouriteId);
-  const nearest = useNearestStore().store;
+  const nearest = useNearestStore();
   const nearby = nearest && (!favouriteId || (nearest.distanceMetres ?? Infinity) <= NEARBY_METRES);
   if (!chosenId && nearby) return { store: nearest, why: 'nearest', loading: false };
   return { store: named.data, why: chosenId ? 'chosen' : 'favourite', loading: named.isLoading };

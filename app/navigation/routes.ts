@@ -5,7 +5,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabRoutes = {
   Home: undefined;
   Offers: { filter?: 'activated' } | undefined;
-  Scan: { storeId?: string } | undefined;
+  Scan: undefined;
   Wallet: { segment?: 'receipts' | 'vouchers' | 'cards' } | undefined;
   More: undefined;
 };

@@ -20,22 +20,18 @@ export const SCREENS: { [Name in keyof Routes]: ScreenEntry<ScreenProps<Name>> }
   }),
   More: lazyScreen(() => import('../screens/MoreScreen').then(m => m.MoreScreen), { title: 'common.tabs.more', guests: true }),
 
-  // Offers and receipts
   Offers: lazyScreen(() => import('../screens/OffersScreen').then(m => m.OffersScreen), { title: 'common.tabs.offers' }),
   OfferDetail: lazyScreen(() => import('../screens/OfferDetailScreen').then(m => m.OfferDetailScreen), { title: 'offers.detailTitle' }),
   ReceiptDetail: lazyScreen(() => import('../screens/ReceiptDetailScreen').then(m => m.ReceiptDetailScreen), { title: 'receipts.title' }),
 
-  // Payment
   PayCode: lazyScreen(() => import('../screens/PayCodeScreen').then(m => m.PayCodeScreen), { title: 'pay.title' }),
   BankCards: lazyScreen(() => import('../screens/BankCardsScreen').then(m => m.BankCardsScreen), { title: 'pay.cards.title' }),
   AddBankCard: lazyScreen(() => import('../screens/AddBankCardScreen').then(m => m.AddBankCardScreen), { title: 'pay.cards.add' }),
   Plans: lazyScreen(() => import('../screens/PlansScreen').then(m => m.PlansScreen), { title: 'pay.plans.title' }),
   Kitty: lazyScreen(() => import('../screens/KittyScreen').then(m => m.KittyScreen), { title: 'kitty.title' }),
 
-  // Self-scan
   Scan: lazyScreen(() => import('../screens/ScanScreen').then(m => m.ScanScreen), { title: 'common.tabs.scan' }),
 
-  // Wallet, deals and stores
   Wallet: lazyScreen(() => import('../screens/WalletScreen').then(m => m.WalletScreen), { title: 'common.tabs.wallet' }),
   OtherCard: lazyScreen(() => import('../screens/OtherCardScreen').then(m => m.OtherCardScreen), { title: 'wallet.cardTitle' }),
   OtherCardForm: lazyScreen(() => import('../screens/OtherCardFormScreen').then(m => m.OtherCardFormScreen), { title: 'wallet.add' }),

@@ -1,7 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useBasket, useSelfScan } from '../hooks/useBasket';
 import { useInView } from '../hooks/useInView';
-import type { ScreenProps } from '../navigation/routes';
 import { ClosedBasket } from './scan/ClosedBasket';
 import { Exit } from './scan/Exit';
 import { Paid } from './scan/Paid';
@@ -9,7 +8,7 @@ import { Shopping } from './scan/Shopping';
 import { StoreChoice } from './scan/StoreChoice';
 
 /** One trip, from choosing the store to Paid. The basket's state decides what is shown, so an interruption loses no place. */
-export function ScanScreen({ route }: ScreenProps<'Scan'>): ReactElement {
+export function ScanScreen(): ReactElement {
   const { refresh } = useSelfScan();
   const inView = useInView();
   const tripId = useBasket(state => state.trip?.id);
@@ -19,7 +18,7 @@ export function ScanScreen({ route }: ScreenProps<'Scan'>): ReactElement {
     if (inView) void refresh();
   }, [inView, refresh]);
 
-  if (!tripId) return <StoreChoice key={route.params?.storeId} wantedId={route.params?.storeId} />;
+  if (!tripId) return <StoreChoice />;
   if (!basket) return <Shopping key={tripId} />;
   if (basket.status === 'awaiting_payment') return <Exit basket={basket} />;
   return basket.receiptId && basket.status === 'paid' ? <Paid receiptId={basket.receiptId} /> : <ClosedBasket />;

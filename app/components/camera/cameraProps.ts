@@ -1,5 +1,5 @@
 /** expo-camera's names for the symbologies that the app reads. */
-export type Symbology = 'ean13' | 'ean8' | 'upc_a' | 'upc_e' | 'code128' | 'code39' | 'codabar' | 'itf14' | 'qr' | 'datamatrix';
+export type Symbology = 'ean13' | 'ean8' | 'upc_a' | 'upc_e' | 'code128' | 'qr' | 'datamatrix';
 
 export const PRODUCT_SYMBOLOGIES: Symbology[] = ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'qr', 'datamatrix'];
 

@@ -7,9 +7,6 @@ const FORMATS: Record<Symbology, ReadInputBarcodeFormat> = {
   upc_a: 'UPCA',
   upc_e: 'UPCE',
   code128: 'Code128',
-  code39: 'Code39',
-  codabar: 'Codabar',
-  itf14: 'ITF',
   qr: 'QRCode',
   datamatrix: 'DataMatrix',
 };

@@ -24,13 +24,13 @@ const STEPS = [
   ['leave', 'qr-code-2'],
 ] as const;
 
-export function StoreChoice({ wantedId }: { wantedId?: string }): ReactElement {
+export function StoreChoice(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { begin } = useSelfScan();
   const [picking, setPicking] = useState(false);
   const [picked, setPicked] = useState<Store>();
-  const { store, why, loading } = useSuggestedStore(picked?.id ?? wantedId);
+  const { store, why, loading } = useSuggestedStore(picked?.id);
 
   if (picking || (!store && !loading)) {
     const heading = (

@@ -1,5 +1,4 @@
 import type { Store } from '@loyalty/core/api/stores';
-import { SELF_SCAN_SERVICE } from '@loyalty/core/storeServices';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchField } from '../../components/SearchField';
@@ -10,17 +9,16 @@ import { StoreList } from './StoreList';
 interface StorePickerProps {
   onPick(store: Store): void;
   selectedId?: string | null;
-  selfScanOnly?: boolean;
   /** Scrolls with the list, above its search field. */
   header?: ReactNode;
 }
 
 /** A searchable list that fills its parent and scrolls by itself, so it belongs in a `Screen` with `scroll={false}`. */
-export function StorePicker({ onPick, selectedId, selfScanOnly, header }: StorePickerProps): ReactElement {
+export function StorePicker({ onPick, selectedId, header }: StorePickerProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const position = usePosition({ ask: false });
-  const stores = useStoreSearch({ text, service: selfScanOnly ? SELF_SCAN_SERVICE : undefined }, position.coords);
+  const stores = useStoreSearch({ text }, position.coords);
   const keepStore = useKeepStore();
 
   return (
