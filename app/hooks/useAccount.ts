@@ -11,6 +11,8 @@ export const useSessionState = <Part>(select: (state: SessionState) => Part): Pa
 /** Null for a guest. */
 export const useAccount = (): ShopperAccount | null => useSessionState(state => state.account);
 
+export const useCardBlocked = (): boolean => useAccount()?.card?.status === 'blocked';
+
 export const useHasUnsentPreferences = (): boolean => useWaitingWrites(useServices().preferences.changes).length > 0;
 
 /** The change shows at once and is queued. If it cannot be saved, the shopper is told. */

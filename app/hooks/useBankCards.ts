@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../contexts/servicesContext';
-import type { CardFacts } from '../utils/cardEntry';
+import type { BankCardFacts } from '../utils/cardEntry';
 import { cardName } from '../utils/payChoice';
 import { useRefresh } from './useApi';
 
@@ -54,7 +54,7 @@ export const useAddBankCard = (onDone: () => void): UseMutationResult<BankCard, 
 };
 
 /** The way to hand the local provider's form back, while that provider is waiting for it. */
-export const useLocalCardForm = (): ((facts: CardFacts) => void) | undefined => {
+export const useLocalCardForm = (): ((facts: BankCardFacts) => void) | undefined => {
   const { cardForm } = useServices().payments;
   useEffect(() => () => cardForm.getState().close?.(), [cardForm]);
   return useStore(cardForm, state => state.close);

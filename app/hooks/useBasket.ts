@@ -1,6 +1,7 @@
 import { countUnits } from '@loyalty/core/basket/lines';
 import { useStore } from 'zustand';
 import { useServices } from '../contexts/servicesContext';
+import { unsentCount } from '../services/basket/trip';
 import type { SelfScan } from '../state/basket/selfScan';
 import type { BasketState } from '../state/basket/tripStore';
 
@@ -11,3 +12,5 @@ export const itemCount = ({ trip, lines }: BasketState): number => countUnits(li
 export const useSelfScan = (): SelfScan => useServices().selfScan;
 
 export const useBasket = <Part>(select: (state: BasketState) => Part): Part => useStore(useSelfScan().store, select);
+
+export const useUnsentScans = (): number => useBasket(({ trip }) => (trip ? unsentCount(trip) : 0));

@@ -8,12 +8,10 @@ import { DEFAULT_EARN_PCT } from '@loyalty/core/pricing/ticket';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../contexts/servicesContext';
-import { useAccount } from './useAccount';
+import { useCardBlocked } from './useAccount';
 import { useBasket } from './useBasket';
 import { useTicketOffers } from './useOffers';
 import type { KnownPayMeans } from './usePayChoice';
-
-const useCardBlocked = (): boolean => useAccount()?.card?.status === 'blocked';
 
 function useEarnPct(): number {
   const earnPct = useStore(useServices().clock.store, state => state.settings?.earnPct ?? DEFAULT_EARN_PCT);

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useServices } from '../contexts/servicesContext';
-import { unsentCount, useBasket } from './useBasket';
+import { useUnsentScans } from './useBasket';
 
 export function useSignOut(): () => void {
   const { signOut, onFault } = useServices();
@@ -10,7 +10,7 @@ export function useSignOut(): () => void {
 
 /** How many changes and scans signing out would lose, as of this render. */
 export function useUnsentCount(): number {
-  const scans = useBasket(({ trip }) => (trip ? unsentCount(trip) : 0));
+  const scans = useUnsentScans();
   return useServices().queue.waitingCount() + scans;
 }
 

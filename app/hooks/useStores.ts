@@ -15,7 +15,7 @@ export interface StoreFilters {
 }
 
 /** Kept on the phone. With no id it fetches nothing. */
-export const useStore = (id: string | null | undefined): UseQueryResult<Store> =>
+export const useStoreById = (id: string | null | undefined): UseQueryResult<Store> =>
   useApiQuery('GET /stores/:id', { params: { id: id ?? '' } }, { enabled: Boolean(id) });
 
 export function useStoreSearch({ text = '', banner, service }: StoreFilters, near: Position['coords']): ApiPages<'GET /stores'> {
@@ -31,7 +31,7 @@ export function useNearestStore(): Store | undefined {
   return coords && items[0];
 }
 
-/** Gives `useStore` a store from a list, so that its details and Home's hours need no further request. */
+/** Gives `useStoreById` a store from a list, so that its details and Home's hours need no further request. */
 export function useKeepStore(): (store: Store) => void {
   const { queryClient } = useServices();
   return useCallback(

@@ -1,6 +1,6 @@
 import type { Store } from '@loyalty/core/api/stores';
 import { useAccount } from './useAccount';
-import { useNearestStore, useStore } from './useStores';
+import { useNearestStore, useStoreById } from './useStores';
 
 /** Further than this, the shopper is not in that store, and their favourite is the better guess. */
 const NEARBY_METRES = 2000;
@@ -14,7 +14,7 @@ interface Suggestion {
 /** The store to shop in: the one that was chosen, else the one at hand, else the favourite. */
 export function useSuggestedStore(chosenId?: string): Suggestion {
   const favouriteId = useAccount()?.user.favouriteStoreId;
-  const named = useStore(chosenId ?? favouriteId);
+  const named = useStoreById(chosenId ?? favouriteId);
   const nearest = useNearestStore();
   const nearby = nearest && (!favouriteId || (nearest.distanceMetres ?? Infinity) <= NEARBY_METRES);
   if (!chosenId && nearby) return { store: nearest, why: 'nearest', loading: false };

@@ -2,7 +2,7 @@ import type { Choice, LatestSale } from '@loyalty/core/api/payments';
 import { useEffect, useState } from 'react';
 import { useServices } from '../contexts/servicesContext';
 import { FIRST_CHOICE, spendsSomething } from '../utils/payChoice';
-import { useAccount } from './useAccount';
+import { useCardBlocked } from './useAccount';
 import { useRefresh } from './useApi';
 import { useBrightScreen } from './useBrightScreen';
 import { useHeldFor } from './useHeldFor';
@@ -39,7 +39,7 @@ const CLOCK_SLACK_MS = 5_000;
 
 export const useTillPayment = (start: Partial<Choice>): TillPayment => {
   const { clock, preferences, onFault } = useServices();
-  const blocked = useAccount()?.card?.status === 'blocked';
+  const blocked = useCardBlocked();
   const online = useOnline();
   const inView = useInView();
   const refresh = useRefresh();

@@ -8,7 +8,7 @@ import type { EmptyStateProps } from '../components/EmptyState';
 import { OfflineNote } from '../components/OfflineNote';
 import { PagedList } from '../components/PagedList';
 import { Screen } from '../components/Screen';
-import { useAccount } from '../hooks/useAccount';
+import { useCardBlocked } from '../hooks/useAccount';
 import { useOfferActions, useOffers } from '../hooks/useOffers';
 import { useToasts } from '../hooks/useToasts';
 import type { ScreenProps } from '../navigation/routes';
@@ -25,7 +25,7 @@ export function OffersScreen({ navigation, route }: ScreenProps<'Offers'>): Reac
   const toasts = useToasts();
   const query = useOffers();
   const { activate, activateAll } = useOfferActions();
-  const blocked = useAccount()?.card?.status === 'blocked';
+  const blocked = useCardBlocked();
   const [filter, setFilter] = useState(NO_FILTER);
 
   const askedFilter = route.params?.filter;

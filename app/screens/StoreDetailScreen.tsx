@@ -16,7 +16,7 @@ import { Section } from '../components/Section';
 import { StoreHoursLine } from '../components/stores/StoreHoursLine';
 import { useServices } from '../contexts/servicesContext';
 import { useAccount, useChangeAccount } from '../hooks/useAccount';
-import { useStore } from '../hooks/useStores';
+import { useStoreById } from '../hooks/useStores';
 import type { ScreenProps } from '../navigation/routes';
 import { knownName } from '../utils/knownName';
 import { space } from '../utils/theme';
@@ -25,7 +25,7 @@ import { WeekHoursTable } from './stores/WeekHoursTable';
 export function StoreDetailScreen({ navigation, route }: ScreenProps<'StoreDetail'>): ReactElement {
   const { t } = useTranslation();
   const { storeId } = route.params;
-  const store = useStore(storeId);
+  const store = useStoreById(storeId);
   const account = useAccount();
   const changeAccount = useChangeAccount();
 

@@ -1,3 +1,4 @@
+import { routeTarget } from '@loyalty/core/api/routeTarget';
 import type { Vault } from '../repositories/vaultTypes';
 import type { ApiClient } from '../services/api/apiClient';
 import { isRefusal } from '../utils/apiError';
@@ -21,9 +22,11 @@ export function createSignOut({ api, session, vault }: { api: ApiClient; session
     async finishOnServer() {
       const token = await vault.read(KEY);
       if (!token) return;
-      await api.http.post('/api/auth/logout', {}, { headers: { Authorization: `Bearer ${token}` } }).catch((error: unknown) => {
-        if (!isRefusal(error) || error.status !== 401) throw error;
-      });
+      await api.http
+        .post(routeTarget('POST /auth/logout').url, {}, { headers: { Authorization: `Bearer ${token}` } })
+        .catch((error: unknown) => {
+          if (!isRefusal(error) || error.status !== 401) throw error;
+        });
       await vault.remove(KEY);
     },
   };

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { StoreHoursLine } from '../../components/stores/StoreHoursLine';
-import { useStore } from '../../hooks/useStores';
+import { useStoreById } from '../../hooks/useStores';
 
 export function FavouriteStoreRow({ storeId }: { storeId: string | null }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const store = useStore(storeId).data;
+  const store = useStoreById(storeId).data;
 
   if (!storeId) {
     return (

@@ -1,4 +1,4 @@
-import { searchKey } from '@loyalty/core/text';
+import { searchKey, searchWords } from '@loyalty/core/text';
 import type { OfferEntry } from '../../utils/offerEntries';
 
 export interface OfferFilter {
@@ -10,7 +10,7 @@ export interface OfferFilter {
 export const NO_FILTER: OfferFilter = { search: '', activatedOnly: false };
 
 export function filterOffers(entries: readonly OfferEntry[], { search, activatedOnly, category }: OfferFilter): OfferEntry[] {
-  const words = searchKey(search).split(' ').filter(Boolean);
+  const words = searchWords(search);
   return entries.filter(({ offer, state }) => {
     if ((activatedOnly && state !== 'activated') || (category && offer.category !== category)) return false;
     const text = words.length > 0 ? searchKey(`${offer.title} ${offer.category}`) : '';

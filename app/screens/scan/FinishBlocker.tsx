@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { useServices } from '../../contexts/servicesContext';
 import { useErrorText } from '../../contexts/wordingContext';
-import { unsentCount, useBasket, useSelfScan } from '../../hooks/useBasket';
+import { useBasket, useSelfScan, useUnsentScans } from '../../hooks/useBasket';
 import { isUnreachable } from '../../utils/apiError';
 
 /** Why Finish did not go through. It leaves when its cause may have: on reconnecting, or on the next change to the basket. */
@@ -12,7 +12,7 @@ export function FinishBlocker({ error, onRetry, onDismiss }: { error: Error; onR
   const errorText = useErrorText();
   const { network } = useServices();
   const { store } = useSelfScan();
-  const count = useBasket(({ trip }) => (trip ? unsentCount(trip) : 0));
+  const count = useUnsentScans();
   const shownAlready = useBasket(state => state.openRefusal !== undefined);
 
   useEffect(() => network.onReconnect(onDismiss), [network, onDismiss]);

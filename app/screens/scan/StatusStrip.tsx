@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { themedStyles, useTheme } from '../../contexts/themeContext';
-import { itemCount, unsentCount, useBasket } from '../../hooks/useBasket';
+import { itemCount, useBasket, useUnsentScans } from '../../hooks/useBasket';
 import { useOnline } from '../../hooks/useOnline';
-import { useStore } from '../../hooks/useStores';
+import { useStoreById } from '../../hooks/useStores';
 import { space } from '../../utils/theme';
 
 const StoreName = memo(function StoreName({ id, name }: { id: string; name?: string }): ReactElement {
   const styles = useStyles();
-  const store = useStore(id).data;
+  const store = useStoreById(id).data;
   return (
     <AppText variant="label" numberOfLines={1} style={styles.store}>
       {store?.name ?? name}
@@ -21,7 +21,7 @@ const StoreName = memo(function StoreName({ id, name }: { id: string; name?: str
 
 function Unsent(): ReactElement {
   const { t } = useTranslation();
-  const count = useBasket(({ trip }) => (trip ? unsentCount(trip) : 0));
+  const count = useUnsentScans();
   return <Badge label={count > 0 ? t('scan.strip.unsent', { count }) : t('scan.strip.offline')} />;
 }
 

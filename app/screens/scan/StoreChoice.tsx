@@ -1,4 +1,5 @@
 import type { Store } from '@loyalty/core/api/stores';
+import { SELF_SCAN_SERVICE } from '@loyalty/core/storeServices';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,7 +52,9 @@ export function StoreChoice(): ReactElement {
 
   const another = { label: t('scan.start.another'), onPress: () => setPicking(true) };
   if (store && !store.selfScan) {
-    const finder = <Button label={t('scan.start.finder')} onPress={() => navigation.navigate('StoreFinder', { service: 'self-scan' })} />;
+    const finder = (
+      <Button label={t('scan.start.finder')} onPress={() => navigation.navigate('StoreFinder', { service: SELF_SCAN_SERVICE })} />
+    );
     return (
       <Screen
         footer={

@@ -1,6 +1,6 @@
 import type { TokenizedCard } from '@loyalty/core/api/payments';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { CardFacts } from '../../utils/cardEntry';
+import type { BankCardFacts } from '../../utils/cardEntry';
 
 export interface PaymentProvider {
   /** Shows the provider's own secure form. Resolves with what may be stored, or with nothing if the shopper backs out. */
@@ -8,11 +8,11 @@ export interface PaymentProvider {
 }
 
 /** Open while the local provider waits for its form. The number stays in the form: only brand, last digits and expiry come back. */
-export type LocalCardForm = StoreApi<{ close?: (facts?: CardFacts) => void }>;
+export type LocalCardFormStore = StoreApi<{ close?: (facts?: BankCardFacts) => void }>;
 
-export const createLocalCardForm = (): LocalCardForm => createStore(() => ({}));
+export const createLocalCardForm = (): LocalCardFormStore => createStore(() => ({}));
 
-export const createLocalCardProvider = (form: LocalCardForm, newId: () => string): PaymentProvider => ({
+export const createLocalCardProvider = (form: LocalCardFormStore, newId: () => string): PaymentProvider => ({
   tokenizeCard: () =>
     new Promise(resolve => {
       form.getState().close?.();

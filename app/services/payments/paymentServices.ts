@@ -1,5 +1,5 @@
 import type { ApiClient } from '../api/apiClient';
-import { createLocalCardForm, type LocalCardForm, type PaymentProvider } from './cardProvider';
+import { createLocalCardForm, type LocalCardFormStore, type PaymentProvider } from './cardProvider';
 import { createPhoneLock, type LockDevice, type PhoneLock } from './phoneLock';
 import { createSeenSales, type SeenSales, type SeenSalesDependencies } from './seenSales';
 import { createSpotlight, type DisplayDevice, type Spotlight } from './spotlight';
@@ -9,7 +9,7 @@ export interface PaymentDevices {
   lock: LockDevice;
   display: DisplayDevice;
   /** A provider with a form of its own ignores the local one. */
-  createPaymentProvider(localForm: LocalCardForm, newId: () => string): PaymentProvider;
+  createPaymentProvider(localForm: LocalCardFormStore, newId: () => string): PaymentProvider;
 }
 
 export interface PaymentServices {
@@ -17,7 +17,7 @@ export interface PaymentServices {
   lock: PhoneLock;
   spotlight: Spotlight;
   provider: PaymentProvider;
-  cardForm: LocalCardForm;
+  cardForm: LocalCardFormStore;
   seenSales: SeenSales;
 }
 
