@@ -40,6 +40,8 @@ const TYPES_ONLY = {
 
 const NO_ZOD = { group: ['zod', '@loyalty/core/api/*', '!@loyalty/core/api/routeTarget'], allowTypeImports: true, message: 'Types only.' };
 const NO_REACT = { regex: '^(react|react-i18next|@tanstack/react-query)$', allowTypeImports: true, message: 'This layer has no React.' };
+const NO_SERVICES = { group: ['**/servicesContext'], message: 'A screen reaches services through a hook.' };
+
 const restrict = (...patterns) => ({ '@typescript-eslint/no-restricted-imports': ['error', { patterns }] });
 const policies = (table, extra = {}) =>
   Object.entries(table).map(([type, below]) => ({
@@ -83,6 +85,7 @@ export default ts.config(
   },
   { files: ['core/**'], ignores: TESTS, rules: restrict({ group: ['node:*', 'react', 'react-native'], message: 'core does no I/O.' }) },
   { files: ['app/**'], ignores: TESTS, rules: restrict(NO_ZOD) },
+  { files: ['app/screens/**'], ignores: TESTS, rules: restrict(NO_ZOD, NO_SERVICES) },
   { files: ['app/{services,repositories}/**'], ignores: TESTS, rules: restrict(NO_ZOD, NO_REACT) },
   {
     files: ['{app,till}/**/*.{ts,tsx}'],

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../contexts/servicesContext';
 import { type KeptCard, withCardWrite } from '../services/cards/cardWrites';
-import type { PhotoKey } from '../state/otherCards';
+import type { OtherCards, PhotoKey } from '../state/otherCards';
 import { useApiQuery } from './useApi';
 import { useWaitingWrites } from './useWaitingWrites';
 
@@ -50,3 +50,5 @@ export function useCardPhotoUri(card: ShownCard | undefined): string | null | un
 }
 
 export const useIsUploadingPhoto = (cardId: string): boolean => useStore(useServices().otherCards.upload, state => state.cardId === cardId);
+
+export const useOtherCardActions = (): Pick<OtherCards, 'remove' | 'pickPhoto' | 'photos'> => useServices().otherCards;

@@ -1,4 +1,5 @@
-import type { Store, StoreBanner } from '@loyalty/core/api/stores';
+import type { Store, StoreBanner, Weekday } from '@loyalty/core/api/stores';
+import { storeWeekday } from '@loyalty/core/openingHours';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useServices } from '../contexts/servicesContext';
@@ -39,3 +40,12 @@ export function useKeepStore(): (store: Store) => void {
     [queryClient]
   );
 }
+
+export const useHasMap = (): boolean => useServices().hasMap;
+
+export function useOpenDirections(store: Store): () => void {
+  const { links, toasts, i18n } = useServices();
+  return () => void links.openDirections(store).catch(() => toasts.show({ tone: 'danger', text: i18n.t('stores.noMapsApp') }));
+}
+
+export const useStoreWeekday = ({ timeZone }: Store): Weekday => storeWeekday(timeZone, new Date(useServices().clock.now()));

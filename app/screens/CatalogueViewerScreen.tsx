@@ -8,8 +8,8 @@ import { EmptyState } from '../components/EmptyState';
 import { IconButton } from '../components/IconButton';
 import { QueryState } from '../components/QueryState';
 import { Screen } from '../components/Screen';
-import { useServices } from '../contexts/servicesContext';
 import { useCatalogues } from '../hooks/useCatalogues';
+import { useUrlOf } from '../hooks/usePictures';
 import type { ScreenProps } from '../navigation/routes';
 import { space } from '../utils/theme';
 import { CataloguePage } from './catalogues/CataloguePage';
@@ -33,7 +33,7 @@ export function CatalogueViewerScreen({ navigation, route }: ScreenProps<'Catalo
 
 function Pages({ catalogue: { pageUrls } }: { catalogue: Catalogue }): ReactElement {
   const { t } = useTranslation();
-  const { api } = useServices();
+  const urlOf = useUrlOf();
   const [page, setPage] = useState(0);
   const [zoomed, setZoomed] = useState(false);
 
@@ -78,7 +78,7 @@ function Pages({ catalogue: { pageUrls } }: { catalogue: Catalogue }): ReactElem
             <View key={index} style={styles.fill}>
               {/* Only the neighbours are loaded: a hundred full-size pages would not fit in memory. */}
               {Math.abs(index - page) <= 1 && (
-                <CataloguePage uri={api.urlOf(url)} label={nameOf(index)} zoomed={zoomed && index === page} onZoomed={setZoomed} />
+                <CataloguePage uri={urlOf(url)} label={nameOf(index)} zoomed={zoomed && index === page} onZoomed={setZoomed} />
               )}
             </View>
           ))}

@@ -10,12 +10,12 @@ import { Card } from '../components/Card';
 import { OfflineNote } from '../components/OfflineNote';
 import { PagedList } from '../components/PagedList';
 import { Screen } from '../components/Screen';
-import { useServices } from '../contexts/servicesContext';
 import { themedStyles } from '../contexts/themeContext';
 import { useFormat } from '../contexts/wordingContext';
 import { useAccount } from '../hooks/useAccount';
 import { useCatalogues } from '../hooks/useCatalogues';
 import { useOnline } from '../hooks/useOnline';
+import { useUrlOf } from '../hooks/usePictures';
 import type { ScreenProps } from '../navigation/routes';
 import { radius, space } from '../utils/theme';
 
@@ -54,12 +54,12 @@ function CatalogueRow({ catalogue, onPress }: { catalogue: Catalogue; onPress():
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const { api } = useServices();
+  const urlOf = useUrlOf();
   const { id, title, storeId, validTo, pageUrls } = catalogue;
 
   return (
     <Card onPress={onPress} style={styles.row}>
-      <Image source={api.urlOf(pageUrls[0] ?? '')} recyclingKey={id} accessibilityLabel="" contentFit="cover" style={styles.cover} />
+      <Image source={urlOf(pageUrls[0] ?? '')} recyclingKey={id} accessibilityLabel="" contentFit="cover" style={styles.cover} />
       <View style={styles.words}>
         <Badge label={t(storeId ? 'catalogues.yourStore' : 'catalogues.national')} tone={storeId ? 'primary' : 'neutral'} />
         <AppText variant="strong">{title}</AppText>

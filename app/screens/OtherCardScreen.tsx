@@ -8,10 +8,10 @@ import { Dialog } from '../components/Dialog';
 import { Screen } from '../components/Screen';
 import { LinearBarcode } from '../components/symbols/LinearBarcode';
 import { QrCode } from '../components/symbols/QrCode';
-import { useServices } from '../contexts/servicesContext';
 import { themedStyles } from '../contexts/themeContext';
 import { useBrightScreen } from '../hooks/useBrightScreen';
-import type { ShownCard } from '../hooks/useOtherCards';
+import { type ShownCard, useOtherCardActions } from '../hooks/useOtherCards';
+import { useToasts } from '../hooks/useToasts';
 import type { ScreenProps } from '../navigation/routes';
 import { size, space } from '../utils/theme';
 import { CardFacts } from './cards/CardFacts';
@@ -70,7 +70,8 @@ function CardActions({ card }: { card: ShownCard }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { otherCards, toasts } = useServices();
+  const otherCards = useOtherCardActions();
+  const toasts = useToasts();
   const [asking, setAsking] = useState(false);
 
   const remove = (): void => {

@@ -14,9 +14,8 @@ import { QueryState } from '../components/QueryState';
 import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
 import { StoreHoursLine } from '../components/stores/StoreHoursLine';
-import { useServices } from '../contexts/servicesContext';
 import { useAccount, useChangeAccount } from '../hooks/useAccount';
-import { useStoreById } from '../hooks/useStores';
+import { useOpenDirections, useStoreById } from '../hooks/useStores';
 import type { ScreenProps } from '../navigation/routes';
 import { knownName } from '../utils/knownName';
 import { space } from '../utils/theme';
@@ -46,11 +45,9 @@ export function StoreDetailScreen({ navigation, route }: ScreenProps<'StoreDetai
 
 function StoreFacts({ store }: { store: Store }): ReactElement {
   const { t } = useTranslation();
-  const { links, toasts } = useServices();
+  const openDirections = useOpenDirections(store);
   const services = servicesOf(store);
   const serviceNames = t('stores.serviceNames', { returnObjects: true });
-  const openDirections = (): void =>
-    void links.openDirections(store).catch(() => toasts.show({ tone: 'danger', text: t('stores.noMapsApp') }));
 
   return (
     <>

@@ -7,10 +7,9 @@ import { BarText } from '../components/BarText';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { SearchField } from '../components/SearchField';
-import { useServices } from '../contexts/servicesContext';
 import { useAccount } from '../hooks/useAccount';
 import { usePosition } from '../hooks/usePosition';
-import { type StoreFilters, useKeepStore, useStoreSearch } from '../hooks/useStores';
+import { type StoreFilters, useHasMap, useKeepStore, useStoreSearch } from '../hooks/useStores';
 import type { ScreenProps } from '../navigation/routes';
 import { space } from '../utils/theme';
 import { StoreFilterChips } from './stores/StoreFilterChips';
@@ -19,7 +18,7 @@ import { StoreMapPane } from './stores/StoreMapPane';
 
 export function StoreFinderScreen({ navigation, route }: ScreenProps<'StoreFinder'>): ReactElement {
   const { t } = useTranslation();
-  const { hasMap } = useServices();
+  const hasMap = useHasMap();
   const favouriteId = useAccount()?.user.favouriteStoreId;
   const keepStore = useKeepStore();
   const position = usePosition({ ask: true });

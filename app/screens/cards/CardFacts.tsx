@@ -4,15 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { OfflineNote } from '../../components/OfflineNote';
-import { useServices } from '../../contexts/servicesContext';
-import { type ShownCard, useIsUploadingPhoto } from '../../hooks/useOtherCards';
+import { type ShownCard, useIsUploadingPhoto, useOtherCardActions } from '../../hooks/useOtherCards';
 import { space } from '../../utils/theme';
 import { CardPhoto } from './CardPhoto';
 
 /** What goes with a card's barcode: its number for a cashier to type, the note, and its photo. */
 export function CardFacts({ card }: { card: ShownCard }): ReactElement {
   const { t } = useTranslation();
-  const { otherCards } = useServices();
+  const otherCards = useOtherCardActions();
   const uploading = useIsUploadingPhoto(card.id);
   const retry = { label: t('wallet.photo.retry'), onPress: () => void otherCards.photos.flush() };
   const unsent = uploading

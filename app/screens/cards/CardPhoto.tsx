@@ -1,18 +1,15 @@
 import { Image } from 'expo-image';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { useServices } from '../../contexts/servicesContext';
+import { usePhotoSource } from '../../hooks/usePictures';
 import { radius } from '../../utils/theme';
 
-/** `uri` is a path on the server, which needs the shopper's sign-in, or the address of a file on the phone. */
 export function CardPhoto({ uri, retailer }: { uri: string; retailer: string }): ReactElement {
   const { t } = useTranslation();
-  const { api } = useServices();
   const [failedUri, setFailedUri] = useState<string>();
-  // On web, expo-image fetches again whenever the source is a new object.
-  const source = useMemo(() => (uri.startsWith('/') ? { uri: api.urlOf(uri), headers: api.authHeaders() } : { uri }), [api, uri]);
+  const source = usePhotoSource(uri);
 
   if (failedUri === uri) {
     const retry = { label: t('common.tryAgain'), onPress: () => setFailedUri(undefined) };

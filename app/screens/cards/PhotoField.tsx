@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { useServices } from '../../contexts/servicesContext';
+import { useOtherCardActions } from '../../hooks/useOtherCards';
 import { space } from '../../utils/theme';
 import { CardPhoto } from './CardPhoto';
 
@@ -16,7 +16,7 @@ interface PhotoFieldProps {
 
 export function PhotoField({ uri, retailer, onChange }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { otherCards } = useServices();
+  const otherCards = useOtherCardActions();
   const [failed, setFailed] = useState(false);
 
   const pick = (source: 'camera' | 'library'): void => {

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
-import { useServices } from '../../contexts/servicesContext';
 import { themedStyles } from '../../contexts/themeContext';
+import { useUrlOf } from '../../hooks/usePictures';
 import { radius } from '../../utils/theme';
 
 /** Categories are the retailer's own words, so the tile goes by what they mention. */
@@ -28,7 +28,7 @@ const CATEGORY_ICONS: [RegExp, IconName][] = [
 
 export function OfferPicture({ offer, size, faded }: { offer: Offer; size: number; faded: boolean }): ReactElement {
   const styles = useStyles();
-  const { api } = useServices();
+  const urlOf = useUrlOf();
   // The address, not a flag, because the list reuses this component for other offers.
   const [failedUrl, setFailedUrl] = useState<string>();
   const { imageUrl, category } = offer;
@@ -41,7 +41,7 @@ export function OfferPicture({ offer, size, faded }: { offer: Offer; size: numbe
   return (
     <View aria-hidden style={[styles.frame, faded && styles.faded]}>
       <Image
-        source={api.urlOf(imageUrl)}
+        source={urlOf(imageUrl)}
         recyclingKey={imageUrl}
         alt=""
         contentFit="contain"

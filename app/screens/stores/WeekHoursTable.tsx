@@ -1,17 +1,17 @@
 import type { Store } from '@loyalty/core/api/stores';
-import { storeWeekday, WEEKDAYS } from '@loyalty/core/openingHours';
+import { WEEKDAYS } from '@loyalty/core/openingHours';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { spanWords } from '../../components/stores/storeWords';
-import { useServices } from '../../contexts/servicesContext';
+import { useStoreWeekday } from '../../hooks/useStores';
 import { space } from '../../utils/theme';
 
 export function WeekHoursTable({ store }: { store: Store }): ReactElement {
   const { t } = useTranslation();
-  const today = storeWeekday(store.timeZone, new Date(useServices().clock.now()));
+  const today = useStoreWeekday(store);
 
   return (
     <Card>
