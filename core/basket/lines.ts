@@ -52,6 +52,6 @@ export const linesAtFinish = (lines: readonly ScannedLine[], prices: ShelfPrices
     // A till's own price was for the units that staff saw. After Reopen the shopper could add any number at that price.
     const pricedByTill = !line.labelCode && line.id !== line.ean;
     const unitCents = pricedByTill ? today.unitCents : Math.min(line.unitCents, today.unitCents);
-    return lineFromItem(line.id, { ...line, ...today, unitCents }, line.qty);
+    return lineFromItem(line.id, { grams: line.grams, labelCode: line.labelCode, ...today, unitCents }, line.qty);
   }),
 });

@@ -76,8 +76,8 @@ export class ShopperTransaction extends Transaction {
     this.hasWritten = true;
   }
 
-  setCheckout(checkout: CheckoutState): void {
-    this.shopper.checkout = checkout;
+  changeCheckout(changes: CheckoutState): void {
+    Object.assign(this.shopper.checkout, changes);
     this.checkoutChanged = this.hasWritten = true;
   }
 

@@ -3,8 +3,10 @@ import type { RouteSpec } from '@loyalty/core/api/route';
 import { z } from 'zod';
 
 /** Rows are keyed by the loyalty card's row, which is not the account's id once a card is linked. So the owner is added here. */
-export const withOwner = (answer: { items?: object[] }, userId: string): object =>
-  answer.items ? { ...answer, items: answer.items.map(item => ({ ...item, userId })), userId } : { ...answer, userId };
+export function withOwner(answer: { items?: object[] }, userId: string): object {
+  const owned = (row: object): object => Object.assign({}, row, { userId });
+  return owned(answer.items ? { ...answer, items: answer.items.map(owned) } : answer);
+}
 
 /** A route's JSON answer as it is sent. */
 export function answerSchemaOf({ response, owned }: RouteSpec): z.ZodType | undefined {

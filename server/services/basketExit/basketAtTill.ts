@@ -20,7 +20,10 @@ export const freezeLines = ({ settings }: Money, { lines }: StoredBasket, shelf:
 
 /** Finish freezes prices, but an age limit that was set since then still needs staff. */
 const withAgeLimits = ({ lines }: StoredBasket, shelf: Shelf): ScannedLine[] =>
-  lines.map(line => ({ ...line, minAge: shelf.facts(line.ean)?.minAge || line.minAge }));
+  lines.map(line => {
+    const minAge = shelf.facts(line.ean)?.minAge;
+    return minAge ? { ...line, minAge } : line;
+  });
 
 export const newExit = (money: Money): BasketExit => ({ day: todayOf(money), endsAt: nowMs(money) + EXIT_MS });
 

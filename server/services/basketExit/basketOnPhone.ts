@@ -36,8 +36,7 @@ async function answerFor(money: Money, tx: ShopperTransaction, basket: StoredBas
   const { totals } = sale && sale.status !== 'open' ? sale.quote : await priceBasket(money, pricer, basket, sale);
   const answer = basketAnswer(basket, totals);
   if (!exit) return answer;
-  return {
-    ...answer,
+  return Object.assign(answer, {
     exitCode: exit.code,
     exitExpiresInMs: exit.code ? Math.max(0, exitEndsAt(exit) - nowMs(money)) : undefined,
     choice: exit.choice,
@@ -46,7 +45,7 @@ async function answerFor(money: Money, tx: ShopperTransaction, basket: StoredBas
     declined: sale?.state.declined,
     checks: exit.till || status === 'paid' ? openChecksOf(basket) : answer.checks,
     receiptId: status === 'paid' ? sale?.id : undefined,
-  };
+  });
 }
 
 /** Does one step on a basket under the lock, and answers with the basket. An exit that has run out is undone first. */
@@ -54,7 +53,7 @@ function onBasket(money: Money, userId: string, id: string, step?: Step): Promis
   return money.db.forShopper(userId, [lockBasket(userId, id), offerUsesOf(userId)], async (tx, [[row], uses]) => {
     const basket = foundBasket(row);
     const books = await priceBooksOf(money, basket.storeId);
-    const pricer = { ...books, queries: tx, shopper: tx.shopper, uses };
+    const pricer = { queries: tx, shopper: tx.shopper, uses, ...books };
     if (hasLapsed(money, basket)) await openAgain(money, tx, basket);
     await step?.(tx, basket, pricer);
     return answerFor(money, tx, basket, pricer);

@@ -10,10 +10,9 @@ const partsOf = (sales: readonly SaleHead[]): DebtPart[] => sales.flatMap(({ sta
 /** Sets or lifts the shopper's block. Call it after saving a sale whose debt has changed. */
 export async function reviewCredit({ events }: Platform, tx: ShopperTransaction): Promise<void> {
   const parts = partsOf(await tx.run(unsettledSalesOf(tx.shopper.userId)));
-  const { checkout } = tx.shopper;
-  const wasBlocked = checkout.creditBlocked === true;
+  const wasBlocked = tx.shopper.checkout.creditBlocked === true;
   if (isCreditBlocked(parts, wasBlocked) === wasBlocked) return;
-  tx.setCheckout({ ...checkout, creditBlocked: wasBlocked ? undefined : true });
+  tx.changeCheckout({ creditBlocked: wasBlocked ? undefined : true });
   if (!wasBlocked) events.notice(tx, { topic: 'credit_blocked' });
 }
 

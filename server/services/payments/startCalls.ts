@@ -15,7 +15,7 @@ export const attemptInFlight = (): Refusal => conflict('attempt_in_flight', 'A p
 
 /** Notes a call on the sale, under a new key. It must be saved before it is sent. */
 export function startCall(platform: Platform, { state }: Sale, call: NewCall, waitMs = CALL_LEASE_MS): ProviderCall {
-  const started = { ...call, key: randomUUID(), askAt: nowMs(platform) + waitMs };
+  const started = Object.assign({}, call, { key: randomUUID(), askAt: nowMs(platform) + waitMs });
   state.calls = [...(state.calls ?? []), started];
   return started;
 }

@@ -20,7 +20,7 @@ const EXPIRED_CODE_KEPT_MS = HOUR_MS;
 export function killTokens(tx: ShopperTransaction, tokenChoice?: string): number {
   const { checkout } = tx.shopper;
   const tokenEpoch = (checkout.tokenEpoch ?? 0) + 1;
-  tx.setCheckout({ ...checkout, tokenEpoch, tokenChoice, claims: undefined });
+  tx.changeCheckout({ tokenEpoch, tokenChoice, claims: undefined });
   return tokenEpoch;
 }
 

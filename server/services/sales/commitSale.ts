@@ -98,7 +98,7 @@ async function takePayment(
   const { dueCents } = sale.quote.totals;
   const commit = { at: nowMs(money), day: todayOf(money), tender };
   if (tender === 'external' || dueCents === 0) {
-    reserve(money, tx, sale, { ...commit, mode: tender === 'external' ? 'at_till' : 'immediate' });
+    reserve(money, tx, sale, { mode: tender === 'external' ? 'at_till' : 'immediate', ...commit });
     await settleSale(money, tx, sale, basket, habits);
     return [];
   }
@@ -112,7 +112,7 @@ async function takePayment(
     return [];
   }
 
-  reserve(money, tx, sale, { ...commit, mode: payment.mode });
+  reserve(money, tx, sale, { mode: payment.mode, ...commit });
   sale.state.payment = payment;
   if (basket?.exit) saveBasket(money, tx, basket, { exit: { ...basket.exit, till: 'pending' } });
   const [kind, amountCents] =

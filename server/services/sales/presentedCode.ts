@@ -59,7 +59,7 @@ export function claimToken(money: Money, tx: ShopperTransaction, sale: Sale, { d
   if (claims.some(([claimed]) => claimed === digest)) throw codeUsed();
   if (+row.expiresAt <= now || row.tokenEpoch !== (checkout.tokenEpoch ?? 0) || cardStatus === 'blocked') throw codeExpired();
 
-  tx.setCheckout({ ...checkout, claims: [...claims, [digest, +row.expiresAt]] });
+  tx.changeCheckout({ claims: [...claims, [digest, +row.expiresAt]] });
   sale.state.grant = { digest, choice: row.choice, endsAt: now + CLAIM_MS };
   sale.state.declined = undefined;
   tellPhone(money, tx, sale, 'open');

@@ -74,7 +74,7 @@ export async function quoteSale(money: Money, till: Till, ref: string, request: 
       }
       sale.state.request = digest;
       saveSale(money, tx, sale);
-      tx.afterCommit(() => money.recentSales.set(id, { ...seen, sale, pricedWith }));
+      tx.afterCommit(() => money.recentSales.set(id, Object.assign(seen, { sale, pricedWith })));
       return tillSaleOf(sale, basket);
     };
     return onSale(money, userId, id, quote, known);

@@ -16,7 +16,7 @@ import { tellPhone } from './saleView';
 
 function holdKitty(tx: ShopperTransaction, cents: number): void {
   const { checkout } = tx.shopper;
-  if (cents !== 0) tx.setCheckout({ ...checkout, heldCents: (checkout.heldCents ?? 0) + cents || undefined });
+  if (cents !== 0) tx.changeCheckout({ heldCents: (checkout.heldCents ?? 0) + cents || undefined });
 }
 
 /** Adds to the savings of `day`'s month. Only the latest month is kept. */
@@ -27,7 +27,7 @@ export function addSavings(tx: ShopperTransaction, day: Day, savedCents: number,
   if (old ? old.month > month : savedCents < 0 || kittyEarnedCents < 0) return;
   const base = old?.month === month ? old : { savedCents: 0, kittyEarnedCents: 0 };
   const savings = { month, savedCents: base.savedCents + savedCents, kittyEarnedCents: base.kittyEarnedCents + kittyEarnedCents };
-  tx.setCheckout({ ...checkout, savings });
+  tx.changeCheckout({ savings });
 }
 
 /** Writes a sale's ledger entries, a millisecond apart so that the ledger shows them in this order. */
