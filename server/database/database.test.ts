@@ -159,3 +159,14 @@ test('a cache can load while every connection is held by a shopper, and follows 
   await lease.change(tx => tx.write(addWindow('cached')));
   expect(await read()).toEqual([{ key: 'cached' }]);
 });
+
+test('a cache follows a change made after the database has lost earlier ones', async () => {
+  const lease = new VersionLease(server.db, 'lost');
+  const read = lease.cache(() => server.db.aside.run(findWindow('after the loss')));
+  await lease.change(() => {});
+  expect(await read()).toEqual([]);
+  await server.db.kysely.deleteFrom('cacheVersions').where('name', '=', 'lost').execute();
+  await sleep(5);
+  await lease.change(tx => tx.write(addWindow('after the loss')));
+  expect(await read()).toHaveLength(1);
+});

@@ -6,9 +6,10 @@ import { transact, Transaction } from './transaction';
 /** Timers fire a little early, and two machines' clocks tick at slightly different rates. */
 const MARGIN_MS = 5;
 
-const raiseVersion = statement<[name: string], { version: number }>(`
-  insert into cache_versions (name, version) values ($1, 1)
-  on conflict (name) do update set version = cache_versions.version + 1 returning version`);
+/** It follows the clock, so that after a failover that lost commits it still passes every version that a process has seen. */
+const raiseVersion = statement<[name: string, nowMs: number], { version: number }>(`
+  insert into cache_versions (name, version) values ($1, $2)
+  on conflict (name) do update set version = greatest(cache_versions.version + 1, $2) returning version`);
 
 /**
  * Lets each process keep tables in memory and still act as one. A reader trusts a version row for a short lease, counted from when
@@ -48,7 +49,7 @@ export class VersionLease {
 
   /** Marks `tx` as a change of what the caches hold. Writers of one lease take turns. In force in every process once `tx` answers. */
   async raise(tx: Transaction): Promise<number> {
-    const { version } = (await tx.one(raiseVersion(this.name))) as { version: number };
+    const { version } = (await tx.one(raiseVersion(this.name, Date.now()))) as { version: number };
     tx.afterCommit(() => this.db.versions.learn(this.name, version));
     if (!this.db.embedded) tx.lingerMs = LEASE_MS + MARGIN_MS;
     return version;
