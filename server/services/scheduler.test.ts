@@ -1,3 +1,4 @@
+import { performance } from 'node:perf_hooks';
 import { Scheduler } from './scheduler';
 
 const log = { info: jest.fn(), warn: jest.fn(), error: jest.fn() };
@@ -34,4 +35,19 @@ test('a stop waits for the batch under way and starts no other', async () => {
   await jest.advanceTimersByTimeAsync(600_000);
   expect(await finishedAtStop).toBe(1);
   expect(runDue).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['keeps going in an idle process', 0, true, 50],
+  ['gives way in a busy one', 0.5, true, 5],
+  ['is alone in giving way', 0.5, false, 100],
+])('a job that can wait %s', async (_, utilization, canWait, batches) => {
+  jest.useFakeTimers();
+  jest.spyOn(Math, 'random').mockReturnValue(0);
+  jest.spyOn(performance, 'eventLoopUtilization').mockReturnValue({ utilization, idle: 0, active: 0 });
+  const runDue = jest.fn(() => new Promise<number>(resolve => setTimeout(resolve, 100, 1)));
+  new Scheduler([{ name: 'long', everySeconds: 60, canWait, runDue }], log).start();
+  await jest.advanceTimersByTimeAsync(9950);
+  jest.restoreAllMocks();
+  expect(runDue).toHaveBeenCalledTimes(batches);
 });

@@ -49,5 +49,5 @@ export function newWeekJob({ db, clock, settings, events }: Platform, reference:
     return shoppers.length;
   }
 
-  return { name: 'announce the new week', everySeconds: 60, runDue };
+  return { name: 'announce the new week', everySeconds: 60, canWait: true, runDue };
 }

@@ -35,7 +35,7 @@ async function retire(tx: Transaction, userIds: readonly string[], endedBefore: 
 
 /** What offers were worth. The figures outlive the activations that they come from. */
 export class OfferReportService {
-  readonly retireJob: Job = { name: 'retire ended offers', everySeconds: 600, runDue: () => this.retireEnded() };
+  readonly retireJob: Job = { name: 'retire ended offers', everySeconds: 600, canWait: true, runDue: () => this.retireEnded() };
   readonly hooks: ShopperHooks = { erase: tx => moveToResults(tx, removeActivationsOf(tx.shopper.userId)) };
   /** How far this process has got through the shoppers today. Another process doing the same removes nothing twice. */
   private sweep: { day?: Day; after?: string } = {};
