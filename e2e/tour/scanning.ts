@@ -60,4 +60,8 @@ export const scanning = async (visit: Visit) => {
   const { checks } = await till.call('PUT /till/sales/:ref', { params, body: { code: exitCode! } });
   await till.call('POST /till/sales/:ref/commit', { params, body: { dueCents, tender: 'phone', staff: { id: 'Anna', cleared: checks } } });
   await stop('basket-paid', page.getByTestId('paid-amount'));
+
+  const second = await page.context().newPage();
+  await second.goto('/');
+  await stop('other-tab', t('common.otherTab.title'));
 };
