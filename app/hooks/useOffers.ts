@@ -1,5 +1,5 @@
 import type { TicketOffer } from '@loyalty/core/pricing/ticket';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../contexts/servicesContext';
 import type { OfferActivations } from '../state/offerActivations';
@@ -10,23 +10,24 @@ import { useOnline } from './useOnline';
 import { useWaitingWrites } from './useWaitingWrites';
 
 /** The ranked list, with the activations that are still queued laid over it. */
-export function useOffers(): { data: OfferEntry[] | undefined; error: unknown; refetch(): unknown } {
+export function useOffers(isWanted = true): { data: OfferEntry[] | undefined; error: unknown; refetch(): unknown } {
   const { offers, clock } = useServices();
   const enabled = useSessionState(state => state.status === 'signedIn');
   const { data: list, error, refetch } = useApiQuery('GET /offers', undefined, { enabled });
   const changes = useWaitingWrites(offers.changes);
   const online = useOnline();
   const stalled = useStore(offers.delivery, state => state.stalled);
-  const today = clock.today();
+  const today = list && isWanted ? clock.today() : undefined;
   const data = useMemo(
-    () => list && offerEntriesOf(list.items, changes, { online, stalled, today }),
+    () => (list && today ? offerEntriesOf(list.items, changes, { online, stalled, today }) : undefined),
     [list, changes, online, stalled, today]
   );
   return { data, error, refetch };
 }
 
-/** Undefined until the list has been loaded once. */
-export const useActivatedOfferCount = (): number | undefined => useOffers().data?.filter(({ state }) => state === 'activated').length;
+/** Undefined until the list has been loaded once, and on a first render: the day needs `Intl`, whose start would hold Home's barcode up. */
+export const useActivatedOfferCount = (): number | undefined =>
+  useOffers(useDeferredValue(true, false)).data?.filter(({ state }) => state === 'activated').length;
 
 /** The offers to hand to `priceTicket`: those that the server would price with. */
 export function useTicketOffers(): TicketOffer[] {
